@@ -1,0 +1,5 @@
+export * from './collections';
+export * from './dates';
+export * from './limits';
+export * from './money';
+export * from './problems';

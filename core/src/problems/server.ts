@@ -1,0 +1,15 @@
+export const SERVER_MESSAGES = {
+  notSignedIn: 'Please sign in again.',
+  wrongCredentials: 'The e-mail or password is wrong.',
+  wrongPassword: 'This is not your current password.',
+  emailTaken: 'This e-mail cannot be used for a new login. If it is yours, sign in.',
+  signUpClosed: 'This server does not accept new sign-ups.',
+  tooManyAttempts: 'Too many attempts. Try again in {{seconds}} seconds.',
+  dataDeleted: 'Your data was deleted after this edit was made.',
+  notFound: 'Not found.',
+  noRate: 'No {{base}}/{{quote}} rate is known.',
+  malformedJson: 'The request body is not valid JSON.',
+  badRequest: 'The request could not be read: {{reason}}',
+  bodyTooLarge: 'The request is over the limit of {{megabytes}} MB.',
+  serverError: 'The server had a problem. Try again shortly.',
+} as const;
