@@ -21,5 +21,6 @@ export const FIELD_MESSAGES = {
   notASymbol: 'A symbol cannot contain a comma, a slash or @.',
   notARatio: 'Enter a ratio such as 10-for-1 or 1-for-3.',
   cashPriceNotOne: 'The price of cash is 1. Put the amount in the quantity.',
+  paidBeforeExDate: 'The pay date cannot be before the ex-date.',
   cashHasNoSymbol: 'A deposit or withdrawal has no symbol.',
 } as const;

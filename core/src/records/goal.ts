@@ -1,0 +1,17 @@
+import type * as yup from 'yup';
+import { LIMITS } from '../limits';
+import { currencyField, decimalField, idField, instantField, REQUIRED, shape } from './fields';
+
+export const RETURN_PCT_RANGE = { min: -20, max: 50 } as const;
+
+export const goalSchema = shape({
+  id: idField().required(REQUIRED),
+  currency: currencyField().required(REQUIRED),
+  targetAmount: decimalField({ min: 1 }).required(REQUIRED),
+  currentAssetsOverride: decimalField({ min: -LIMITS.amount }),
+  monthlyContribution: decimalField().required(REQUIRED),
+  annualReturnPct: decimalField(RETURN_PCT_RANGE).required(REQUIRED),
+  inflationPct: decimalField({ min: -20, max: 50 }),
+  updatedAt: instantField().required(REQUIRED),
+});
+export type Goal = yup.InferType<typeof goalSchema>;
