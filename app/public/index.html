@@ -1,0 +1,34 @@
+<!doctype html>
+<html lang="%LANG_ISO_CODE%">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        color-scheme: light dark;
+        /* Korean breaks between words, not between syllables. */
+        word-break: keep-all;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Fire Asset Tracker needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, type ColorName } from '../../constants/theme';
+import { FitText } from './FitText';
+import { Icon, RoundIcon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface RowProps {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  /** A colour from the palette's series. Wins over `iconColor`. */
+  iconTint?: string;
+  /** On the right: text, or a node such as an Amount. */
+  value?: ReactNode;
+  /** Under the value. */
+  subvalue?: ReactNode;
+  /** Under the subtitle: badges or a progress bar. */
+  children?: ReactNode;
+  /** A control of its own, outside the part that `onPress` covers. */
+  trailing?: ReactNode;
+  chevron?: boolean;
+  /** For a row that opens and closes: turns the chevron and tells screen readers. */
+  expanded?: boolean;
+  /** No side padding, for a row inside a padded card. */
+  bare?: boolean;
+  onPress?: () => void;
+  testID?: string;
+}
+
+export function Row(props: RowProps) {
+  const { title, subtitle, icon, value, subvalue, trailing, expanded, bare, onPress, testID } = props;
+  const content = (
+    <>
+      {icon && <RoundIcon name={icon} color={props.iconColor} tint={props.iconTint} />}
+      <View style={styles.words}>
+        <Text variant="strong" color={props.titleColor} numberOfLines={3}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="small" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+        {props.children}
+      </View>
+      {(value != null || subvalue != null) && (
+        <View style={styles.values}>
+          {typeof value === 'string' ? <FitText variant="strong">{value}</FitText> : value}
+          {typeof subvalue === 'string' ? (
+            <FitText variant="small" color="textSecondary">
+              {subvalue}
+            </FitText>
+          ) : (
+            subvalue
+          )}
+        </View>
+      )}
+      {props.chevron && <Icon name="chevron-forward" size={18} />}
+      {expanded !== undefined && <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} />}
+    </>
+  );
+  const style = [styles.row, !bare && styles.padded, !!trailing && styles.beside];
+  const row = onPress ? (
+    <Touchable aria-expanded={expanded} onPress={() => onPress()} style={style} testID={testID}>
+      {content}
+    </Touchable>
+  ) : (
+    <View style={style} testID={testID}>
+      {content}
+    </View>
+  );
+  if (!trailing) return row;
+  return (
+    <View style={[styles.pair, !bare && styles.pairPadded]}>
+      {row}
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12, minHeight: 56 },
+  padded: { paddingHorizontal: space.md },
+  beside: { flex: 1, paddingRight: space.xs },
+  words: { flex: 1, gap: 2 },
+  values: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  pair: { flexDirection: 'row', alignItems: 'center' },
+  pairPadded: { paddingRight: space.xs },
+});

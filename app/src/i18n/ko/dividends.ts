@@ -1,0 +1,4 @@
+import type { dividends as english } from '../en/dividends';
+import type { Translation } from '../translation';
+
+export const dividends: Translation<typeof english> = {};

@@ -1,0 +1,10 @@
+import type { DEVICE_MESSAGES } from '@fire/core';
+import type { Translation } from '../../translation';
+
+export const device: Translation<typeof DEVICE_MESSAGES> = {
+  unreachable: '서버에 연결할 수 없습니다. 인터넷 연결과 서버 주소를 확인해 주세요.',
+  deviceFull: '기기에 저장 공간이 없어 저장하지 못했습니다. 공간을 확보한 뒤 다시 시도해 주세요.',
+  notAnAddress: 'https://fire.example.com 형식의 주소를 입력해 주세요.',
+  insecureAddress: 'https:// 주소를 사용해 주세요. http는 이 기기 자체에만 쓸 수 있습니다.',
+  unexpected: '문제가 생겼습니다. 다시 시도해 주세요.',
+};

@@ -1,0 +1,8 @@
+import type { EditorParams, ScreenEntry } from '../../navigation/types';
+
+export type DividendsRoutes = {
+  DividendCalendar: undefined;
+  DividendEditor: EditorParams<{ symbol?: string; date?: string }>;
+};
+
+export const dividendsScreens: ScreenEntry[] = [];

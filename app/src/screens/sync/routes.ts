@@ -1,0 +1,7 @@
+import type { ScreenEntry } from '../../navigation/types';
+
+export type SyncRoutes = {
+  NeedsAttention: undefined;
+};
+
+export const syncScreens: ScreenEntry[] = [];

@@ -1,0 +1,95 @@
+import { currencyPlaces, dec, type Numeric } from '@fire/core';
+import type { Language } from '../i18n';
+
+export const NO_VALUE = '—';
+
+type Figure = Numeric | null | undefined;
+
+export interface SignOption {
+  /** Shows + on a positive figure. */
+  signed?: boolean;
+}
+
+const CURRENCY_SIGNS: Record<string, string> = { KRW: '₩', USD: '$', EUR: '€', GBP: '£', JPY: '¥' };
+
+export function currencySign(currency: string): string {
+  return CURRENCY_SIGNS[currency] ?? currency;
+}
+
+const currencyPrefix = (currency: string) => CURRENCY_SIGNS[currency] ?? `${currency}\u00a0`;
+
+/** Puts commas in the whole part of plain decimal text. */
+export function groupDigits(plain: string): string {
+  return plain.replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+}
+
+interface Style extends SignOption {
+  minPlaces?: number;
+  maxPlaces: number;
+  prefix?: string;
+  suffix?: string;
+}
+
+const isKnown = (value: Figure): value is Numeric => value != null && value !== '' && dec(value).isFinite();
+
+function written(value: Figure, { minPlaces = 0, maxPlaces, signed, prefix = '', suffix = '' }: Style): string {
+  if (!isKnown(value)) return NO_VALUE;
+  const rounded = dec(value).toDecimalPlaces(maxPlaces);
+  const digits = groupDigits(rounded.abs().toFixed(Math.max(minPlaces, rounded.decimalPlaces())));
+  const sign = rounded.isZero() ? '' : rounded.isNegative() ? '-' : signed ? '+' : '';
+  return sign + prefix + digits + suffix;
+}
+
+export function money(amount: Figure, currency: string, options?: SignOption): string {
+  const places = currencyPlaces(currency);
+  return written(amount, { ...options, minPlaces: places, maxPlaces: places, prefix: currencyPrefix(currency) });
+}
+
+/** A price or an average cost: two places more than money, and up to eight for a fraction of a unit. */
+export function price(amount: Figure, currency: string): string {
+  const minPlaces = currencyPlaces(currency);
+  const maxPlaces = isKnown(amount) && dec(amount).abs().lt(1) ? 8 : minPlaces + 2;
+  return written(amount, { minPlaces, maxPlaces, prefix: currencyPrefix(currency) });
+}
+
+export function quantity(value: Figure, options?: SignOption): string {
+  return written(value, { ...options, maxPlaces: 8 });
+}
+
+export function number(value: Figure, maxPlaces = 0): string {
+  return written(value, { maxPlaces });
+}
+
+/** An exchange rate: 1,400.25 or 0.00071416. */
+export function rate(value: Figure): string {
+  return written(value, { maxPlaces: isKnown(value) && dec(value).abs().lt(1) ? 8 : 4 });
+}
+
+/** `value` is in percent: 17.647 gives "17.65%". With `trim`, 7 gives "7%" rather than "7.00%". */
+export function percent(value: Figure, options: SignOption & { places?: number; trim?: boolean } = {}): string {
+  const { places = 2, trim, signed } = options;
+  return written(value, { signed, minPlaces: trim ? 0 : places, maxPlaces: places, suffix: '%' });
+}
+
+const UNITS: Record<Language, { power: number; names: string[] }> = {
+  en: { power: 3, names: ['', 'K', 'M', 'B', 'T'] },
+  ko: { power: 4, names: ['', '만', '억', '조', '경'] },
+};
+
+export interface CompactOptions extends SignOption {
+  currency?: string;
+  /** The distance to the neighbouring figure, on an axis. Digits are kept until the two read differently. */
+  step?: number;
+}
+
+/** "1.25M" or "125만": three significant digits, or as many as `step` needs. */
+export function compact(value: Figure, language: Language, { currency, step, signed }: CompactOptions = {}): string {
+  if (!isKnown(value)) return NO_VALUE;
+  const { power, names } = UNITS[language];
+  const rounded = step ? dec(value).toNearest(step) : dec(value).toSignificantDigits(3);
+  const unit = Math.max(0, Math.floor(rounded.e / power));
+  const prefix = currency ? currencyPrefix(currency) : '';
+  const suffix = names[unit];
+  if (suffix === undefined) return prefix + rounded.toSignificantDigits(3).toExponential();
+  return written(rounded.div(10 ** (unit * power)), { signed, maxPlaces: 12, prefix, suffix });
+}
