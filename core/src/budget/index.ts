@@ -1,1 +1,3 @@
-export {};
+export * from './categories';
+export * from './month';
+export * from './stats';
