@@ -1,0 +1,133 @@
+import { groupBy } from '../collections';
+import { countThrough, type Day } from '../dates';
+import type { Ledger } from '../ledger/ledger';
+import type { Position } from '../ledger/position';
+import type { Quote } from '../market/prices';
+import { perShareOn, type SplitHistory } from '../ledger/splits';
+import type { Market } from '../valuation/portfolio';
+import { currenciesInLedger } from './snapshot';
+
+/** One float per day asked for, in the base currency. */
+export interface ValueSeries {
+  total: Float64Array;
+  invested: Float64Array;
+  /** 1 on days whose figures leave something out for want of a rate. */
+  lacksRate: Uint8Array;
+  /** Currencies that were held on such a day. */
+  missingRates: string[];
+  /** Symbols that were held with no price, and so valued at cost, on any of the days. */
+  atCost: string[];
+}
+
+/** Calls `visit` with each date-sorted item that is the latest on some days, and those days' indexes. */
+function sweep<T extends { date: Day }>(
+  items: readonly T[],
+  days: readonly Day[],
+  visit: (item: T, start: number, end: number) => void,
+) {
+  let start = 0;
+  for (let index = Math.max(0, countThrough(items, days[0] ?? '') - 1); index < items.length; index++) {
+    const item = items[index]!;
+    const next = items[index + 1]?.date;
+    while (start < days.length && days[start]! < item.date) start++;
+    let end = start;
+    while (end < days.length && (next === undefined || days[end]! < next)) end++;
+    if (end > start) visit(item, start, end);
+    if (end === days.length) return;
+    start = end;
+  }
+}
+
+function addOver(series: Float64Array, start: number, end: number, amount: number) {
+  for (let index = start; index < end; index++) series[index]! += amount;
+}
+
+/** Each day's price in that day's shares, or NaN before the first quote. */
+function pricesOver(quotes: readonly Quote[], splits: SplitHistory | undefined, days: readonly Day[]): Float64Array {
+  const prices = new Float64Array(days.length).fill(NaN);
+  const factors = new Map<number, number>();
+  const splitFactor = (history: SplitHistory, day: Day, givenAsOf: Day) => {
+    const eras = countThrough(history, day) * (history.length + 1) + countThrough(history, givenAsOf);
+    if (!factors.has(eras)) factors.set(eras, perShareOn(day, 1, givenAsOf, history).toNumber());
+    return factors.get(eras)!;
+  };
+  sweep(quotes, days, ({ price, adjustedThrough }, start, end) => {
+    for (let index = start; index < end; index++) {
+      prices[index] = Number(price) * (splits ? splitFactor(splits, days[index]!, adjustedThrough) : 1);
+    }
+  });
+  return prices;
+}
+
+/** Everything held in one currency, in that currency. */
+class Holdings {
+  readonly value: Float64Array;
+  readonly invested: Float64Array;
+  readonly held: Uint8Array;
+
+  constructor(private readonly days: readonly Day[]) {
+    this.value = new Float64Array(days.length);
+    this.invested = new Float64Array(days.length);
+    this.held = new Uint8Array(days.length);
+  }
+
+  addCash({ steps }: Ledger['cash'][number]) {
+    sweep(steps, this.days, ({ balance }, start, end) => {
+      if (balance.isZero()) return;
+      addOver(this.value, start, end, balance.toNumber());
+      addOver(this.invested, start, end, balance.toNumber());
+      this.held.fill(1, start, end);
+    });
+  }
+
+  /** Returns whether it was ever valued at cost. */
+  addPosition({ steps }: Position, prices: Float64Array): boolean {
+    const { value, invested, held } = this;
+    let atCost = false;
+    sweep(steps, this.days, (step, start, end) => {
+      if (step.quantity.isZero()) return;
+      const [quantity, cost] = [step.quantity.toNumber(), step.cost.toNumber()];
+      atCost ||= Number.isNaN(prices[start]);
+      for (let index = start; index < end; index++) {
+        value[index]! += Number.isNaN(prices[index]) ? cost : quantity * prices[index]!;
+        invested[index]! += cost;
+        held[index] = 1;
+      }
+    });
+    return atCost;
+  }
+}
+
+/**
+ * The totals of `valuePortfolio` for many days at once, as floats: one pass over the ledger's steps and each
+ * symbol's quotes. `days` are in rising order and need not be consecutive.
+ */
+export function valueOverDays(ledger: Ledger, market: Market, baseCurrency: string, days: readonly Day[]): ValueSeries {
+  const byCurrency = new Map(currenciesInLedger(ledger).map((currency) => [currency, new Holdings(days)]));
+  const atCost = new Set<string>();
+  for (const cash of ledger.cash) byCurrency.get(cash.currency)!.addCash(cash);
+  for (const [symbol, positions] of groupBy(ledger.positions, (position) => position.symbol)) {
+    const { currency } = positions[0]!;
+    const prices = pricesOver(market.prices.series(symbol, currency), ledger.splits.get(symbol), days);
+    for (const position of positions) if (byCurrency.get(currency)!.addPosition(position, prices)) atCost.add(symbol);
+  }
+
+  const total = new Float64Array(days.length);
+  const invested = new Float64Array(days.length);
+  const lacksRate = new Uint8Array(days.length);
+  const missingRates = new Set<string>();
+  for (const [currency, holdings] of byCurrency) {
+    days.forEach((day, index) => {
+      if (!holdings.held[index]) return;
+      const rate = currency === baseCurrency ? 1 : market.rates.rateOn(currency, baseCurrency, day)?.rate.toNumber();
+      if (rate === undefined) {
+        lacksRate[index] = 1;
+        missingRates.add(currency);
+      } else {
+        total[index]! += holdings.value[index]! * rate;
+        invested[index]! += holdings.invested[index]! * rate;
+      }
+    });
+  }
+  return { total, invested, lacksRate, missingRates: [...missingRates], atCost: [...atCost].sort() };
+}
