@@ -1,1 +1,2 @@
-export {};
+export * from './backtest';
+export * from './results';

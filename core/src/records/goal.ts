@@ -15,3 +15,12 @@ export const goalSchema = shape({
   updatedAt: instantField().required(REQUIRED),
 });
 export type Goal = yup.InferType<typeof goalSchema>;
+
+/** A goal without what saving adds. */
+export const goalTermsSchema = goalSchema.omit(['id', 'updatedAt']);
+
+/** What the editor asks of someone who does not know their target. */
+export const spendingSchema = shape({
+  monthlySpending: decimalField({ aboveZero: true }).required(REQUIRED),
+  withdrawalPct: decimalField({ min: 0.5, max: 20 }).required(REQUIRED),
+});

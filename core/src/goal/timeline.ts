@@ -1,0 +1,81 @@
+import { monthsBetween, type Day } from '../dates';
+import { finishLine, MAX_GOAL_MONTHS, monthlyGrowth, MONTHS_PER_YEAR, monthsToGoal } from './recurrence';
+import { projectValues, type GoalPlan, type Wait } from './recurrence';
+
+/** From 0 to 100, rounded down to a tenth so that 100 means reached. */
+export function goalProgressPct({ current, target }: GoalPlan): number {
+  if (current >= target) return 100;
+  return Math.min(99.9, Math.max(0, Math.floor((current / target) * 1000 + 1e-9) / 10));
+}
+
+export function amountToGo({ current, target }: GoalPlan): number {
+  return Math.max(0, target - current);
+}
+
+export function yearsAndMonths(months: number): { years: number; months: number } {
+  return { years: Math.floor(months / MONTHS_PER_YEAR), months: months % MONTHS_PER_YEAR };
+}
+
+export interface Milestone {
+  pct: number;
+  amount: number;
+  months: Wait;
+}
+
+export function milestonesOf(plan: GoalPlan): Milestone[] {
+  return [25, 50, 75, 100].map((pct) => {
+    const amount = plan.target * (pct / 100);
+    return { pct, amount, months: monthsToGoal({ ...plan, target: amount }) };
+  });
+}
+
+export type CoastPoint =
+  | { kind: 'found'; months: number; amount: number }
+  /** Without growth there is nothing to coast on. */
+  | { kind: 'noGrowth' }
+  /** Even investing until then does not reach the target. */
+  | { kind: 'yearTooSoon' };
+
+/** The first month from which growth alone reaches the target by December of `year`. */
+export function coastPointOf(plan: GoalPlan, today: Day, year: number): CoastPoint {
+  const growth = monthlyGrowth(plan);
+  if (growth <= 1) return { kind: 'noGrowth' };
+  const horizon = Math.min(MAX_GOAL_MONTHS, Math.max(0, monthsBetween(today, `${year}-12`)));
+  const values = projectValues(plan, horizon);
+  const line = finishLine(plan, horizon);
+  const months = values.findIndex((value, month) => value * growth ** (horizon - month) >= line);
+  return months < 0 ? { kind: 'yearTooSoon' } : { kind: 'found', months, amount: values[months]! };
+}
+
+export interface ProjectedPoint {
+  month: number;
+  value: number;
+  /** Today's assets and the contributions since. */
+  putIn: number;
+  growth: number;
+}
+
+/** The projection at the given months, which must rise. */
+export function projectionAt(plan: GoalPlan, months: readonly number[]): ProjectedPoint[] {
+  const values = projectValues(plan, months[months.length - 1] ?? 0);
+  return months.map((month) => {
+    const putIn = plan.current + plan.monthly * month;
+    return { month, value: values[month]!, putIn, growth: values[month]! - putIn };
+  });
+}
+
+const CHART_YEARS = { reached: 5, unreachable: 30, least: 2 };
+
+/** Whole years that show the goal with room after it. */
+export function chartHorizonOf(wait: Wait): number {
+  if (wait === undefined) return CHART_YEARS.unreachable * MONTHS_PER_YEAR;
+  if (wait === 0) return CHART_YEARS.reached * MONTHS_PER_YEAR;
+  const years = Math.max(CHART_YEARS.least, Math.ceil((wait * 1.2) / MONTHS_PER_YEAR));
+  return Math.min(MAX_GOAL_MONTHS, years * MONTHS_PER_YEAR);
+}
+
+/** From 0 to a horizon of whole years, in a step that divides a year and keeps the points few. */
+export function chartMonthsOf(horizon: number): number[] {
+  const step = [1, 2, 3, 6].find((months) => horizon / months <= 72) ?? MONTHS_PER_YEAR;
+  return Array.from({ length: Math.floor(horizon / step) + 1 }, (_, index) => index * step);
+}
