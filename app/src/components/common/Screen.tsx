@@ -35,7 +35,6 @@ export function useListProps({ onRefresh, roomForAdd }: ScrollOptions = {}) {
   };
   return {
     keyboardShouldPersistTaps: 'handled',
-    automaticallyAdjustKeyboardInsets: true,
     tabIndex: 0,
     contentContainerStyle: [styles.column, styles.content, { paddingBottom }],
     refreshControl: onRefresh && (

@@ -8,7 +8,7 @@ export const records: Translation<typeof RECORD_MESSAGES> = {
   splitAlreadyRecorded: '{{symbol}} 종목은 {{date}}에 이미 분할이 기록되어 있습니다.',
   tooManyTransactions: '거래는 최대 {{max}}건까지 보관할 수 있습니다.',
   accountMissing: '존재하지 않는 계좌입니다.',
-  accountArchived: '{{account}} 계좌는 보관 중이라 비어 있어야 합니다. 먼저 보관을 해제해 주세요.',
+  accountArchived: '{{account}} 계좌는 보관 중입니다. 먼저 보관을 해제해 주세요.',
   accountNotEmpty: '보유 종목과 현금이 없는 계좌만 보관할 수 있습니다.',
   accountNameTaken: '같은 이름의 계좌가 이미 있습니다.',
   accountGainedTransactions: '삭제를 선택한 뒤 이 계좌의 거래가 {{count}}건으로 늘었습니다.',

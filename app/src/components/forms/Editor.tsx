@@ -1,0 +1,103 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../navigation/hooks';
+import { Button, type ButtonProps } from '../common/Button';
+import { Inline } from '../common/Layout';
+import { Screen } from '../common/Screen';
+import { Text } from '../common/Text';
+import { FormError } from './fields';
+import { KeyboardSafe } from './KeyboardSafe';
+import { useLeaveGuard } from './useLeaveGuard';
+import { runAction, useSubmit, type Form, type FormResult } from './useSchemaForm';
+
+type Save<Output> = (values: Output) => FormResult;
+
+interface EditorProps<Output> {
+  form: Form<Output>;
+  children: ReactNode;
+  onSave: Save<Output>;
+  saveLabel?: string;
+  saveVariant?: ButtonProps['variant'];
+  /** Where to go after a save or a delete. By default, back. */
+  onDone?: () => void;
+  /** Saves and stays, as "Save and add another" does. Reset the form in it. */
+  secondAction?: { label: string; onSave: Save<Output> };
+  /** A red button under the fields. */
+  remove?: { label: string; onPress: () => FormResult };
+  /** Stays in sight above Save, such as a running total. */
+  summary?: ReactNode;
+}
+
+/** A screen of fields with Save in a fixed footer. It asks before typed text is discarded. */
+export function Editor<Output>(props: EditorProps<Output>) {
+  const { form, children, onSave, saveLabel, saveVariant, secondAction, remove, summary } = props;
+  const { t } = useTranslation();
+  const { goBack } = useAppNavigation();
+  const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
+  const allowLeaving = useLeaveGuard(isDirty);
+  const submit = useSubmit(form);
+  const [removing, setRemoving] = useState(false);
+
+  const leaveIf = (done: boolean) => {
+    if (!done) return;
+    allowLeaving();
+    (props.onDone ?? goBack)();
+  };
+  const runRemove = async (action: () => FormResult) => {
+    setRemoving(true);
+    leaveIf(await runAction(form, action));
+    setRemoving(false);
+  };
+
+  const footer = (
+    <>
+      <FormError control={form.control} />
+      {!errors.root && Object.keys(errors).length > 0 && (
+        <Text variant="caption" color="danger" align="center">
+          {t('problems.invalid')}
+        </Text>
+      )}
+      {summary}
+      <Inline align="stretch">
+        {secondAction && (
+          <Button
+            compact
+            variant="secondary"
+            label={secondAction.label}
+            disabled={isSubmitting}
+            onPress={() => submit(secondAction.onSave)}
+            style={styles.second}
+          />
+        )}
+        <Button
+          label={saveLabel ?? t('common.save')}
+          variant={saveVariant}
+          busy={isSubmitting}
+          onPress={async () => leaveIf(await submit(onSave))}
+          style={styles.save}
+        />
+      </Inline>
+    </>
+  );
+
+  return (
+    <KeyboardSafe>
+      <Screen footer={footer}>
+        {children}
+        {remove && (
+          <Button
+            variant="dangerPlain"
+            icon="trash-outline"
+            label={remove.label}
+            disabled={removing}
+            onPress={() => runRemove(remove.onPress)}
+          />
+        )}
+      </Screen>
+    </KeyboardSafe>
+  );
+}
+
+const styles = StyleSheet.create({ save: { flex: 2 }, second: { flex: 3, alignSelf: 'stretch' } });

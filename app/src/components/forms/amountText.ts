@@ -1,0 +1,58 @@
+import { groupDigits } from '../../utils/numberFormat';
+
+const PLAIN = /^-?\d*\.?\d*$/;
+const GROUPED = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const DECORATION = /[\s$₩￦€£¥%+원]/g;
+
+/** What the field shows for a value. Text that is no number stays as it is, for the form to refuse. */
+export function shownAmount(value: string): string {
+  return PLAIN.test(value) ? groupDigits(value) : value;
+}
+
+/** Where `after` differs from `before`: the span of `after` that was put in. */
+function insertedSpan(before: string, after: string) {
+  const shared = Math.min(before.length, after.length);
+  let start = 0;
+  while (start < shared && before[start] === after[start]) start++;
+  let tail = 0;
+  while (tail < shared - start && before.at(-1 - tail) === after.at(-1 - tail)) tail++;
+  return { start, end: after.length - tail };
+}
+
+const bare = (text: string) => text.replace(DECORATION, '').replace(/−/g, '-');
+const ungrouped = (text: string) => bare(text).replace(/,/g, '');
+
+interface AmountEdit {
+  /** The field's value before the edit. */
+  value: string;
+  /** The field's text after it, and its caret where the platform tells. */
+  text: string;
+  caret?: number;
+  /** The device's keypad has a comma as its decimal mark. */
+  decimalComma?: boolean;
+}
+
+/** Turns a keystroke or a paste into plain decimal text, and says where the caret belongs once that is grouped. */
+export function editAmount({ value, text: typed, caret, decimalComma }: AmountEdit): { value: string; caret: number } {
+  const { start, end } = insertedSpan(shownAmount(value), typed);
+  const inserted = typed.slice(start, end);
+  const text = decimalComma && inserted === ',' ? `${typed.slice(0, start)}.${typed.slice(end)}` : typed;
+  const typedCaret = caret ?? end;
+
+  // Commas that are neither ours nor groups of three, as in a pasted "1.259,59", are not guessed at.
+  const commasAreOurs = PLAIN.test(value) && (inserted === ',' || !inserted.includes(','));
+  const commasAreGroups = commasAreOurs || !text.includes(',') || GROUPED.test(bare(text));
+  const plain = ungrouped(text);
+  if (!commasAreGroups || !PLAIN.test(plain)) return { value: text, caret: typedCaret };
+
+  const shown = shownAmount(plain);
+  let place = 0;
+  for (let before = ungrouped(text.slice(0, typedCaret)).length; before > 0; place++) {
+    if (shown[place] !== ',') before--;
+  }
+  return { value: plain, caret: place };
+}
+
+export function withOtherSign(value: string): string {
+  return value.startsWith('-') ? value.slice(1) : `-${value}`;
+}
