@@ -12,7 +12,7 @@ export { Icon, RoundIcon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Column, Divider, Inline } from './Layout';
 export { MonthGrid } from './MonthGrid';
-export { MonthSwitcher } from './MonthSwitcher';
+export { MonthSwitcher, Pager } from './MonthSwitcher';
 export { Notice, type Action } from './Notice';
 export { ProgressBar } from './ProgressBar';
 export { Row } from './Row';

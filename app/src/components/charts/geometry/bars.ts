@@ -1,0 +1,44 @@
+export interface Span {
+  /** The index of its value. */
+  series: number;
+  from: number;
+  to: number;
+}
+
+/** Stacked, positive values pile up from zero and negative ones hang from it. Grouped, each starts at zero. */
+export function barSpans(values: readonly (number | null)[], grouped: boolean): Span[] {
+  const ends = { above: 0, below: 0 };
+  return values.flatMap((value, series) => {
+    if (!value || !Number.isFinite(value)) return [];
+    const side = value > 0 ? 'above' : 'below';
+    const from = grouped ? 0 : ends[side];
+    ends[side] = from + value;
+    return { series, from, to: from + value };
+  });
+}
+
+const WIDEST = 28;
+const FILLED_SHARE = 0.72;
+
+/** The width of each of `count` bars that stand side by side in a slot. */
+export function barWidth(slot: number, count: number): number {
+  return Math.max(0.75, Math.min(WIDEST, (slot * FILLED_SHARE) / count));
+}
+
+const CORNER = 3;
+
+/** A bar between two heights in pixels, at least one pixel tall, with its far end rounded if `capped`. */
+export function barPath(left: number, width: number, from: number, to: number, capped: boolean): string {
+  const direction = to <= from ? -1 : 1;
+  const length = Math.max(1, Math.abs(to - from));
+  const corner = capped ? Math.min(CORNER, width / 3, length) : 0;
+  const [x, y, side, bend, r, top] = [
+    left,
+    from,
+    direction * (length - corner),
+    direction * corner,
+    corner,
+    width - 2 * corner,
+  ].map((value) => Number(value.toFixed(2))) as [number, number, number, number, number, number];
+  return `M${x} ${y}v${side}q0 ${bend} ${r} ${bend}h${top}q${r} 0 ${r} ${-bend}v${-side}Z`;
+}
