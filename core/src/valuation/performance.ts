@@ -12,11 +12,11 @@ export interface Viewpoint {
   day: Day;
 }
 
-const isOpening = ({ transaction }: PositionStep) => transaction.type === 'buy' && transaction.opening === true;
+export const isOpening = ({ transaction }: PositionStep) => transaction.type === 'buy' && transaction.opening === true;
 
 const stepsThrough = (position: Position, day: Day) => position.steps.filter(({ date }) => date <= day);
 
-function tradeDateRate(rates: RateBook, from: string, into: string, date: Day): Dec | undefined {
+export function tradeDateRate(rates: RateBook, from: string, into: string, date: Day): Dec | undefined {
   const known = rates.rateOn(from, into, date);
   return known && !isStale(known.date, date) ? known.rate : undefined;
 }
