@@ -1,4 +1,4 @@
-import { monthsBetween, type Day } from '../dates';
+import { monthOf, monthsBetween, shiftMonth, yearOf, type Day, type Month } from '../dates';
 import { finishLine, MAX_GOAL_MONTHS, monthlyGrowth, MONTHS_PER_YEAR, monthsToGoal } from './recurrence';
 import { projectValues, type GoalPlan, type Wait } from './recurrence';
 
@@ -12,8 +12,8 @@ export function amountToGo({ current, target }: GoalPlan): number {
   return Math.max(0, target - current);
 }
 
-export function yearsAndMonths(months: number): { years: number; months: number } {
-  return { years: Math.floor(months / MONTHS_PER_YEAR), months: months % MONTHS_PER_YEAR };
+export function monthAfter(today: Day, months: number): Month {
+  return shiftMonth(monthOf(today), months);
 }
 
 export interface Milestone {
@@ -45,6 +45,16 @@ export function coastPointOf(plan: GoalPlan, today: Day, year: number): CoastPoi
   const line = finishLine(plan, horizon);
   const months = values.findIndex((value, month) => value * growth ** (horizon - month) >= line);
   return months < 0 ? { kind: 'yearTooSoon' } : { kind: 'found', months, amount: values[months]! };
+}
+
+const USUAL_COAST_YEARS = 10;
+
+/** The years that one can coast to, and of those the picked one or else ten years after the goal's. */
+export function coastYearsOf(plan: GoalPlan, today: Day, picked?: number): { years: number[]; year: number } {
+  const years = Array.from({ length: MAX_GOAL_MONTHS / MONTHS_PER_YEAR }, (_, ahead) => yearOf(today) + ahead);
+  const usual = yearOf(monthAfter(today, monthsToGoal(plan) ?? MAX_GOAL_MONTHS)) + USUAL_COAST_YEARS;
+  const year = picked !== undefined && years.includes(picked) ? picked : Math.min(usual, years[years.length - 1]!);
+  return { years, year };
 }
 
 export interface ProjectedPoint {

@@ -1,6 +1,6 @@
 import type * as yup from 'yup';
 import { LIMITS } from '../limits';
-import { currencyField, decimalField, idField, instantField, REQUIRED, shape } from './fields';
+import { currencyField, decimalField, idField, instantField, REQUIRED, shape, wholeNumberField } from './fields';
 
 export const RETURN_PCT_RANGE = { min: -20, max: 50 } as const;
 
@@ -12,6 +12,8 @@ export const goalSchema = shape({
   monthlyContribution: decimalField().required(REQUIRED),
   annualReturnPct: decimalField(RETURN_PCT_RANGE).required(REQUIRED),
   inflationPct: decimalField({ min: -20, max: 50 }),
+  /** The year by which growth alone should reach the target, once the user has picked one. */
+  coastYear: wholeNumberField(1900, 2999),
   updatedAt: instantField().required(REQUIRED),
 });
 export type Goal = yup.InferType<typeof goalSchema>;

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { chartHorizonOf, chartMonthsOf, coastPointOf, dateShiftOf, forecastOf, goalProgressPct } from '../../src';
 import { milestonesOf, monthlyNeeded, monthlyScaleOf, monthsToGoal, projectionAt, realReturnPct } from '../../src';
-import { remediesOf, targetForSpending, valueAfter } from '../../src';
+import { coastYearsOf, remediesOf, targetForSpending, valueAfter } from '../../src';
 import { large, simulated, small } from './plans';
 
 describe('the timeline', () => {
@@ -71,6 +71,11 @@ describe('milestones', () => {
     expect(coast.amount).toBe(valueAfter(large, coast.months));
     expect(coast.months + stoppingAfter(coast.months)).toBeLessThanOrEqual(horizon);
     expect(coast.months - 1 + stoppingAfter(coast.months - 1)).toBeGreaterThan(horizon);
+  });
+
+  test("its year is the picked one while that is still ahead, or else ten after the goal's", () => {
+    const years = [undefined, 2045, 2026].map((picked) => coastYearsOf(large, '2027-01-06', picked).year);
+    expect(years).toEqual([2050, 2045, 2050]);
   });
 
   test('it may be passed already, too late for the year, or without growth to coast on', () => {
