@@ -1,1 +1,2 @@
-export {};
+export * from './search';
+export * from './wellKnown';

@@ -1,0 +1,30 @@
+import { eventOfTyped, mergeDividendEvents, type DayRange, type DividendEvent } from '@fire/core';
+import { selectInBatches } from '../db/batches';
+import { readRecords } from '../records/read';
+import { FIRST_DAY, LAST_DAY } from './quotes';
+import { ownersSeenBy, sourceOf, type Viewer } from './viewer';
+
+/** The dividends whose ex-date or pay date is in the range. */
+export async function readDividends(viewer: Viewer, symbols: string[], range: Partial<DayRange>) {
+  const { db, userId } = viewer;
+  const { from = FIRST_DAY, to = LAST_DAY } = range;
+  // Earlier ex-dates are read too: the source that wins may not be the one that knows the pay date.
+  const rows = await selectInBatches(symbols, (batch) =>
+    db
+      .selectFrom('dividends')
+      .selectAll()
+      .where('ownerId', 'in', ownersSeenBy(userId))
+      .where('symbol', 'in', batch)
+      .where('exDate', '<=', to)
+      .execute(),
+  );
+  const stored = rows.map(({ ownerId, payDate, ...row }): DividendEvent => {
+    return { ...row, payDate: payDate ?? undefined, source: sourceOf(ownerId) };
+  });
+  const typed = viewer.typed
+    ? await readRecords(db, userId, { kind: 'typed-dividends', where: { field: 'symbol', values: symbols } })
+    : [];
+  return mergeDividendEvents([...stored, ...typed.map(eventOfTyped)])
+    .filter(({ exDate, payDate }) => [exDate, payDate].some((day) => day && day >= from && day <= to))
+    .map((event) => ({ ...event, amountPerShare: Number(event.amountPerShare) }));
+}

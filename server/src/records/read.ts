@@ -1,0 +1,94 @@
+import { applyChanges, KIND_NAMES, KINDS, NO_RECORDS, putChange } from '@fire/core';
+import type { ChangesPage, Kind, RangeQuery, RecordQuery, RecordSet, RecordTypes, StoredChange } from '@fire/core';
+import { sql } from 'kysely';
+import type { User } from '../auth/sessions';
+import { selectInBatches } from '../db/batches';
+import type { Database, RecordRow } from '../db/schema';
+
+export const PAGE_SIZE = 2000;
+
+const SYNCED_KINDS = KIND_NAMES.filter((kind) => !KINDS[kind].fetchedApart);
+
+function changeOf({ kind, id, revision, data }: Pick<RecordRow, 'kind' | 'id' | 'revision' | 'data'>): StoredChange {
+  return { kind, id, revision, record: data === null ? null : JSON.parse(data) } as StoredChange;
+}
+
+/** Every read starts here, and so is scoped to one user. */
+const rowsOf = (db: Database, userId: string) => db.selectFrom('records').where('userId', '=', userId);
+
+const changesOf = (db: Database, userId: string) => rowsOf(db, userId).select(['kind', 'id', 'revision', 'data']);
+
+/** The row or its tombstone. */
+export async function readRow(db: Database, userId: string, kind: Kind, id: string) {
+  const row = await changesOf(db, userId).where('kind', '=', kind).where('id', '=', id).executeTakeFirst();
+  return row && changeOf(row);
+}
+
+export async function readRecords<K extends Kind>(db: Database, userId: string, query: RecordQuery & { kind: K }) {
+  const { kind, where } = query;
+  const live = rowsOf(db, userId).select('data').where('kind', '=', kind).where('data', 'is not', null);
+  const rows = await (where
+    ? selectInBatches(where.values, (values) => live.where(where.field, 'in', values).execute())
+    : live.execute());
+  return rows.map(({ data }) => JSON.parse(data!) as RecordTypes[K]);
+}
+
+/** `known`, with the records that the queries find. */
+export async function readRecordSet(db: Database, userId: string, queries: RecordQuery[], known = NO_RECORDS) {
+  let records: RecordSet = known;
+  for (const query of queries) {
+    const found = await readRecords(db, userId, query);
+    records = applyChanges(
+      records,
+      found.map((record) => putChange(query.kind, record)),
+    );
+  }
+  return records;
+}
+
+/** Rows above the revision that the user had when the call began wait for the next call, so none is ever skipped. */
+export async function readChanges(db: Database, user: User, since: number, limit: number): Promise<ChangesPage> {
+  const rows = await changesOf(db, user.id)
+    .where('revision', '>', since)
+    .where('revision', '<=', user.revision)
+    // The concatenation keeps the planner on the index of revisions, which already has the order.
+    .where(sql<Kind>`kind || ''`, 'in', SYNCED_KINDS)
+    .orderBy('revision')
+    .limit(limit + 1)
+    .execute();
+  const changes = rows.slice(0, limit).map(changeOf);
+  const more = rows.length > limit;
+  return { epoch: user.epoch, changes, revision: more ? changes.at(-1)!.revision : user.revision, more };
+}
+
+export interface PageQuery extends RangeQuery {
+  after?: string;
+  limit: number;
+}
+
+/** In the order of ids. A range is a range of ids, which for snapshots are dates. */
+export async function readPage(db: Database, userId: string, kind: Kind, page: PageQuery) {
+  const { after, limit, from, to, lastOf, lead } = page;
+  const live = rowsOf(db, userId).where('kind', '=', kind).where('data', 'is not', null);
+  const lastId = sql<string>`max(id)`.as('id');
+
+  let chosen = to ? live.where('id', '<=', to) : live;
+  if (from) chosen = chosen.where('id', '>=', from);
+  if (lastOf) chosen = live.where('id', 'in', chosen.select(lastId).groupBy(sql`substr(id, 1, 7)`));
+  if (after) chosen = chosen.where('id', '>', after);
+
+  const columns = ['kind', 'id', 'revision', 'data'] as const;
+  const rows = await chosen
+    .select(columns)
+    .orderBy('id')
+    .limit(limit + 1)
+    .execute();
+  const leading =
+    lead && from && !after
+      ? await live.select(columns).where('id', '<', from).orderBy('id', 'desc').limit(1).execute()
+      : [];
+  return {
+    changes: [...leading, ...rows.slice(0, limit)].map(changeOf),
+    next: rows.length > limit ? rows[limit - 1]!.id : undefined,
+  };
+}

@@ -1,0 +1,89 @@
+import { ProblemError, transactionCountRefusal, type RecordChange, type StoredChange } from '@fire/core';
+import { batchesOf, selectInBatches } from '../db/batches';
+import type { Database, RecordRow } from '../db/schema';
+import { refuse } from '../http/errors';
+
+const CHANGING_COLUMNS = ['revision', 'data', 'symbol', 'accountId', 'categoryId', 'type'] as const;
+
+function rowOf(userId: string, { kind, id, revision, record }: StoredChange): RecordRow {
+  const indexed: { id?: string; symbol?: string; accountId?: string; categoryId?: string; type?: string } =
+    record ?? {};
+  const { symbol = null, accountId = null, categoryId = null, type = null } = indexed;
+  return { userId, kind, id, revision, data: record && JSON.stringify(record), symbol, accountId, categoryId, type };
+}
+
+/** A transaction in which nobody else, on any server, can write this user's rows. */
+export class LockedUser {
+  constructor(
+    /** Use only this while the lock is held: SQLite has one connection, and a query on any other handle waits for it. */
+    readonly trx: Database,
+    readonly userId: string,
+    private counters: { revision: number; transactionCount: number },
+  ) {}
+
+  get transactionCount(): number {
+    return this.counters.transactionCount;
+  }
+
+  /** Stores checked changes, at most one to a row, each under the user's next revision. */
+  async write(changes: readonly RecordChange[]): Promise<StoredChange[]> {
+    const transactionCount = this.transactionCount + (await this.transactionsGainedBy(changes));
+    const overLimit = transactionCountRefusal(transactionCount);
+    if (overLimit) throw new ProblemError(overLimit);
+
+    const stored = changes.map((change, index) => ({ ...change, revision: this.counters.revision + index + 1 }));
+    for (const batch of batchesOf(stored)) {
+      await this.trx
+        .insertInto('records')
+        .values(batch.map((change) => rowOf(this.userId, change)))
+        .onConflict((conflict) =>
+          conflict
+            .columns(['userId', 'kind', 'id'])
+            .doUpdateSet((eb) =>
+              Object.fromEntries(CHANGING_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
+            ),
+        )
+        .execute();
+    }
+    this.counters = { revision: this.counters.revision + stored.length, transactionCount };
+    await this.trx.updateTable('users').set(this.counters).where('id', '=', this.userId).execute();
+    return stored;
+  }
+
+  private async transactionsGainedBy(changes: readonly RecordChange[]): Promise<number> {
+    const transactions = changes.filter(({ kind }) => kind === 'transactions');
+    const replaced = await selectInBatches(
+      transactions.map(({ id }) => id),
+      (ids) =>
+        this.trx
+          .selectFrom('records')
+          .select('id')
+          .where('userId', '=', this.userId)
+          .where('kind', '=', 'transactions')
+          .where('id', 'in', ids)
+          .where('data', 'is not', null)
+          .execute(),
+    );
+    return transactions.filter(({ record }) => record).length - replaced.length;
+  }
+}
+
+/** Runs `work` in one transaction, which a throw undoes. Refuses if the user's data was deleted since `epoch`. */
+export function withUserLock<T>(
+  db: Database,
+  { id, epoch }: { id: string; epoch: number },
+  work: (locked: LockedUser) => Promise<T>,
+): Promise<T> {
+  return db.transaction().execute(async (trx) => {
+    // An update that changes nothing is the row lock that both databases have.
+    const counters = await trx
+      .updateTable('users')
+      .set({ epoch })
+      .where('id', '=', id)
+      .where('epoch', '=', epoch)
+      .returning(['revision', 'transactionCount'])
+      .executeTakeFirst();
+    if (!counters) throw refuse('dataDeleted');
+    return work(new LockedUser(trx, id, counters));
+  });
+}
