@@ -1,7 +1,10 @@
 import { fileURLToPath } from 'node:url';
 import { ProblemError } from '@fire/core';
 import { Command } from 'commander';
+import { addBackupCommands } from './commands/backups';
+import { addFeedbackCommands } from './commands/feedback';
 import { serve } from './commands/serve';
+import { addUserCommands } from './commands/user';
 import { addMarketCommands } from './imports/command';
 import { OperatorError } from './operatorError';
 
@@ -16,6 +19,9 @@ program
   .action(() => serve(WEB_ROOT));
 
 addMarketCommands(program);
+addBackupCommands(program);
+addFeedbackCommands(program);
+addUserCommands(program);
 
 /** Errors of the system and the databases carry a code, and their message names the cause. Any other is a bug. */
 const explainsItself = (error: unknown): error is Error =>

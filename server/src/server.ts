@@ -58,7 +58,12 @@ export async function buildServer(services: Services, options: ServerOptions): P
   app.setNotFoundHandler(() => Promise.reject(refuse('notFound')));
   acceptEmptyJson(app);
   await addProtections(app, settings);
-  await app.register(compress, { encodings: ['gzip'], threshold: 8192, globalDecompression: false });
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 8192,
+    customTypes: /^font\/ttf/,
+    globalDecompression: false,
+  });
 
   app.get('/health', (_request, reply) => reply.code(204).send());
   for (const path of ['/', '/app']) app.get(path, (_request, reply) => reply.redirect('/app/'));

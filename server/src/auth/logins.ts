@@ -9,11 +9,22 @@ import { startSession, type User } from './sessions';
 import { accountAllowance, addressAllowance, assertAllowed, countAttempt } from './throttle';
 import { forgetAttempts, throttledGuess } from './throttle';
 
-export function findLogin(db: Database, email: string) {
+function findLogin(db: Database, email: string) {
   return db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
 }
 
-export async function signUp(services: Services, { email, password }: Credentials, address: string) {
+/** Undefined if the e-mail already has a login. */
+export async function createLogin(db: Database, { email, password }: Credentials) {
+  const passwordHash = await hashPassword(password);
+  return db
+    .insertInto('users')
+    .values({ id: randomUUID(), email, passwordHash, epoch: 0, revision: 0, transactionCount: 0 })
+    .onConflict((conflict) => conflict.column('email').doNothing())
+    .returning(['id as userId', 'epoch'])
+    .executeTakeFirst();
+}
+
+export async function signUp(services: Services, credentials: Credentials, address: string): Promise<SignInAnswer> {
   const { db, now, settings } = services;
   if (!settings.signUpOpen) throw refuse('signUpClosed');
   const allowances = [addressAllowance(services, address)];
@@ -21,17 +32,8 @@ export async function signUp(services: Services, { email, password }: Credential
   const isLocal = isLoopback(address);
   await (isLocal ? assertAllowed(services, allowances) : countAttempt(services, allowances));
 
-  const login = { id: randomUUID(), email, passwordHash: await hashPassword(password) };
-  const answer = await db.transaction().execute(async (trx): Promise<SignInAnswer | undefined> => {
-    const user = await trx
-      .insertInto('users')
-      .values({ ...login, epoch: 0, revision: 0, transactionCount: 0 })
-      .onConflict((conflict) => conflict.column('email').doNothing())
-      .returning(['id as userId', 'epoch'])
-      .executeTakeFirst();
-    return user && { token: await startSession(trx, user.userId, now()), ...user };
-  });
-  if (answer) return answer;
+  const login = await createLogin(db, credentials);
+  if (login) return { token: await startSession(db, login.userId, now()), ...login };
   if (isLocal) await countAttempt(services, allowances);
   throw new ProblemError(fieldProblem('email', 'emailTaken'));
 }
