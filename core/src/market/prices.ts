@@ -46,30 +46,41 @@ export function winningQuotes<T extends Pick<Quote, 'date' | 'source'>>(quotes: 
     .filter((quote, index, sorted) => quote.date !== sorted[index - 1]?.date);
 }
 
+const seriesKey = (symbol: string, currency: string) => currency + symbol;
+
+function endOfRun(quotes: readonly Quote[], start: number): number {
+  const { symbol, currency } = quotes[start]!;
+  let end = start + 1;
+  for (let before = quotes[start]!; end < quotes.length; before = quotes[end++]!) {
+    const quote = quotes[end]!;
+    if (quote.symbol !== symbol || quote.currency !== currency || quote.date <= before.date) break;
+  }
+  return end;
+}
+
 /** Quotes from any mix of sources, looked up by symbol, currency and day. */
 export class PriceBook {
-  private readonly bySymbol = new Map<string, Map<string, readonly Quote[]>>();
+  private readonly bySeries = new Map<string, Quote[]>();
 
-  constructor(quotes: Iterable<Quote> = []) {
-    const lists = new Map<string, Quote[]>();
-    for (const quote of quotes) {
-      const list = lists.get(quote.symbol);
-      if (list) list.push(quote);
-      else lists.set(quote.symbol, [quote]);
-    }
-    for (const [symbol, list] of lists) {
-      const byCurrency = new Map<string, readonly Quote[]>();
-      for (const { currency } of list) {
-        if (byCurrency.has(currency)) continue;
-        byCurrency.set(currency, winningQuotes(list.filter((quote) => quote.currency === currency)));
+  constructor(quotes: readonly Quote[] = []) {
+    const unsettled = new Set<string>();
+    // Histories arrive as long runs of one symbol in date order, which are taken whole.
+    for (let start = 0, end = 0; start < quotes.length; start = end) {
+      end = endOfRun(quotes, start);
+      const key = seriesKey(quotes[start]!.symbol, quotes[start]!.currency);
+      const known = this.bySeries.get(key);
+      if (!known) this.bySeries.set(key, quotes.slice(start, end));
+      else {
+        for (let index = start; index < end; index++) known.push(quotes[index]!);
+        unsettled.add(key);
       }
-      this.bySymbol.set(symbol, byCurrency);
     }
+    for (const key of unsettled) this.bySeries.set(key, [...winningQuotes(this.bySeries.get(key)!)]);
   }
 
   /** Oldest first. A price in another currency is never among them. */
   series(symbol: string, currency: string): readonly Quote[] {
-    return this.bySymbol.get(symbol)?.get(currency) ?? [];
+    return this.bySeries.get(seriesKey(symbol, currency)) ?? [];
   }
 
   /** The newest quote on or before `day`. */

@@ -26,7 +26,7 @@ export class RateBook {
   private readonly quotes: PriceBook;
   private readonly answers = new Map<string, Rate | undefined>();
 
-  constructor(quotes: Iterable<Quote> = []) {
+  constructor(quotes: readonly Quote[] = []) {
     this.quotes = new PriceBook(quotes);
   }
 
