@@ -51,7 +51,15 @@ export async function createUser(serverUrl: string, options: Options = {}) {
     request,
     call,
     put,
-    list: async (kind: string) => (await call('GET', `/${kind}`)).items,
+    async list(kind: string) {
+      let page = await call('GET', `/${kind}`);
+      const items = [...page.items];
+      while (page.next) {
+        page = await call('GET', `/${kind}?after=${encodeURIComponent(page.next)}`);
+        items.push(...page.items);
+      }
+      return items;
+    },
     addAccount: (account = {}) => put('accounts', { name: 'Brokerage', currency: 'USD', ...account }),
     addTransaction: (transaction) => put('transactions', { date: utcToday(), ...transaction }),
     /** A price, or under a symbol such as USD/KRW, a rate. */
