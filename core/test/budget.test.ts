@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { budgetMonthOf, categoriesOfKind, categoryNameRefusal, DEFAULT_CATEGORIES, entriesByMonth } from '../src';
-import { hasSeededName, signedEntryAmount, spendingStatsOf, type BudgetCategory, type BudgetEntry } from '../src';
+import { seededNameOf, signedEntryAmount, spendingStatsOf, type BudgetCategory, type BudgetEntry } from '../src';
 
 let made = 0;
 const spent = (date: string, amount: number | string, overrides: Partial<BudgetEntry> = {}): BudgetEntry => ({
@@ -132,8 +132,12 @@ describe('categories', () => {
   const food = DEFAULT_CATEGORIES[0]!;
   const own = (id: string, name: string): BudgetCategory => ({ id, name, kind: 'expense', isDefault: false });
 
-  test('a name counts as seeded until it is changed', () => {
-    expect([food, { ...food, name: 'Groceries' }, own('a', 'Food')].map(hasSeededName)).toEqual([true, false, false]);
+  test('a seeded category is known by its id, not its name', () => {
+    expect([food, { ...food, name: 'Groceries' }, own('a', 'Food')].map(seededNameOf)).toEqual([
+      'Food',
+      'Food',
+      undefined,
+    ]);
   });
 
   test("the seeded ones come first, then the user's by name", () => {

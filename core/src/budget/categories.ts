@@ -1,11 +1,11 @@
 import { compareText } from '../collections';
 import { fieldProblem, type Problem } from '../problems';
 import { nameKey } from '../records/account';
-import { DEFAULT_CATEGORIES, type BudgetCategory, type BudgetKind } from '../records/budget';
+import { DEFAULT_CATEGORIES, type BudgetCategory, type BudgetKind, type SeededName } from '../records/budget';
 
-/** Whether the name is still the seeded English one, which the app shows in the user's language. */
-export function hasSeededName({ id, name }: BudgetCategory): boolean {
-  return DEFAULT_CATEGORIES.some((seeded) => seeded.id === id && seeded.name === name);
+/** The English name that the category was seeded with, whatever it is called now. */
+export function seededNameOf({ id }: BudgetCategory): SeededName | undefined {
+  return DEFAULT_CATEGORIES.find((seeded) => seeded.id === id)?.name;
 }
 
 function seededRank({ id }: BudgetCategory): number {

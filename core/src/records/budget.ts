@@ -26,11 +26,18 @@ export const budgetEntrySchema = shape({
 });
 export type BudgetEntry = yup.InferType<typeof budgetEntrySchema>;
 
-const seeded = (kind: BudgetKind, names: string[]): BudgetCategory[] =>
-  names.map((name) => ({ id: `default-${name.toLowerCase().replace(' ', '-')}`, name, kind, isDefault: true }));
+const SEEDED_NAMES = {
+  expense: ['Food', 'Housing', 'Transport', 'Utilities', 'Health', 'Shopping', 'Leisure', 'Other expense'],
+  income: ['Salary', 'Bonus', 'Investments', 'Other income'],
+} as const;
+export type SeededName = (typeof SEEDED_NAMES)[BudgetKind][number];
 
 /** Ids are fixed, so the device and the server seed the same rows. */
-export const DEFAULT_CATEGORIES: readonly BudgetCategory[] = [
-  ...seeded('expense', ['Food', 'Housing', 'Transport', 'Utilities', 'Health', 'Shopping', 'Leisure', 'Other expense']),
-  ...seeded('income', ['Salary', 'Bonus', 'Investments', 'Other income']),
-];
+export const DEFAULT_CATEGORIES: readonly (BudgetCategory & { name: SeededName })[] = BUDGET_KINDS.flatMap((kind) =>
+  SEEDED_NAMES[kind].map((name) => ({
+    id: `default-${name.toLowerCase().replace(' ', '-')}`,
+    name,
+    kind,
+    isDefault: true,
+  })),
+);

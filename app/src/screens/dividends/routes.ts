@@ -1,7 +1,7 @@
 import type { EditorParams, ScreenEntry } from '../../navigation/types';
 
 export type DividendsRoutes = {
-  DividendCalendar: undefined;
+  DividendCalendar: { date?: string } | undefined;
   DividendEditor: EditorParams<{ symbol?: string; date?: string }>;
 };
 

@@ -1,0 +1,37 @@
+import type { DatedDividend } from '@fire/core';
+import { useTranslation } from 'react-i18next';
+import { Inline, Row, Text } from '../../components/common';
+import { useFormat } from '../../hooks/useFormat';
+import { DateMark } from './DateMark';
+
+export const dividendKey = ({ event, kind }: DatedDividend) =>
+  [event.symbol, event.currency, event.exDate, kind].join('@');
+
+interface DividendRowProps {
+  dividend: DatedDividend;
+  onPress?: () => void;
+}
+
+export function DividendRow({ dividend: { event, shares, perShare, amount, date, kind }, onPress }: DividendRowProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const figures = { shares: format.quantity(shares), perShare: format.price(perShare, event.currency) };
+  return (
+    <Row
+      testID="dividend"
+      title={event.symbol}
+      subtitle={shares.isZero() ? t('dividends.noShares', figures) : t('dividends.sharesTimesAmount', figures)}
+      value={format.money(amount, event.currency)}
+      subvalue={event.currency}
+      chevron={!!onPress}
+      onPress={onPress}
+    >
+      <Inline>
+        <DateMark kind={kind} />
+        <Text variant="small" color="textSecondary" style={{ flex: 1 }}>
+          {`${t(`dividends.${kind}`)} · ${format.day(date)}`}
+        </Text>
+      </Inline>
+    </Row>
+  );
+}
