@@ -23,7 +23,7 @@ export function ConfirmDialog({ question, onAnswer }: { question: Question; onAn
   const { title, message, confirmLabel, cancelLabel = t('common.cancel'), destructive, alternative } = question;
   const dialog = (
     <View aria-modal={Platform.OS === 'ios' || undefined} style={[StyleSheet.absoluteFill, styles.scrim]}>
-      <ScrollView style={styles.dialog} contentContainerStyle={styles.content}>
+      <ScrollView tabIndex={0} style={styles.dialog} contentContainerStyle={styles.content}>
         <Text heading variant="section">
           {title}
         </Text>
@@ -66,6 +66,8 @@ const useStyles = themedStyles((colors) => ({
     flexGrow: 0,
     width: '100%',
     maxWidth: 400,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
     boxShadow: shadow.floating,

@@ -36,29 +36,31 @@ export function Row(props: RowProps) {
   const content = (
     <>
       {icon && <RoundIcon name={icon} color={props.iconColor} tint={props.iconTint} />}
-      <View style={styles.words}>
-        <Text variant="strong" color={props.titleColor} numberOfLines={3}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="small" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.words}>
+          <Text variant="strong" color={props.titleColor} numberOfLines={3}>
+            {title}
           </Text>
-        )}
-        {props.children}
-      </View>
-      {(value != null || subvalue != null) && (
-        <View style={styles.values}>
-          {typeof value === 'string' ? <FitText variant="strong">{value}</FitText> : value}
-          {typeof subvalue === 'string' ? (
-            <FitText variant="small" color="textSecondary">
-              {subvalue}
-            </FitText>
-          ) : (
-            subvalue
+          {!!subtitle && (
+            <Text variant="small" color="textSecondary">
+              {subtitle}
+            </Text>
           )}
+          {props.children}
         </View>
-      )}
+        {(value != null || subvalue != null) && (
+          <View style={styles.values}>
+            {typeof value === 'string' ? <FitText variant="strong">{value}</FitText> : value}
+            {typeof subvalue === 'string' ? (
+              <FitText variant="small" color="textSecondary">
+                {subvalue}
+              </FitText>
+            ) : (
+              subvalue
+            )}
+          </View>
+        )}
+      </View>
       {props.chevron && <Icon name="chevron-forward" size={18} />}
       {expanded !== undefined && <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} />}
     </>
@@ -86,8 +88,10 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12, minHeight: 56 },
   padded: { paddingHorizontal: space.md },
   beside: { flex: 1, paddingRight: space.xs },
-  words: { flex: 1, gap: 2 },
-  values: { alignItems: 'flex-end', gap: 2, maxWidth: '50%' },
+  // A value too long to stand beside the words moves under them.
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2 },
+  values: { alignItems: 'flex-end', gap: 2, maxWidth: '100%', marginLeft: 'auto' },
   pair: { flexDirection: 'row', alignItems: 'center' },
   pairPadded: { paddingRight: space.xs },
 });

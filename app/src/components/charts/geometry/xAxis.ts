@@ -21,7 +21,7 @@ export function xAt<A extends Axis>(axis: A, position: number): XOf<A> {
 }
 
 export const LABEL_SIZE = 11;
-const LABEL_GAP = 14;
+const LABEL_GAP = 8;
 const MOST_LABELS = 12;
 
 /** Errs on the wide side of Inter's widths, and of a Korean font's. */
