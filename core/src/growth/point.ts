@@ -31,16 +31,9 @@ function conversionOf({ currency, date }: Valuation, into: string, own: RateBook
   return rate && { rate: rate.rate, atLatestRate: !ofItsDay };
 }
 
-const ownRatesOf = ({ quotes }: Valuation) => new RateBook(quotes.filter(({ symbol }) => ratePairOf(symbol)));
-
-/** Whether showing the snapshot in `baseCurrency` takes a rate that it did not keep. */
-export function needsRateHistory(snapshot: Valuation, baseCurrency: string): boolean {
-  return snapshot.currency !== baseCurrency && !ownRatesOf(snapshot).rateOn(snapshot.currency, baseCurrency, LATEST);
-}
-
 /** Converts at the snapshot's own rate, else at its date's, else at the latest. Undefined with no rate at all. */
 export function pointOfSnapshot(snapshot: Valuation, baseCurrency: string, rates: RateBook): GrowthPoint | undefined {
-  const ownRates = ownRatesOf(snapshot);
+  const ownRates = new RateBook(snapshot.quotes.filter(({ symbol }) => ratePairOf(symbol)));
   const conversion = conversionOf(snapshot, baseCurrency, ownRates, rates);
   if (!conversion) return undefined;
   let ownPrices: PriceBook | undefined;

@@ -19,22 +19,23 @@ export interface ValueSeries {
   atCost: string[];
 }
 
+const AFTER_EVERY_DAY = '9999';
+
 /** Calls `visit` with each date-sorted item that is the latest on some days, and those days' indexes. */
 function sweep<T extends { date: Day }>(
   items: readonly T[],
   days: readonly Day[],
   visit: (item: T, start: number, end: number) => void,
 ) {
+  let next = countThrough(items, days[0] ?? '');
   let start = 0;
-  for (let index = Math.max(0, countThrough(items, days[0] ?? '') - 1); index < items.length; index++) {
-    const item = items[index]!;
-    const next = items[index + 1]?.date;
-    while (start < days.length && days[start]! < item.date) start++;
+  while (start < days.length) {
+    const until = items[next]?.date ?? AFTER_EVERY_DAY;
     let end = start;
-    while (end < days.length && (next === undefined || days[end]! < next)) end++;
-    if (end > start) visit(item, start, end);
-    if (end === days.length) return;
+    while (end < days.length && days[end]! < until) end++;
+    if (next > 0 && end > start) visit(items[next - 1]!, start, end);
     start = end;
+    next++;
   }
 }
 
@@ -51,11 +52,16 @@ function pricesOver(quotes: readonly Quote[], splits: SplitHistory | undefined, 
     if (!factors.has(eras)) factors.set(eras, perShareOn(day, 1, givenAsOf, history).toNumber());
     return factors.get(eras)!;
   };
-  sweep(quotes, days, ({ price, adjustedThrough }, start, end) => {
-    for (let index = start; index < end; index++) {
-      prices[index] = Number(price) * (splits ? splitFactor(splits, days[index]!, adjustedThrough) : 1);
-    }
-  });
+  let known = countThrough(quotes, days[0] ?? '');
+  for (let index = 0; index < days.length; index++) {
+    const day = days[index]!;
+    // Most days have a close of their own, and testing texts for equality is much cheaper than ordering them.
+    if (quotes[known]?.date === day) known++;
+    else while (known < quotes.length && quotes[known]!.date <= day) known++;
+    if (known === 0) continue;
+    const { price, adjustedThrough } = quotes[known - 1]!;
+    prices[index] = Number(price) * (splits ? splitFactor(splits, day, adjustedThrough) : 1);
+  }
   return prices;
 }
 
