@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Column, Screen, Text } from '../../components/common';
+import { useFormat } from '../../hooks/useFormat';
+import { useMarketStatus } from '../../hooks/useMarket';
+import { useProfile } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import { UpcomingDividends } from '../dividends/UpcomingDividends';
+import { FirstSteps } from './FirstSteps';
+import { NetWorthCard } from './NetWorthCard';
+import { QuickActions } from './QuickActions';
+
+function Greeting() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = useProfile()?.displayName ?? '';
+  const today = useToday();
+  return (
+    <Column gap="xs">
+      <Text heading aria-level={1} variant="title" color="onBrand">
+        {t('home.greeting', { name })}
+      </Text>
+      <Text variant="small" color="onBrandMuted">
+        {format.dayLong(today)}
+      </Text>
+    </Column>
+  );
+}
+
+export function HomeScreen() {
+  const { refresh } = useMarketStatus();
+  return (
+    <Screen band={<Greeting />} onRefresh={refresh}>
+      <NetWorthCard />
+      <FirstSteps />
+      <QuickActions />
+      <UpcomingDividends />
+    </Screen>
+  );
+}

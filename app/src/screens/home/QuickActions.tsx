@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Inline, RoundIcon, Text, Touchable } from '../../components/common';
+import { seriesColor, space } from '../../constants/theme';
+import { useColors } from '../../hooks/useTheme';
+import { useAppNavigation } from '../../navigation/hooks';
+
+const ACTIONS = [
+  { name: 'trade', icon: 'add', opens: 'TransactionEditor' },
+  { name: 'prices', icon: 'pricetag-outline', opens: 'UpdatePrices' },
+  { name: 'expense', icon: 'receipt-outline', opens: 'EntryEditor' },
+  { name: 'growth', icon: 'trending-up', opens: 'Growth' },
+] as const;
+
+const TWO_ROWS_FROM_TEXT_SCALE = 1.4;
+
+export function QuickActions() {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const colors = useColors();
+  const width = useWindowDimensions().fontScale < TWO_ROWS_FROM_TEXT_SCALE ? '25%' : '50%';
+  return (
+    <Inline gap="none" align="flex-start" wrap>
+      {ACTIONS.map(({ name, icon, opens }, index) => (
+        <Touchable key={name} onPress={() => navigate(opens)} style={[styles.action, { width }]}>
+          <RoundIcon name={icon} tint={seriesColor(colors, index)} size={52} />
+          <Text variant="caption" align="center">
+            {t(`home.quick.${name}`)}
+          </Text>
+        </Touchable>
+      ))}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ action: { alignItems: 'center', gap: space.sm, paddingVertical: space.xs } });
