@@ -1,1 +1,16 @@
-export {};
+export { likeliestHeader, MARKET_COLUMNS, TRANSACTION_COLUMNS } from './columnNames';
+export type { MarketField, TransactionField } from './columnNames';
+export type { ReadingContext, TransactionContext } from './context';
+export * from './csv';
+export { NO_COLUMN, type ColumnReport } from './layout';
+export * from './marketPlan';
+export { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, ROW_ORDERS } from './questions';
+export { blockedBy, isSet, literalChoices, parseAnswers, QuestionError, rowsRefusal } from './questions';
+export type { Answers, Choice, Question, RowProblem } from './questions';
+export type * from './reports';
+export { disagreementOf, type Series } from './series';
+export { HEAD_ROWS, type Cell, type Row, type Table } from './table';
+export * from './transactionPlan';
+export * from './transactionsCsv';
+export { TYPE_MEANINGS, type TypeMeaning, type TypeWord } from './typeWords';
+export * from './undo';

@@ -1,0 +1,140 @@
+import type { Day } from '../dates';
+import { likelyAssetClass, normaliseSymbol, type SecurityClass } from '../market/symbols';
+import { problem, ProblemError } from '../problems';
+import type { Account } from '../records/account';
+import { parseRecord } from '../records/kinds';
+import type { Transaction } from '../records/transaction';
+import { AccountBook, type AccountCells } from './accountBook';
+import { cellError, type CellReader } from './cellReader';
+import type { TransactionField } from './columnNames';
+import type { TransactionContext } from './context';
+import { columnQuestion } from './layout';
+import { currencyOfUnit } from './numberCells';
+import { currencyQuestion, isSet } from './questions';
+import { figuresOf, type Figures } from './rowFigures';
+import { SymbolBook, type KnownSymbol } from './symbolCells';
+import type { Row } from './table';
+import { assetClassOfWord, isOptionContract, TypeWords } from './typeWords';
+
+/** A row as far as it can be read alone. A split may still lack its ratio, and a cash move its currency. */
+export interface Draft {
+  row: Row;
+  account?: Account;
+  fields: Partial<Omit<Figures, 'type'>> & {
+    type: Transaction['type'];
+    date: Day;
+    symbol?: string;
+    assetClass?: SecurityClass;
+    currency?: string;
+    ratio?: string;
+    note?: string;
+    settlesCash?: boolean;
+    opening?: boolean;
+  };
+}
+
+export interface Candidate {
+  row: Row;
+  account?: Account;
+  transaction: Transaction;
+}
+
+export class RowReader {
+  readonly accounts: AccountBook;
+  readonly words: TypeWords;
+  private readonly symbols: SymbolBook;
+
+  constructor(
+    readonly cells: CellReader<TransactionField>,
+    private readonly context: TransactionContext,
+  ) {
+    this.accounts = new AccountBook(context);
+    this.words = new TypeWords(context.answers);
+    this.symbols = new SymbolBook(context.directory, context.answers, context.records);
+  }
+
+  /** Undefined where the user chose to leave out rows of its type. Throws a ProblemError. */
+  draftOf(row: Row): Draft | undefined {
+    const { cells } = this;
+    cells.refuseExtraCells(row);
+    const { word, meaning, answered } = this.words.read(cells.cell(row, 'type'));
+    if (meaning === 'skip') return undefined;
+    const date = cells.day(row, 'date');
+    if (!date) throw cellError('date', 'required');
+    const note = cells.text(row, 'note');
+    const currency = this.statedCurrency(row);
+    if (meaning === 'split') {
+      const symbol = this.symbolOf(row, { currency });
+      return { row, fields: { type: meaning, date, symbol, ratio: cells.text(row, 'ratio'), note } };
+    }
+
+    const { unit, ...figures } = figuresOf(cells, row, meaning);
+    const fields = { ...figures, date, note, unit, currency: currency ?? (unit === '$' ? undefined : unit) };
+    if (figures.type === 'deposit' || figures.type === 'withdraw') {
+      const written = cells.text(row, 'symbol');
+      const symbol = written && !/^(\$?cash|현금|KRW$|USD$)/i.test(written) ? written : undefined;
+      // Interest, fees and taxes have no type of their own, so the note keeps what the row was.
+      const told = answered ? { note: [word, symbol, note].filter(Boolean).join(' · ') } : { symbol };
+      return { row, account: this.accountOf(row), fields: { ...fields, ...told } };
+    }
+
+    const opening = meaning === 'opening' || cells.flag(row, 'opening');
+    const settlesCash = cells.flag(row, 'settlesCash') ?? (!opening && isSet(this.context.answers.settlesCash));
+    const security = this.securityOf(row, fields.currency, unit);
+    if (!figures.price && !cells.has('price')) throw columnQuestion(cells.layout, 'price');
+    return { row, account: this.accountOf(row), fields: { ...fields, ...security, opening, settlesCash } };
+  }
+
+  candidateOf({ row, account, fields: { unit, ...fields } }: Draft, createdAt: string): Candidate {
+    const input = { ...fields, id: this.context.newId(), accountId: account?.id, createdAt };
+    return { row, account, transaction: parseRecord('transactions', input, this.context) };
+  }
+
+  accountCells(row: Row): AccountCells {
+    return { name: this.cells.text(row, 'account'), id: this.cells.text(row, 'accountId') };
+  }
+
+  private accountOf(row: Row): Account {
+    return this.accounts.resolve({
+      ...this.accountCells(row),
+      type: this.cells.text(row, 'accountType'),
+      currency: this.cells.text(row, 'accountCurrency'),
+      countsTowardGoal: this.cells.flag(row, 'countsTowardGoal'),
+    });
+  }
+
+  private statedCurrency(row: Row): string | undefined {
+    const written = this.cells.text(row, 'currency')?.normalize('NFKC').toUpperCase();
+    return written === '$' ? 'USD' : written && (currencyOfUnit(written) ?? written);
+  }
+
+  private symbolOf(row: Row, stated: Partial<KnownSymbol>): string {
+    const [written, name] = [this.cells.text(row, 'symbol'), this.cells.text(row, 'name')];
+    if (written && isOptionContract(written)) throw new ProblemError(problem('optionsNotSupported'));
+    // Only our own export has account ids, and its symbols mean just what they say.
+    if (written) return this.cells.has('accountId') ? normaliseSymbol(written) : this.symbols.resolve(written, stated);
+    if (name) return this.symbols.named(name, stated);
+    throw this.cells.has('symbol') ? cellError('symbol', 'required') : columnQuestion(this.cells.layout, 'symbol');
+  }
+
+  private securityOf(row: Row, statedCurrency: string | undefined, unit: string | undefined) {
+    const { answers } = this.context;
+    const word = assetClassOfWord(this.cells.cell(row, 'assetClass'));
+    const statedClass = word === 'cash' ? undefined : word;
+    const symbol = this.symbolOf(row, { currency: statedCurrency, assetClass: statedClass });
+    const option = `currency.${symbol}`;
+    const currency =
+      statedCurrency ??
+      this.symbols.currencyOf(symbol) ??
+      answers[option]?.toUpperCase() ??
+      answers.currency ??
+      (unit === '$' && /^[A-Z]{1,5}$/.test(symbol) ? 'USD' : undefined);
+    if (!currency) throw currencyQuestion(option, symbol);
+    if (unit === '$' && !statedCurrency && !currency.endsWith('D')) {
+      throw new ProblemError(problem('currencyContradicted', { symbol, currency, given: unit }));
+    }
+    const known = this.symbols.get(symbol);
+    const knownClass = known?.currency === currency ? known.assetClass : undefined;
+    return { symbol, currency, assetClass: statedClass ?? knownClass ?? likelyAssetClass(symbol, currency) };
+  }
+}
