@@ -4,6 +4,7 @@ export const FILE_MESSAGES = {
   fileUnpacksTooLarge: 'The workbook unpacks to more than the limit of {{megabytes}} MB.',
   fileNotATable: 'This is not a CSV, TSV or xlsx file. Save it as one of those and try again.',
   fileNotOpened: 'The file cannot be opened on this device.',
+  fileNotSaved: 'The file cannot be saved or shared on this device.',
   workbookUnreadable: 'This workbook cannot be read. Save it again as xlsx or CSV.',
   quoteNotClosed: 'Row {{row}} opens a quotation mark that is never closed.',
   rowTooLong: 'Row {{row}} is too long to be a row of a table. Look for a quotation mark that is never closed.',

@@ -28,6 +28,11 @@ export async function findInstruments(db: Database, userId: string, symbols: Ite
   return new Map(mergeInstruments(wellKnown, instrumentsOf(rows)).map((found) => [found.symbol, found]));
 }
 
+/** Every symbol that the built-in and imported directories know, for a file that may name any of them. */
+export async function wholeDirectory(db: Database, userId: string): Promise<Instrument[]> {
+  return mergeInstruments(WELL_KNOWN_INSTRUMENTS, instrumentsOf(await directoryOf(db, userId).execute()));
+}
+
 export async function searchDirectory({ db, userId, typed }: Viewer, text: string, limit: number) {
   // Search words hold only letters and digits, so none needs escaping in a pattern.
   const words = searchWordsOf(text);
