@@ -85,7 +85,15 @@ export function chartHorizonOf(wait: Wait): number {
 }
 
 /** From 0 to a horizon of whole years, in a step that divides a year and keeps the points few. */
-export function chartMonthsOf(horizon: number): number[] {
-  const step = [1, 2, 3, 6].find((months) => horizon / months <= 72) ?? MONTHS_PER_YEAR;
+export function chartMonthsOf(horizon: number, mostPoints = 72): number[] {
+  const step = [1, 2, 3, 6].find((months) => horizon / months <= mostPoints) ?? MONTHS_PER_YEAR;
   return Array.from({ length: Math.floor(horizon / step) + 1 }, (_, index) => index * step);
+}
+
+const PATH_POINTS = 36;
+
+/** The projection until it meets the target, or else until the horizon. */
+export function pathToGoal(plan: GoalPlan, horizon: number): { month: number; value: number }[] {
+  const end = monthsToGoal(plan, horizon) ?? horizon;
+  return projectionAt(plan, [...chartMonthsOf(horizon, PATH_POINTS).filter((month) => month < end), end]);
 }

@@ -26,3 +26,6 @@ export const spendingSchema = shape({
   monthlySpending: decimalField({ aboveZero: true }).required(REQUIRED),
   withdrawalPct: decimalField({ min: 0.5, max: 20 }).required(REQUIRED),
 });
+
+/** What the forecast lets the user try without saving. */
+export const forecastTrialSchema = goalSchema.pick(['monthlyContribution', 'annualReturnPct']);

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { chartHorizonOf, chartMonthsOf, coastPointOf, dateShiftOf, forecastOf, goalProgressPct } from '../../src';
 import { milestonesOf, monthlyNeeded, monthlyScaleOf, monthsToGoal, projectionAt, realReturnPct } from '../../src';
-import { coastYearsOf, remediesOf, targetForSpending, valueAfter } from '../../src';
+import { coastYearsOf, pathToGoal, remediesOf, targetForSpending, valueAfter } from '../../src';
 import { large, simulated, small } from './plans';
 
 describe('the timeline', () => {
@@ -46,6 +46,10 @@ describe('the timeline', () => {
     expect(today).toEqual({ month: 0, value: 100_000, putIn: 100_000, growth: 0 });
     expect(inAYear.putIn).toBe(220_000);
     expect(inAYear.growth).toBeCloseTo(10_802.97, 2);
+  });
+
+  test('a path ends at the goal, or at the horizon before it', () => {
+    expect([84, 48].map((horizon) => pathToGoal(small, horizon).at(-1)!.month)).toEqual([70, 48]);
   });
 
   test.each([undefined, 0, 1, 70, 159, 700, 1200])('the chart of a wait of %s months holds the goal', (wait) => {

@@ -1,4 +1,7 @@
 import type { EditorParams, ScreenEntry } from '../../navigation/types';
+import { ForecastScreen } from './ForecastScreen';
+import { GoalEditorScreen } from './GoalEditorScreen';
+import { GoalScreen } from './GoalScreen';
 
 export type GoalRoutes = {
   Goal: undefined;
@@ -6,4 +9,8 @@ export type GoalRoutes = {
   Forecast: undefined;
 };
 
-export const goalScreens: ScreenEntry[] = [];
+export const goalScreens: ScreenEntry[] = [
+  { kind: 'page', name: 'Goal', component: GoalScreen, title: 'goal.title' },
+  { kind: 'editor', name: 'GoalEditor', component: GoalEditorScreen, title: 'goal.editor.title' },
+  { kind: 'page', name: 'Forecast', component: ForecastScreen, title: 'goal.forecast.title' },
+];

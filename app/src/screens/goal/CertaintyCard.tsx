@@ -1,0 +1,74 @@
+import { SIMULATED_PATHS, USUAL_VOLATILITY_PCT, VOLATILITY_SCALE, type Simulation } from '@fire/core';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Card, Column, Divider, Row, SectionTitle, Slider, Text } from '../../components/common';
+import { useFormat } from '../../hooks/useFormat';
+import { NO_VALUE } from '../../utils/numberFormat';
+import { useGoalWords } from './useGoalWords';
+
+const OUTCOMES = ['earlier', 'middle', 'later'] as const;
+
+interface CertaintyCardProps {
+  simulation: Simulation | undefined;
+  running: boolean;
+  onVolatility: (pct: number) => void;
+}
+
+export function CertaintyCard({ simulation, running, onVolatility }: CertaintyCardProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const words = useGoalWords();
+  return (
+    <>
+      <SectionTitle title={t('goal.certainty.title')} />
+      <Card testID="goal-certainty">
+        <Badge tone="info" icon="shuffle" label={t('goal.certainty.badge')} />
+        <Text variant="small" color="textSecondary">
+          {t('goal.certainty.about', { paths: format.number(SIMULATED_PATHS) })}
+        </Text>
+        <Column gap="none" aria-busy={running}>
+          {OUTCOMES.map((outcome) => (
+            <Row
+              key={outcome}
+              bare
+              testID={`goal-${outcome}`}
+              title={t(`goal.certainty.${outcome}`)}
+              subtitle={t(`goal.certainty.${outcome}Share`)}
+              value={simulation ? words.date(simulation[outcome]) : NO_VALUE}
+              subvalue={words.within(simulation?.[outcome])}
+            />
+          ))}
+        </Column>
+        <Divider />
+        <VolatilitySlider onChange={onVolatility} />
+        <Text variant="caption" color="textSecondary">
+          {t('goal.certainty.caveat')}
+        </Text>
+      </Card>
+    </>
+  );
+}
+
+/** Keeps its own value, so that the thumb never waits for the screen. */
+function VolatilitySlider({ onChange }: { onChange: (pct: number) => void }) {
+  const { t } = useTranslation();
+  const words = useGoalWords();
+  const [pct, setPct] = useState<number>(USUAL_VOLATILITY_PCT);
+  return (
+    <Column gap="none">
+      <Slider
+        label={t('goal.certainty.volatility')}
+        {...VOLATILITY_SCALE}
+        value={pct}
+        valueText={words.pct(pct)}
+        onChange={(value) => {
+          setPct(value);
+          onChange(value);
+        }}
+      />
+      <Text variant="caption" color="textSecondary">
+        {t('goal.certainty.volatilityHint')}
+      </Text>
+    </Column>
+  );
+}
