@@ -5,6 +5,7 @@ import { loginRoutes, signInRoutes } from './auth/routes';
 import { requireSignIn } from './auth/sessions';
 import { exportRoutes } from './exports/routes';
 import { answerError, refuse } from './http/errors';
+import { requirePlainInput } from './http/input';
 import { logAnswer, loggerOptions, type LogStream } from './http/logging';
 import { addProtections } from './http/protections';
 import { webApp } from './http/webApp';
@@ -53,6 +54,7 @@ export async function buildServer(services: Services, options: ServerOptions): P
     frameworkErrors: answerError,
   });
   if (options.onRoute) app.addHook('onRoute', options.onRoute);
+  app.addHook('preValidation', requirePlainInput);
   app.addHook('onResponse', logAnswer);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(refuse('notFound')));

@@ -2,7 +2,7 @@ import staticFiles from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
 import { refuse } from './errors';
 
-const FILE_ADDRESS = /\.(js|css|map|json|png|ico|svg|ttf|otf|woff2?)(\?|$)/;
+const FILE_ADDRESS = /^[^?]*\.(js|css|map|json|png|ico|svg|ttf|otf|woff2?)(\?|$)/;
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
 /** The exported web app. An address that names no file is one of the app's own screens. */

@@ -1,7 +1,7 @@
 import { searchTextOf, type Instrument } from '@fire/core';
 import { sql } from 'kysely';
-import { batchesOf } from '../db/batches';
 import type { CloseRow, Database, DividendRow, Series } from '../db/schema';
+import { upsert } from '../db/upsert';
 
 /* Each of these takes a transaction, and rows with no repeat of a date or symbol among them. */
 
@@ -30,60 +30,24 @@ export async function deleteCloses(trx: Database, series: Series): Promise<void>
 
 /** Adds closes of any number of series, overwriting those of the same dates. */
 export async function storeCloses(trx: Database, closes: readonly CloseRow[]): Promise<void> {
-  for (const batch of batchesOf(closes)) {
-    const series = new Map(
-      batch.map(({ ownerId, symbol, currency }) => [`${ownerId}@${symbol}@${currency}`, { ownerId, symbol, currency }]),
-    );
-    await trx
-      .insertInto('series')
-      .values([...series.values()])
-      .onConflict((conflict) => conflict.doNothing())
-      .execute();
-    await trx
-      .insertInto('closes')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict.columns([...SERIES_KEY, 'date']).doUpdateSet(({ ref }) => ({
-          close: ref('excluded.close'),
-          adjustedThrough: ref('excluded.adjustedThrough'),
-        })),
-      )
-      .execute();
+  const series = new Map<string, Series>();
+  for (const { ownerId, symbol, currency } of closes) {
+    series.set(`${ownerId}@${symbol}@${currency}`, { ownerId, symbol, currency });
   }
+  await upsert(trx, 'series', SERIES_KEY, series.values());
+  await upsert(trx, 'closes', [...SERIES_KEY, 'date'], closes);
 }
 
 /** Merges by ex-date, and keeps a known pay date. */
-export async function storeDividends(trx: Database, dividends: readonly DividendRow[]): Promise<void> {
-  for (const batch of batchesOf(dividends)) {
-    await trx
-      .insertInto('dividends')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict.columns([...SERIES_KEY, 'exDate']).doUpdateSet(({ ref }) => ({
-          amountPerShare: ref('excluded.amountPerShare'),
-          adjustedThrough: ref('excluded.adjustedThrough'),
-          payDate: sql`coalesce(excluded."payDate", dividends."payDate")`,
-        })),
-      )
-      .execute();
-  }
+export function storeDividends(trx: Database, dividends: readonly DividendRow[]): Promise<void> {
+  const payDate = sql`coalesce(excluded."payDate", dividends."payDate")`;
+  return upsert(trx, 'dividends', [...SERIES_KEY, 'exDate'], dividends, { payDate });
 }
 
-export async function storeInstruments(trx: Database, ownerId: string, instruments: readonly Instrument[]) {
-  const columns = ['name', 'nameKo', 'exchange', 'assetClass', 'currency', 'searchText'] as const;
+export function storeInstruments(trx: Database, ownerId: string, instruments: readonly Instrument[]): Promise<void> {
   const rows = instruments.map((instrument) => {
     const { symbol, name, nameKo = null, exchange, assetClass, currency } = instrument;
     return { ownerId, symbol, name, nameKo, exchange, assetClass, currency, searchText: searchTextOf(instrument) };
   });
-  for (const batch of batchesOf(rows)) {
-    await trx
-      .insertInto('instruments')
-      .values(batch)
-      .onConflict((conflict) =>
-        conflict
-          .columns(['ownerId', 'symbol'])
-          .doUpdateSet(({ ref }) => Object.fromEntries(columns.map((name) => [name, ref(`excluded.${name}`)]))),
-      )
-      .execute();
-  }
+  return upsert(trx, 'instruments', ['ownerId', 'symbol'], rows);
 }

@@ -1,9 +1,8 @@
 import { ProblemError, transactionCountRefusal, type RecordChange, type StoredChange } from '@fire/core';
-import { batchesOf, selectInBatches } from '../db/batches';
+import { selectInBatches } from '../db/batches';
 import type { Database, RecordRow } from '../db/schema';
+import { upsert } from '../db/upsert';
 import { refuse } from '../http/errors';
-
-const CHANGING_COLUMNS = ['revision', 'data', 'symbol', 'accountId', 'categoryId', 'type'] as const;
 
 function rowOf(userId: string, { kind, id, revision, record }: StoredChange): RecordRow {
   const indexed: { id?: string; symbol?: string; accountId?: string; categoryId?: string; type?: string } =
@@ -32,19 +31,8 @@ export class LockedUser {
     if (overLimit) throw new ProblemError(overLimit);
 
     const stored = changes.map((change, index) => ({ ...change, revision: this.counters.revision + index + 1 }));
-    for (const batch of batchesOf(stored)) {
-      await this.trx
-        .insertInto('records')
-        .values(batch.map((change) => rowOf(this.userId, change)))
-        .onConflict((conflict) =>
-          conflict
-            .columns(['userId', 'kind', 'id'])
-            .doUpdateSet((eb) =>
-              Object.fromEntries(CHANGING_COLUMNS.map((name) => [name, eb.ref(`excluded.${name}`)])),
-            ),
-        )
-        .execute();
-    }
+    const rows = stored.map((change) => rowOf(this.userId, change));
+    await upsert(this.trx, 'records', ['userId', 'kind', 'id'], rows);
     this.counters = { revision: this.counters.revision + stored.length, transactionCount };
     await this.trx.updateTable('users').set(this.counters).where('id', '=', this.userId).execute();
     return stored;
