@@ -2,25 +2,37 @@ import { StatusBar } from 'expo-status-bar';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ConfirmProvider } from './src/contexts/ConfirmContext';
+import { DataProvider } from './src/contexts/DataProvider';
 import { PreferencesProvider } from './src/contexts/PreferencesContext';
 import { ToastProvider } from './src/contexts/ToastContext';
-import { Navigation } from './src/navigation/Navigation';
-import { loadFonts } from './src/utils/loadFonts';
+import { useSystemChrome } from './src/hooks/useSystemChrome';
+import { ErrorBoundary } from './src/navigation/ErrorBoundary';
+import { SessionGate } from './src/navigation/SessionGate';
+import { reportError } from './src/utils/crashReports';
 
-loadFonts();
+function Screens() {
+  useSystemChrome();
+  return (
+    <ToastProvider>
+      <ConfirmProvider>
+        <StatusBar style="light" />
+        <ErrorBoundary>
+          <SessionGate />
+        </ErrorBoundary>
+      </ConfirmProvider>
+    </ToastProvider>
+  );
+}
 
 export function App() {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <PreferencesProvider>
-          <StatusBar style="light" />
-          <ToastProvider>
-            <ConfirmProvider>
-              <Navigation />
-            </ConfirmProvider>
-          </ToastProvider>
-        </PreferencesProvider>
+        <DataProvider onError={reportError}>
+          <PreferencesProvider>
+            <Screens />
+          </PreferencesProvider>
+        </DataProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '../contexts/PreferencesContext';
-import { useSystemChrome } from '../hooks/useSystemChrome';
 import { useColors } from '../hooks/useTheme';
-import { linking } from './linking';
+import { forgetLocation, linking } from './linking';
 import { aboveTabs } from './registry';
 import { Stack, useHeaderOptions, useStackScreens } from './stack';
 import { TabBar } from './TabBar';
@@ -24,7 +23,7 @@ function useNavigationTheme() {
 }
 
 export function Navigation() {
-  useSystemChrome();
+  useEffect(() => forgetLocation, []);
   const { t } = useTranslation();
   const screensAboveTabs = useStackScreens(aboveTabs);
   return (

@@ -3,6 +3,8 @@ import { Platform } from 'react-native';
 import { aboveTabs, pages, tabRoots } from './registry';
 import { stackOf, TABS_ROUTE } from './tabs';
 
+const BASE_PATH = 'app';
+
 const pathOf = (name: string) => name.replace(/\B[A-Z]/g, '-$&').toLowerCase();
 
 const pathsUnder = (folder: string, screens: { name: string }[]) =>
@@ -18,11 +20,16 @@ export const linking: LinkingOptions<{ [TABS_ROUTE]: NavigatorScreenParams<Param
   enabled: Platform.OS === 'web',
   prefixes: [],
   config: {
-    path: 'app',
+    path: BASE_PATH,
     initialRouteName: TABS_ROUTE,
     screens: {
       [TABS_ROUTE]: { screens: Object.fromEntries(tabStacks) },
-      ...pathsUnder('', [...aboveTabs, { name: 'SignIn' }, { name: 'SignUp' }, { name: 'Onboarding' }]),
+      ...pathsUnder('', aboveTabs),
     },
   },
 };
+
+/** On the web the address decides the first screen. After this, that is Home. */
+export function forgetLocation(): void {
+  if (Platform.OS === 'web') window.history.replaceState(null, '', `/${BASE_PATH}/`);
+}

@@ -25,14 +25,15 @@ export function Notice({ message, title, tone = 'info', icon, action, testID }: 
   const look = TONES[tone];
   return (
     <View
-      role={tone === 'danger' ? 'alert' : undefined}
       testID={testID}
       style={[styles.notice, { backgroundColor: colors[look.fill], borderColor: tintOf(colors[look.text]) }]}
     >
       <Icon name={icon ?? look.icon} color={look.text} />
       <View style={styles.words}>
         {!!title && <Text variant="label">{title}</Text>}
-        <Text variant="small">{message}</Text>
+        <Text role={tone === 'danger' ? 'alert' : undefined} variant="small">
+          {message}
+        </Text>
         {action && (
           <Touchable onPress={() => action.onPress()} style={styles.action}>
             <Text variant="label" color="link">
