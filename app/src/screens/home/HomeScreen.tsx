@@ -5,6 +5,7 @@ import { useMarketStatus } from '../../hooks/useMarket';
 import { useProfile } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { UpcomingDividends } from '../dividends/UpcomingDividends';
+import { GoalCard } from '../goal/GoalCard';
 import { FirstSteps } from './FirstSteps';
 import { NetWorthCard } from './NetWorthCard';
 import { QuickActions } from './QuickActions';
@@ -32,6 +33,7 @@ export function HomeScreen() {
     <Screen band={<Greeting />} onRefresh={refresh}>
       <NetWorthCard />
       <FirstSteps />
+      <GoalCard />
       <QuickActions />
       <UpcomingDividends />
     </Screen>
