@@ -1,1 +1,16 @@
-export {};
+export * from './accounts';
+export * from './allocation';
+export * from './apportion';
+export * from './byYear';
+export * from './grouping';
+export * from './holdingChart';
+export * from './pastedPrices';
+export * from './preview';
+export * from './priceList';
+export * from './quickEntries';
+export * from './returns';
+export * from './splitHint';
+export * from './statement';
+export * from './symbolChoices';
+export * from './transactionForm';
+export * from './transactionList';

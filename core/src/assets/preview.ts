@@ -1,0 +1,108 @@
+import { isDay, type Day } from '../dates';
+import { balanceOn } from '../ledger/cash';
+import type { Ledger } from '../ledger/ledger';
+import { averageCostOf, netAmountOf, NOTHING_HELD, positionOn, replayPosition } from '../ledger/position';
+import type { PositionState } from '../ledger/position';
+import { parseRatio } from '../ledger/splits';
+import { groupBy } from '../collections';
+import { isDecimalText, sumOf, ZERO, type Dec } from '../money';
+import type { RecordSet } from '../records/recordSet';
+import { inLedgerOrder, isSplit, isTrade } from '../records/transaction';
+import type { CashMove, Split, Trade, Transaction } from '../records/transaction';
+
+/** What the transactions of a symbol are apart from the one being edited. */
+export interface SymbolHistory {
+  /** By account. */
+  trades: ReadonlyMap<string, readonly Trade[]>;
+  splits: readonly Split[];
+}
+
+export function symbolHistoryOf(records: RecordSet, symbol: string, editedId?: string): SymbolHistory {
+  const rows = [...records.transactions.values()].filter((row) => row.symbol === symbol && row.id !== editedId);
+  return { trades: groupBy(rows.filter(isTrade), (trade) => trade.accountId), splits: rows.filter(isSplit) };
+}
+
+const stateAfter = (trades: readonly Trade[], splits: readonly Split[]): PositionState =>
+  trades.length > 0 ? positionOn(replayPosition(trades, splits)) : NOTHING_HELD;
+
+/** A new transaction comes after all others of its day. */
+export const CREATED_LAST = '9999-12-31T23:59:59.999Z';
+
+export interface LedgerPlace {
+  id: string;
+  accountId: string;
+  date: Day;
+  createdAt: string;
+}
+
+/** The shares that a sell in this place could sell. */
+export function heldBefore({ trades, splits }: SymbolHistory, place: LedgerPlace): Dec {
+  if (!isDay(place.date)) return ZERO;
+  const isEarlier = (row: Transaction) => inLedgerOrder(row, { ...place, type: 'sell' } as Trade) < 0;
+  return stateAfter((trades.get(place.accountId) ?? []).filter(isEarlier), splits.filter(isEarlier)).quantity;
+}
+
+export interface Stake {
+  quantity: Dec;
+  avgCost: Dec;
+}
+
+export interface TradePreview {
+  /** Paid or received, after the fee. */
+  total: Dec;
+  /** Today's position without the transaction, and with it. There is none where a sell would lack shares. */
+  position?: { before: Stake; after: Stake };
+  /** Of this sell. */
+  realisedPL?: Dec;
+}
+
+const stakeOf = (state: PositionState): Stake => ({ quantity: state.quantity, avgCost: averageCostOf(state) });
+
+/** Whether a half-typed transaction says enough to be worked out. */
+export function canPreview(draft: Transaction): boolean {
+  if (!isDay(draft.date)) return false;
+  if (isSplit(draft)) return parseRatio(draft.ratio) !== undefined;
+  return [draft.quantity, draft.price, draft.fee].every(isDecimalText) && Number(draft.quantity) > 0;
+}
+
+export function previewTrade({ trades, splits }: SymbolHistory, draft: Trade): TradePreview {
+  const others = trades.get(draft.accountId) ?? [];
+  const net = netAmountOf(draft);
+  const total = draft.type === 'buy' ? net.neg() : net;
+  const withDraft = replayPosition([...others, draft], splits);
+  if (withDraft.oversells.length > 0) return { total };
+  const index = withDraft.steps.findIndex(({ transaction }) => transaction === draft);
+  const realisedBy = (step: number) => withDraft.steps[step]?.realisedPL ?? ZERO;
+  return {
+    total,
+    position: { before: stakeOf(stateAfter(others, splits)), after: stakeOf(positionOn(withDraft)) },
+    realisedPL: draft.type === 'sell' ? realisedBy(index).minus(realisedBy(index - 1)) : undefined,
+  };
+}
+
+/** Today's shares over all accounts, without the split and with it. */
+export function previewSplit({ trades, splits }: SymbolHistory, draft: Split): { before: Stake; after: Stake } {
+  const stakeWith = (applied: readonly Split[]) => {
+    const states = [...trades.values()].map((own) => stateAfter(own, applied));
+    const [quantity, cost] = [sumOf(states, (state) => state.quantity), sumOf(states, (state) => state.cost)];
+    return stakeOf({ ...NOTHING_HELD, quantity, cost });
+  };
+  return { before: stakeWith(splits), after: stakeWith([...splits, draft]) };
+}
+
+/** At the end of `day`, or after the last transaction. */
+export function cashBalanceOf(ledger: Ledger, accountId: string, currency: string, day?: Day): Dec {
+  const held = ledger.cash.find((cash) => cash.accountId === accountId && cash.currency === currency);
+  return held ? balanceOn(held, day) : ZERO;
+}
+
+const movesCash = (row: Transaction): row is Trade | CashMove => !isSplit(row) && (!isTrade(row) || !!row.settlesCash);
+
+/** The account's cash once `draft` has taken the place of `edited`. */
+export function cashAfter(ledger: Ledger, draft: Trade | CashMove, edited?: Transaction): Dec {
+  const effectOf = (row?: Transaction) =>
+    row && movesCash(row) && row.accountId === draft.accountId && row.currency === draft.currency
+      ? netAmountOf(row)
+      : ZERO;
+  return cashBalanceOf(ledger, draft.accountId, draft.currency).minus(effectOf(edited)).plus(effectOf(draft));
+}

@@ -1,0 +1,167 @@
+import { describe, expect, test } from 'vitest';
+import { accountNameRefusal, buildLedger, cashAfter, cashMoveToReach, CREATED_LAST } from '../../src';
+import { filterTransactions, heldBefore, lastSettledCash, likelyAccount, movedAccounts, newestFirst } from '../../src';
+import { parseRecord, previewSplit, previewTrade, privateAssetRecords, privateSymbolFor } from '../../src';
+import { symbolHistoryOf } from '../../src';
+import { account, buy, deposit, dividend, recordSetOf, sell, split } from '../support';
+
+const historyOf = (transactions, editedId?: string) => symbolHistoryOf(recordSetOf({ transactions }), 'ACME', editedId);
+const stake = ({ quantity, avgCost }) => `${quantity} at ${avgCost}`;
+
+describe('the preview', () => {
+  const held = buy('2026-01-05', 10, 100);
+
+  test('of a buy gives the total and the new average', () => {
+    const { total, position } = previewTrade(historyOf([held]), buy('2026-02-05', 10, 120, { fee: 10 }) as never);
+    expect([String(total), stake(position.before), stake(position.after)]).toEqual([
+      '1210',
+      '10 at 100',
+      '20 at 110.5',
+    ]);
+  });
+
+  test('of a sell gives what it realises', () => {
+    const { total, realisedPL } = previewTrade(historyOf([held]), sell('2026-02-05', 5, 130, { fee: 2 }) as never);
+    expect([String(total), String(realisedPL)]).toEqual(['648', '148']);
+  });
+
+  test('of too large a sell has no position', () => {
+    expect(previewTrade(historyOf([held]), sell('2026-02-05', 11, 130) as never).position).toBeUndefined();
+  });
+
+  test('of an edit leaves the old row out', () => {
+    const { position } = previewTrade(historyOf([held], held.id), { ...held, quantity: '4' } as never);
+    expect(stake(position.after)).toBe('4 at 100');
+  });
+
+  test('of a split covers every account', () => {
+    const history = historyOf([buy('2026-01-05', 10, 500), buy('2026-01-05', 5, 500, { accountId: 'other' })]);
+    expect(stake(previewSplit(history, split('2026-06-01', '10-for-1') as never).after)).toBe('150 at 50');
+  });
+
+  test('of cash swaps the edited row for the draft', () => {
+    const paid = buy('2026-01-06', 10, 100, { settlesCash: true });
+    const ledger = buildLedger([deposit('2026-01-05', 5000), paid]);
+    expect(String(cashAfter(ledger, { ...paid, quantity: '20' } as never, paid))).toBe('3000');
+    expect(String(cashAfter(ledger, { ...paid, settlesCash: false } as never, paid))).toBe('5000');
+  });
+});
+
+describe('sell all', () => {
+  const sold = sell('2026-07-01', 5, 50);
+  const rows = [buy('2026-01-05', 20, 100), split('2026-06-01', '1-for-3'), sold, buy('2026-07-01', 1, 50)];
+  const place = { id: 'new', accountId: 'main', createdAt: CREATED_LAST };
+
+  test.each([
+    ['2026-01-04', '0'],
+    ['2026-05-31', '20'],
+    ['2026-06-01', '6.6666'],
+    ['2026-07-01', '2.6666'],
+    ['2026-02-30', '0'],
+  ])('on %s is %s', (date, quantity) => {
+    expect(String(heldBefore(historyOf(rows), { ...place, date }))).toBe(quantity);
+  });
+
+  test('of an edited sell counts only what came before it that day', () => {
+    expect(String(heldBefore(historyOf(rows, sold.id), sold as never))).toBe('6.6666');
+  });
+});
+
+describe('setting a cash balance', () => {
+  const ledger = buildLedger([deposit('2026-01-05', 1000), deposit('2026-03-05', 500)]);
+  const reach = (balance: string, date = '2026-12-31') =>
+    cashMoveToReach(ledger, { accountId: 'main', currency: 'USD', date, balance });
+
+  test('records the difference on that day', () => {
+    expect(reach('2000')).toMatchObject({ type: 'deposit', quantity: '500' });
+    expect(reach('-0.5')).toMatchObject({ type: 'withdraw', quantity: '1500.5' });
+    expect(reach('900', '2026-02-01')).toMatchObject({ type: 'withdraw', quantity: '100', date: '2026-02-01' });
+    expect(reach('1500')).toBeUndefined();
+  });
+});
+
+describe('a private asset', () => {
+  test('never shares a symbol with a listed stock or another asset', () => {
+    const records = recordSetOf({ transactions: [buy('2026-01-05', 1, 1, { symbol: '~CAR' })] });
+    expect(privateSymbolFor('Car', recordSetOf({}))).toBe('~CAR');
+    expect(privateSymbolFor('car', records)).toBe('~CAR-2');
+  });
+
+  test.each(['전세 보증금', 'Flat 3/4, Mapo @ Seoul', 'ß'.repeat(40), '🏠'.repeat(40), '///'])(
+    '%s is valid',
+    (name) => {
+      const asset = { accountId: 'main', name, currency: 'KRW', value: '300000000' };
+      const { instrument, price, opening } = privateAssetRecords(
+        asset,
+        privateSymbolFor(name, recordSetOf({})),
+        '2026-12-31',
+      );
+      const context = { latestDay: '2026-12-31' };
+      const stamp = { id: 'x', createdAt: '2026-12-31T00:00:00Z' };
+      expect(parseRecord('own-instruments', instrument, context)).toMatchObject({ name, symbol: opening.symbol });
+      expect(parseRecord('typed-prices', price, context).price).toBe('300000000');
+      expect(parseRecord('transactions', { ...opening, ...stamp }, context)).toMatchObject({
+        quantity: '1',
+        opening: true,
+      });
+    },
+  );
+});
+
+describe('accounts', () => {
+  const accounts = [account('a'), account('b'), account('old', { archived: true })];
+
+  test('a new transaction starts in the account last used, for its symbol if it has one', () => {
+    const transactions = [
+      buy('2026-05-05', 1, 1, { accountId: 'b' }),
+      deposit('2026-01-05', 1, { accountId: 'a' }),
+      deposit('2026-01-05', 1, { accountId: 'old' }),
+    ];
+    const records = recordSetOf({ accounts, transactions });
+    expect([likelyAccount(records).id, likelyAccount(records, { symbol: 'ACME' }).id]).toEqual(['a', 'b']);
+    expect(likelyAccount(recordSetOf({ accounts })).id).toBe('a');
+  });
+
+  test('the cash switch starts off, and is remembered per account', () => {
+    const transactions = [
+      buy('2026-01-05', 1, 1, { accountId: 'a', settlesCash: true }),
+      buy('2026-01-05', 1, 1, { accountId: 'a', opening: true }),
+    ];
+    const records = recordSetOf({ accounts, transactions });
+    expect([lastSettledCash(records, 'a'), lastSettledCash(records, 'b')]).toEqual([true, false]);
+  });
+
+  test('a taken name is refused, but an existing twin can still be edited', () => {
+    const all = recordSetOf({ accounts: [account('a', { name: 'Bank' }), account('b', { name: 'Bank' })] }).accounts;
+    expect(accountNameRefusal(all, { id: 'new', name: ' bank ' })?.fields.name.code).toBe('accountNameTaken');
+    expect(accountNameRefusal(all, { id: 'b', name: 'Bank' })).toBeUndefined();
+  });
+
+  test('moving one works even where all share a sort order', () => {
+    const moved = movedAccounts([account('a'), account('b'), account('c')], 'c', -1);
+    expect(moved.map(({ id, sortOrder }) => id + sortOrder)).toEqual(['c1', 'b2']);
+    expect(movedAccounts([account('a')], 'a', -1)).toEqual([]);
+  });
+});
+
+describe('the transaction list', () => {
+  const transactions = [
+    buy('2026-01-05', 1, 1, { note: 'First Bonus' }),
+    deposit('2026-02-05', 1, { accountId: 'bank' }),
+    split('2026-03-05', '2-for-1'),
+    dividend('2026-03-05', 2, 1),
+  ];
+  const list = newestFirst(recordSetOf({ transactions }).transactions);
+
+  test.each([
+    [{}, ['dividend', 'split', 'deposit', 'buy']],
+    [{ accountId: 'main' }, ['dividend', 'split', 'buy']],
+    [{ accountId: 'bank' }, ['deposit']],
+    [{ type: 'buy' }, ['buy']],
+    [{ from: '2026-02-05', to: '2026-03-04' }, ['deposit']],
+    [{ text: 'bonus' }, ['buy']],
+    [{ text: 'anvil', to: '2026-01-05' }, ['buy']],
+  ])('filtered by %j', (filter, types) => {
+    expect(filterTransactions(list, filter as never, () => 'Acme Anvils').map(({ type }) => type)).toEqual(types);
+  });
+});
