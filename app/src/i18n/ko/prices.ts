@@ -1,4 +1,57 @@
 import type { prices as english } from '../en/prices';
 import type { Translation } from '../translation';
 
-export const prices: Translation<typeof english> = {};
+export const prices: Translation<typeof english> = {
+  type: '시세 입력',
+  typeRate: '환율 입력',
+  rateOf: '1 {{base}}당 {{quote}}',
+  importHistory: '과거 시세 가져오기',
+  stale: '7일 넘음',
+  replaces: '같은 날짜에 입력한 값이 있으면 대체합니다.',
+  newerKnown: '더 최근 시세가 있어 그 값이 계속 쓰입니다.',
+  bigMove: '직전보다 {{percent}}입니다. 맞는지 확인하세요.',
+  update: {
+    title: '시세 업데이트',
+    date: '기준일',
+    import: '파일 가져오기',
+    priceOf: '{{name}} 시세',
+    save_other: '시세 {{count}}개 저장',
+    saved_other: '시세 {{count}}개를 저장했습니다',
+    empty: '아직 입력할 시세가 없습니다',
+    emptyHint: '보유 종목과 필요한 환율이 여기에 표시됩니다.',
+  },
+  paste: {
+    open: '붙여넣기',
+    title: '시세 붙여넣기',
+    label: '종목과 시세',
+    hint: '“삼성전자 71,000”처럼 한 줄에 하나씩 쓰거나 스프레드시트의 두 열을 붙여넣으세요.',
+    fill_other: '시세 {{count}}개 채우기',
+    leftOut_other: '{{count}}줄은 제외됩니다',
+    line: '{{line}}번째 줄 “{{text}}”: {{cause}}',
+    unknownSymbol: '이 목록에 있는 종목 코드나 이름으로 시작하지 않습니다.',
+    noPrice: '시세가 없습니다.',
+    severalNumbers: '숫자가 둘 이상입니다.',
+    ambiguousNumber: '소수점인지 천 단위 구분인지 알 수 없습니다. 1234나 1.2340처럼 쓰세요.',
+    otherCurrency: '보유 종목과 통화가 다릅니다.',
+    repeated: '같은 종목에 다른 시세를 적은 줄이 있습니다.',
+    tooManyLines: '{{max}}줄까지 붙여넣을 수 있습니다. 더 많으면 파일로 가져오세요.',
+  },
+  typed: {
+    title: '입력한 시세',
+    deleted: '시세를 삭제했습니다',
+    empty: '입력한 시세가 없습니다',
+    emptyHint: '직접 입력한 시세와 환율을 여기서 고치거나 지울 수 있습니다.',
+  },
+  symbol: {
+    label: '종목',
+    search: '종목 코드나 이름으로 검색',
+    examples: '삼성전자, SPY, 비트코인',
+    hint: '종목 코드나 이름을 입력하세요. 목록에 없으면 직접 추가할 수 있습니다.',
+    offline: '지금은 서버를 검색할 수 없어 이 기기에 있는 종목만 표시합니다.',
+    held: '보유',
+    add: '종목 추가',
+    addTyped: '“{{symbol}}” 추가',
+    addHint: '목록에 없으면 직접 추가하세요.',
+    edit: '종목 수정',
+  },
+};

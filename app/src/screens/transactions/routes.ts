@@ -1,4 +1,9 @@
+import type { TransactionType } from '@fire/core';
 import type { EditorParams, ScreenEntry } from '../../navigation/types';
+import { CashBalanceEditorScreen } from './CashBalanceEditorScreen';
+import { PrivateAssetEditorScreen } from './PrivateAssetEditorScreen';
+import { TransactionEditorScreen } from './TransactionEditorScreen';
+import { TransactionsScreen } from './TransactionsScreen';
 
 export type TransactionsRoutes = {
   Transactions: { accountId?: string; symbol?: string; from?: string; to?: string } | undefined;
@@ -6,8 +11,15 @@ export type TransactionsRoutes = {
     id?: string;
     accountId?: string;
     symbol?: string;
-    type?: 'buy' | 'sell' | 'deposit' | 'withdraw' | 'dividend' | 'split';
+    type?: TransactionType | 'opening';
   }>;
+  CashBalanceEditor: { accountId?: string; currency?: string } | undefined;
+  PrivateAssetEditor: { accountId?: string; symbol?: string } | undefined;
 };
 
-export const transactionsScreens: ScreenEntry[] = [];
+export const transactionsScreens: ScreenEntry[] = [
+  { kind: 'page', name: 'Transactions', component: TransactionsScreen, title: 'transactions.title' },
+  { kind: 'editor', name: 'TransactionEditor', component: TransactionEditorScreen, title: 'transactions.add' },
+  { kind: 'editor', name: 'CashBalanceEditor', component: CashBalanceEditorScreen, title: 'assets.add.cash' },
+  { kind: 'editor', name: 'PrivateAssetEditor', component: PrivateAssetEditorScreen, title: 'assets.add.private' },
+];

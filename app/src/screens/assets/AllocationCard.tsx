@@ -1,0 +1,42 @@
+import { ALLOCATION_BASES, allocationOf, type AllocationBasis } from '@fire/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PieChart } from '../../components/charts';
+import { Card, Segmented, Text } from '../../components/common';
+import { useFormat } from '../../hooks/useFormat';
+import { useStatement } from '../../hooks/useStatement';
+import { useScopeNames } from './useScopeNames';
+
+export function AllocationCard() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const statement = useStatement();
+  const { titleOf } = useScopeNames();
+  const [basis, setBasis] = useState<AllocationBasis>('class');
+  const { baseCurrency } = statement.portfolio;
+  const { slices, overdrawn } = useMemo(() => allocationOf(statement, basis), [statement, basis]);
+  if (slices.length === 0 && basis === 'class') return null;
+  return (
+    <Card title={t('assets.allocation.title')} testID="allocation">
+      <Segmented
+        label={t('assets.allocation.by')}
+        options={ALLOCATION_BASES.map((value) => ({ value, label: t(`assets.allocation.${value}`) }))}
+        value={basis}
+        onChange={setBasis}
+      />
+      <PieChart
+        label={t('assets.allocation.title')}
+        slices={slices.map(({ scope, value }) => ({
+          label: titleOf(scope),
+          value: value.toNumber(),
+          valueText: format.money(value, baseCurrency),
+        }))}
+      />
+      {!overdrawn.isZero() && (
+        <Text variant="caption" color="textSecondary">
+          {t('assets.allocation.overdrawn', { amount: format.money(overdrawn, baseCurrency) })}
+        </Text>
+      )}
+    </Card>
+  );
+}

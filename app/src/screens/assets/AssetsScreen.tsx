@@ -1,0 +1,160 @@
+import { arrangeGroups, groupAssets, GROUPINGS, type Arrangement, type AssetGroup, type Part } from '@fire/core';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { Button, Chips, Column, EmptyState, IconButton, Inline, Screen } from '../../components/common';
+import { useHeaderActions, useListProps } from '../../components/common';
+import { space } from '../../constants/theme';
+import { useMarketStatus } from '../../hooks/useMarket';
+import { useAccounts } from '../../hooks/useRecords';
+import { useStatement } from '../../hooks/useStatement';
+import { useAppNavigation } from '../../navigation/hooks';
+import { StatusLine } from '../sync/StatusLine';
+import { AddSheet } from './AddSheet';
+import { AllocationCard } from './AllocationCard';
+import { GroupFoot, GroupHead } from './AssetGroupCard';
+import { AssetRow } from './AssetRow';
+import { CardSlice } from './CardSlice';
+import { TotalsCard } from './TotalsCard';
+import { useScopeNames } from './useScopeNames';
+import { ValuationNotices } from './ValuationNotices';
+import { ViewSheet, type AssetsView } from './ViewSheet';
+
+/** Cards are cut into lines, so that the list mounts only those near the screen however large one account is. */
+type Line = { key: string; group: AssetGroup } & (
+  { is: 'head'; open: boolean } | { is: 'row'; row: Part } | { is: 'foot' }
+);
+
+function linesOf(group: AssetGroup, open: boolean): Line[] {
+  const head: Line = { key: group.key, is: 'head', group, open };
+  if (!open) return [head];
+  const rows = group.rows.map((row): Line => ({ key: `row ${row.key}`, is: 'row', group, row }));
+  return [head, ...rows, { key: `foot ${group.key}`, is: 'foot', group }];
+}
+
+function useGroups({ grouping, order, showsClosed }: AssetsView) {
+  const statement = useStatement();
+  const accounts = useAccounts();
+  const { whatOf, whereOf } = useScopeNames();
+  const groups = useMemo(
+    () =>
+      groupAssets(
+        statement,
+        grouping,
+        accounts.filter(({ archived }) => showsClosed || !archived),
+      ),
+    [statement, grouping, accounts, showsClosed],
+  );
+  return useMemo(() => {
+    const nameOf: Arrangement['nameOf'] = ({ scope }, level) =>
+      grouping === (level === 'group' ? 'account' : 'symbol') ? whereOf(scope) : whatOf(scope);
+    return arrangeGroups(groups, { grouping, order, showsClosed, nameOf });
+  }, [groups, grouping, order, showsClosed, whatOf, whereOf]);
+}
+
+export function AssetsScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { refresh } = useMarketStatus();
+  const hasAccounts = useAccounts().length > 0;
+  useHeaderActions([
+    { icon: 'cloud-upload-outline', label: t('assets.importFile'), onPress: () => navigate('ImportTransactions') },
+    { icon: 'receipt-outline', label: t('transactions.title'), onPress: () => navigate('Transactions') },
+  ]);
+  if (hasAccounts) return <AssetList onRefresh={refresh} />;
+  return (
+    <Screen onRefresh={refresh}>
+      <StatusLine prices={false} />
+      <EmptyState
+        icon="wallet-outline"
+        title={t('assets.empty.title')}
+        message={t('assets.empty.message')}
+        action={{ label: t('assets.account.add'), onPress: () => navigate('AccountEditor') }}
+        secondAction={{ label: t('assets.empty.import'), onPress: () => navigate('ImportTransactions') }}
+      />
+    </Screen>
+  );
+}
+
+function AssetList({ onRefresh }: { onRefresh: () => Promise<void> }) {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const [view, setView] = useState<AssetsView>({ grouping: 'account', order: 'own', showsClosed: false });
+  const [choosingView, setChoosingView] = useState(false);
+  const [adding, setAdding] = useState<{ accountId?: string }>();
+  const [opened, setOpened] = useState<Record<string, boolean>>({});
+  const { grouping } = view;
+  const groups = useGroups(view);
+  const lines = useMemo(
+    () => groups.flatMap((group) => linesOf(group, opened[group.key] ?? groups.length === 1)),
+    [groups, opened],
+  );
+  const setOpen = useCallback((key: string, open: boolean) => setOpened((all) => ({ ...all, [key]: open })), []);
+
+  const renderLine = useCallback(
+    ({ item }: { item: Line }) => {
+      if (item.is === 'head') return <GroupHead group={item.group} open={item.open} onOpen={setOpen} />;
+      if (item.is === 'foot') return <GroupFoot group={item.group} onAdd={setAdding} />;
+      return (
+        <CardSlice>
+          <AssetRow part={item.row} namedByAccount={grouping === 'symbol'} />
+        </CardSlice>
+      );
+    },
+    [grouping, setOpen],
+  );
+
+  return (
+    <Screen scroll={false} add={{ label: t('transactions.add'), onPress: () => navigate('TransactionEditor') }}>
+      <FlatList
+        {...useListProps({ onRefresh, roomForAdd: true })}
+        data={lines}
+        renderItem={renderLine}
+        initialNumToRender={12}
+        windowSize={7}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.header}>
+            <TotalsCard />
+            <ValuationNotices />
+            <Inline gap="none">
+              <Column grow>
+                <Chips
+                  label={t('assets.view.groupBy')}
+                  options={GROUPINGS.map((value) => ({ value, label: t(`assets.grouping.${value}`) }))}
+                  value={grouping}
+                  onChange={(chosen) => setView({ ...view, grouping: chosen })}
+                />
+              </Column>
+              <IconButton icon="options-outline" label={t('assets.view.title')} onPress={() => setChoosingView(true)} />
+            </Inline>
+          </Column>
+        }
+        ListFooterComponent={
+          <Column gap="md">
+            <Inline wrap justify="center" gap="none">
+              <Button
+                compact
+                variant="plain"
+                icon="add"
+                label={t('assets.account.add')}
+                onPress={() => navigate('AccountEditor')}
+              />
+              <Button
+                compact
+                variant="plain"
+                icon="flash-outline"
+                label={t('assets.add.quick')}
+                onPress={() => setAdding({})}
+              />
+            </Inline>
+            <AllocationCard />
+          </Column>
+        }
+      />
+      <ViewSheet open={choosingView} view={view} onChange={setView} onClose={() => setChoosingView(false)} />
+      <AddSheet open={!!adding} accountId={adding?.accountId} onClose={() => setAdding(undefined)} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { marginBottom: space.sm } });

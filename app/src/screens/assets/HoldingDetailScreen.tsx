@@ -1,0 +1,139 @@
+import { missingSplitHint, type Part, type Quote, type Shares } from '@fire/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Chips, Divider, FigureRow, Inline, Notice, Screen } from '../../components/common';
+import { useHeaderActions, useHeaderTitle } from '../../components/common';
+import { useFormat } from '../../hooks/useFormat';
+import { useHistory } from '../../hooks/useHistory';
+import { useMarketStatus } from '../../hooks/useMarket';
+import { useLedger } from '../../hooks/usePortfolio';
+import { useRecords } from '../../hooks/useRecords';
+import { usePart } from '../../hooks/useStatement';
+import { useSymbolNames } from '../../hooks/useSymbolNames';
+import { useAppNavigation, useParams } from '../../navigation/hooks';
+import { RecentTransactions } from '../transactions/RecentTransactions';
+import { RecordGone } from './deadEnds';
+import { FigureCards, leadingFigures } from './FigureCards';
+import { PriceCard } from './PriceCard';
+import { useScopeNames } from './useScopeNames';
+import { MissingRateNotices } from './ValuationNotices';
+import { YearsCard } from './YearsCard';
+
+export function HoldingDetailScreen() {
+  const params = useParams<'HoldingDetail'>();
+  // Navigating to another holding can reuse this screen with new params.
+  return <HoldingDetail key={`${params.symbol}@${params.accountId}`} {...params} />;
+}
+
+function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accountId?: string }) {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { whereOf } = useScopeNames();
+  const { refresh } = useMarketStatus();
+  const [chosen, setChosen] = useState(openedOn);
+  const { holdings } = usePart({ symbol }).assets;
+  const accountId = holdings.find((holding) => holding.accountId === chosen)?.accountId;
+  const part = usePart({ symbol, accountId });
+  const { currency } = leadingFigures(part);
+  const history = useHistory([symbol]);
+  const quotes = useMemo(() => history.data.filter((quote) => quote.currency === currency), [history.data, currency]);
+
+  const isPrivate = holdings[0]?.assetClass === 'private';
+  const isOwnSymbol = useRecords('own-instruments').has(symbol);
+  const edit = () =>
+    isPrivate ? navigate('PrivateAssetEditor', { symbol }) : navigate('SymbolEditor', { id: symbol });
+  useHeaderTitle(useSymbolNames()(symbol).title);
+  useHeaderActions(
+    isPrivate || isOwnSymbol ? [{ icon: 'create-outline', label: t('common.edit'), onPress: edit }] : [],
+  );
+  if (!symbol || !part.shares) return <RecordGone />;
+
+  const place = { symbol, ...(accountId && { accountId }) };
+  const accounts = holdings.map((holding) => ({ value: holding.accountId, label: whereOf(holding) }));
+  return (
+    <Screen
+      onRefresh={refresh}
+      add={{ label: t('transactions.add'), onPress: () => navigate('TransactionEditor', place) }}
+    >
+      {holdings.length > 1 && (
+        <Chips<string | undefined>
+          label={t('transactions.field.account')}
+          options={[{ value: undefined, label: t('assets.holding.allAccounts') }, ...accounts]}
+          value={accountId}
+          onChange={setChosen}
+        />
+      )}
+      <SplitHintNotice part={part} symbol={symbol} quotes={quotes} />
+      <PriceCard part={part} shares={part.shares} quotes={quotes} history={history} />
+      <MissingRateNotices currencies={part.missingRates} />
+      <FigureCards part={part} title={holdings.length === 1 ? accounts[0]!.label : t('assets.holding.position')}>
+        <PositionRows shares={part.shares} currency={currency} />
+        <Inline wrap>
+          {(part.isClosed ? (['buy'] as const) : (['buy', 'sell', 'dividend'] as const)).map((type) => (
+            <Button
+              key={type}
+              compact
+              variant="secondary"
+              label={t(`common.transactionType.${type}`)}
+              onPress={() => navigate('TransactionEditor', { ...place, type })}
+              style={GROW}
+            />
+          ))}
+        </Inline>
+        <Divider />
+      </FigureCards>
+      <YearsCard part={part} />
+      <RecentTransactions {...place} />
+    </Screen>
+  );
+}
+
+const GROW = { flexGrow: 1 };
+
+function PositionRows({ shares, currency }: { shares: Shares; currency: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const values = { quantity: format.quantity(shares.quantity), avgCost: format.price(shares.avgCost, currency) };
+  return (['quantity', 'avgCost'] as const).map((figure) => (
+    <FigureRow
+      key={figure}
+      testID={`figure-${figure}`}
+      label={t(`assets.figure.${figure}`)}
+      value={values[figure]}
+      explanation={t(`assets.explain.${figure}`)}
+    />
+  ));
+}
+
+function SplitHintNotice({ part, symbol, quotes }: { part: Part; symbol: string; quotes: readonly Quote[] }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { navigate } = useAppNavigation();
+  const splits = useLedger().splits.get(symbol);
+  const hint = useMemo(
+    () =>
+      missingSplitHint(
+        part.assets.holdings.map(({ position }) => position),
+        quotes,
+        splits,
+      ),
+    [part, quotes, splits],
+  );
+  if (!hint) return null;
+  const { date, price, currency } = hint.buy;
+  return (
+    <Notice
+      tone="warning"
+      title={t('assets.splitHint.title')}
+      message={t('assets.splitHint.message', {
+        date: format.day(date),
+        price: format.price(price, currency),
+        close: format.price(hint.close, currency),
+      })}
+      action={{
+        label: t('assets.splitHint.action'),
+        onPress: () => navigate('TransactionEditor', { symbol, type: 'split' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { Amount, Button, Card, Column, Inline, Text, Touchable } from '../../components/common';
+import { usePart } from '../../hooks/useStatement';
+import { useAppNavigation } from '../../navigation/hooks';
+import { StatusLine } from '../sync/StatusLine';
+import { usePriceGaps } from './ValuationNotices';
+
+export function TotalsCard() {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const { base } = usePart({});
+  const { stale } = usePriceGaps();
+  const { currency } = base;
+  return (
+    <Card>
+      <Touchable accessibilityHint={t('common.explainHint')} onPress={() => navigate('Breakdown')}>
+        <Column gap="xs">
+          <Text variant="label" color="textSecondary">
+            {t('assets.netWorth')}
+          </Text>
+          <Amount variant="display" value={base.value} currency={currency} testID="assets-total" />
+          <Column gap="none">
+            <Amount signed value={base.unrealisedPL} currency={currency} withPercent={base.returnPct} />
+            <Text variant="caption" color="textSecondary">
+              {t('assets.figure.unrealisedPL')}
+            </Text>
+          </Column>
+        </Column>
+      </Touchable>
+      <StatusLine />
+      {stale.length > 0 && (
+        <Text variant="caption" color="warning">
+          {t('assets.notice.stale', { count: stale.length })}
+        </Text>
+      )}
+      <Inline wrap>
+        <Button
+          compact
+          variant="secondary"
+          label={t('assets.breakdown')}
+          onPress={() => navigate('Breakdown')}
+          style={GROW}
+        />
+        <Button
+          compact
+          variant="secondary"
+          label={t('prices.update.title')}
+          onPress={() => navigate('UpdatePrices')}
+          style={GROW}
+        />
+      </Inline>
+    </Card>
+  );
+}
+
+const GROW = { flexGrow: 1 };

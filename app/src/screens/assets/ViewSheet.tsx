@@ -1,0 +1,47 @@
+import { ASSET_ORDERS, type Arrangement } from '@fire/core';
+import { useTranslation } from 'react-i18next';
+import { Divider, Row, Sheet, SwitchRow } from '../../components/common';
+import { SegmentedInput } from '../../components/forms';
+import { useAppNavigation } from '../../navigation/hooks';
+
+export type AssetsView = Omit<Arrangement, 'nameOf'>;
+
+interface ViewSheetProps {
+  open: boolean;
+  view: AssetsView;
+  onChange: (view: AssetsView) => void;
+  onClose: () => void;
+}
+
+export function ViewSheet({ open, view, onChange, onClose }: ViewSheetProps) {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  return (
+    <Sheet open={open} title={t('assets.view.title')} onClose={onClose}>
+      <SegmentedInput
+        label={t('assets.view.sortBy')}
+        options={ASSET_ORDERS.map((value) => ({ value, label: t(`assets.order.${value}`) }))}
+        value={view.order}
+        onChange={(order) => onChange({ ...view, order })}
+      />
+      <Divider />
+      <SwitchRow
+        label={t('assets.view.showClosed')}
+        hint={t('assets.view.showClosedHint')}
+        value={view.showsClosed}
+        onChange={(showsClosed) => onChange({ ...view, showsClosed })}
+      />
+      <Divider />
+      <Row
+        bare
+        chevron
+        title={t('assets.accounts.title')}
+        subtitle={t('assets.accounts.hint')}
+        onPress={() => {
+          onClose();
+          navigate('Accounts');
+        }}
+      />
+    </Sheet>
+  );
+}

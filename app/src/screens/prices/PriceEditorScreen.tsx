@@ -1,0 +1,84 @@
+import { priceNeedsOf, ratePairOf, typedPriceSchema, type PriceNeed } from '@fire/core';
+import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Column, Text, useHeaderTitle } from '../../components/common';
+import { AmountField, DateField, Editor, useSchemaForm } from '../../components/forms';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useEditor } from '../../hooks/useEditor';
+import { useMarket } from '../../hooks/useMarket';
+import { usePortfolio } from '../../hooks/usePortfolio';
+import { useToday } from '../../hooks/useToday';
+import { useAppNavigation, useParams } from '../../navigation/hooks';
+import { RecordGone } from '../assets/deadEnds';
+import { RefusalNotice } from '../assets/RefusalNotice';
+import { usePriceWords } from './usePriceWords';
+
+const priceFormSchema = typedPriceSchema.omit(['id']);
+
+export function PriceEditorScreen() {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  const params = useParams<'PriceEditor'>();
+  const editor = useEditor('typed-prices', params);
+  const { initial } = editor;
+  const portfolio = usePortfolio();
+  const { rates } = useMarket();
+  const today = useToday();
+  const words = usePriceWords();
+  const remove = useDeleteWithUndo('typed-prices', t('prices.typed.deleted'));
+  const symbol = initial?.symbol ?? params.symbol ?? '';
+  const need = useMemo(
+    (): PriceNeed | undefined =>
+      priceNeedsOf(portfolio, rates, symbol).find((each) => each.symbol === symbol) ?? initial,
+    [portfolio, rates, symbol, initial],
+  );
+  const form = useSchemaForm(priceFormSchema, initial ?? { symbol, currency: need?.currency, date: today, price: '' });
+  const { control } = form;
+  const { price = '', date = today } = useWatch({ control });
+  const pair = ratePairOf(symbol);
+  useHeaderTitle(t(pair ? 'prices.typeRate' : 'prices.type'));
+  if (editor.missing || !need) return <RecordGone />;
+
+  const remark = initial ? undefined : words.remarkOn(need, price, date);
+  return (
+    <Editor
+      form={form}
+      onSave={(typed) => editor.save(typed)}
+      remove={initial && !editor.isNew ? { label: t('common.delete'), onPress: () => remove(initial) } : undefined}
+    >
+      <RefusalNotice refusal={editor.refusal} />
+      <Card title={words.titleOf(symbol)}>
+        {!initial && (
+          <Text variant="small" color="textSecondary">
+            {words.latestOf(need)}
+          </Text>
+        )}
+        <Column gap="xs">
+          <AmountField
+            autoFocus={!initial}
+            control={control}
+            name="price"
+            currency={initial?.currency ?? need.currency}
+            label={pair ? t('prices.rateOf', pair) : t('transactions.field.price')}
+          />
+          {remark && (
+            <Text variant="caption" color={remark.isWarning ? 'warning' : 'textSecondary'}>
+              {remark.text}
+            </Text>
+          )}
+        </Column>
+        <DateField
+          control={control}
+          name="date"
+          max={today}
+          label={t('transactions.field.date')}
+          hint={t('prices.replaces')}
+        />
+      </Card>
+      {!initial && pair && (
+        <Button variant="plain" label={t('assets.importRates')} onPress={() => navigate('ImportMarket', { symbol })} />
+      )}
+    </Editor>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Day, PriceNeed } from '@fire/core';
+import { memo, type RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput } from 'react-native';
+import { Column, Inline, Text } from '../../components/common';
+import { AmountInput } from '../../components/forms';
+import { space } from '../../constants/theme';
+import { usePriceWords } from './usePriceWords';
+
+interface PriceInputRowProps {
+  need: PriceNeed;
+  date: Day;
+  value: string;
+  error?: string;
+  onType: (prices: Record<string, string>) => void;
+  /** The list's inputs and this one's place among them, so that the keyboard's Next goes to the following row. */
+  inputs: RefObject<(TextInput | null)[]>;
+  index: number;
+}
+
+export const PriceInputRow = memo(function PriceInputRow({
+  need,
+  date,
+  value,
+  error,
+  onType,
+  inputs,
+  index,
+}: PriceInputRowProps) {
+  const { t } = useTranslation();
+  const words = usePriceWords();
+  const title = words.titleOf(need.symbol);
+  const remark = error ? undefined : words.remarkOn(need, value, date);
+  return (
+    <Column gap="xs" style={styles.row} testID="price-row">
+      <Inline>
+        <Column grow gap="none">
+          <Text variant="strong">{title}</Text>
+          <Text variant="caption" color={words.isOld(need) ? 'warning' : 'textSecondary'} tabular>
+            {words.latestOf(need)}
+          </Text>
+        </Column>
+        <AmountInput
+          grow
+          hideLabel
+          ref={(input) => void (inputs.current[index] = input)}
+          label={t('prices.update.priceOf', { name: title })}
+          currency={need.currency}
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => inputs.current[index + 1]?.focus()}
+          value={value}
+          error={error}
+          onChange={(price) => onType({ [need.symbol]: price })}
+        />
+      </Inline>
+      {remark && (
+        <Text variant="caption" align="right" color={remark.isWarning ? 'warning' : 'textSecondary'}>
+          {remark.text}
+        </Text>
+      )}
+    </Column>
+  );
+});
+
+const styles = StyleSheet.create({ row: { paddingVertical: 12, paddingHorizontal: space.md } });

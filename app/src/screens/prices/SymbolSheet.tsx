@@ -1,0 +1,160 @@
+import { guessedInstrument, normaliseSymbol, symbolChoices, type Instrument } from '@fire/core';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { Badge, Button, Row, Sheet, Text } from '../../components/common';
+import { FormError, TextField, TextInput, useSchemaForm, useSubmit } from '../../components/forms';
+import { useInstrumentLookup, useInstrumentSearch } from '../../hooks/useInstruments';
+import { usePortfolio } from '../../hooks/usePortfolio';
+import { useRecords } from '../../hooks/useRecords';
+import { useSave } from '../../hooks/useSave';
+import { useSymbolNames } from '../../hooks/useSymbolNames';
+import { InstrumentFields, instrumentFormSchema } from './SymbolEditorScreen';
+
+interface SymbolSheetProps {
+  open: boolean;
+  /** This account's holdings are listed first. */
+  accountId?: string;
+  /** Picking also closes the sheet. */
+  onPick: (instrument: Instrument) => void;
+  onClose: () => void;
+}
+
+/** Finds a symbol among the user's own and the directory's, or adds one that neither has. */
+export function SymbolSheet({ open, ...props }: SymbolSheetProps) {
+  return open ? <OpenSymbolSheet {...props} /> : null;
+}
+
+function OpenSymbolSheet({ accountId, onPick, onClose }: Omit<SymbolSheetProps, 'open'>) {
+  const { t } = useTranslation();
+  const [query, setQuery] = useState('');
+  const [adding, setAdding] = useState(false);
+  const pick = (instrument: Instrument) => {
+    onClose();
+    onPick(instrument);
+  };
+  return (
+    <Sheet
+      open
+      scroll={adding}
+      title={t(adding ? 'prices.symbol.add' : 'prices.symbol.label')}
+      onClose={adding ? () => setAdding(false) : onClose}
+    >
+      {adding ? (
+        <NewSymbol query={query} accountId={accountId} onAdded={pick} />
+      ) : (
+        <Search query={query} accountId={accountId} onQuery={setQuery} onPick={pick} onAdd={() => setAdding(true)} />
+      )}
+    </Sheet>
+  );
+}
+
+interface SearchProps extends Pick<SymbolSheetProps, 'accountId' | 'onPick'> {
+  query: string;
+  onQuery: (query: string) => void;
+  onAdd: () => void;
+}
+
+function Search({ query, accountId, onQuery, onPick, onAdd }: SearchProps) {
+  const { t } = useTranslation();
+  const namesOf = useSymbolNames();
+  const instrumentOf = useInstrumentLookup();
+  const { holdings } = usePortfolio();
+  const found = useInstrumentSearch(query);
+  const choices = useMemo(
+    () => symbolChoices(query, found.data, holdings, instrumentOf, accountId),
+    [query, found.data, holdings, instrumentOf, accountId],
+  );
+  const typed = normaliseSymbol(query);
+  const exact = choices.find(({ symbol }) => symbol === typed);
+  const status = found.problem ? t('prices.symbol.offline') : !typed && choices.length === 0 && t('prices.symbol.hint');
+  return (
+    <>
+      <TextInput
+        autoFocus
+        hideLabel
+        icon="search"
+        label={t('prices.symbol.search')}
+        placeholder={t('prices.symbol.examples')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="search"
+        value={query}
+        onChange={onQuery}
+        onSubmitEditing={() => exact && onPick(exact)}
+      />
+      {!!status && (
+        <Text variant="small" color="textSecondary">
+          {status}
+        </Text>
+      )}
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        data={choices}
+        keyExtractor={({ symbol }) => symbol}
+        renderItem={({ item }) => {
+          const { title, subtitle } = namesOf(item.symbol, item);
+          return (
+            <Row
+              bare
+              testID={`symbol-${item.symbol}`}
+              title={title}
+              subtitle={subtitle}
+              value={item.isHeld ? <Badge tone="info" label={t('prices.symbol.held')} /> : undefined}
+              subvalue={`${t(`common.assetClass.${item.assetClass}`)} · ${item.currency}`}
+              onPress={() => onPick(item)}
+            />
+          );
+        }}
+        ListFooterComponent={
+          typed && !exact ? (
+            <Row
+              bare
+              icon="add"
+              title={t('prices.symbol.addTyped', { symbol: typed })}
+              subtitle={t('prices.symbol.addHint')}
+              onPress={onAdd}
+            />
+          ) : null
+        }
+      />
+    </>
+  );
+}
+
+function NewSymbol({
+  query,
+  accountId,
+  onAdded,
+}: {
+  query: string;
+  accountId?: string;
+  onAdded: (instrument: Instrument) => void;
+}) {
+  const { t } = useTranslation();
+  const { put } = useSave();
+  const { baseCurrency } = usePortfolio();
+  const account = useRecords('accounts').get(accountId ?? '');
+  const form = useSchemaForm(instrumentFormSchema, guessedInstrument(query, account?.currency ?? baseCurrency));
+  const submit = useSubmit(form);
+  const add = () =>
+    submit(async (instrument) => {
+      const result = await put('own-instruments', instrument);
+      if (result.ok) onAdded(instrument);
+      return result;
+    });
+  return (
+    <>
+      <TextField
+        control={form.control}
+        name="symbol"
+        label={t('prices.symbol.label')}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <InstrumentFields form={form} />
+      <FormError control={form.control} />
+      <Button label={t('prices.symbol.add')} onPress={add} />
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import {
+  isStale,
+  moveFromLatestPct,
+  ratePairOf,
+  SURPRISING_MOVE_PCT,
+  type Day,
+  type Numeric,
+  type PriceNeed,
+} from '@fire/core';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+import { useSymbolNames } from '../../hooks/useSymbolNames';
+import { useToday } from '../../hooks/useToday';
+
+/** How a price or a rate is named and written. */
+export function usePriceWords() {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const namesOf = useSymbolNames();
+  const today = useToday();
+  const figureOf = ({ symbol, currency }: Pick<PriceNeed, 'symbol' | 'currency'>, price: Numeric) =>
+    ratePairOf(symbol) ? format.rate(price) : format.price(price, currency);
+  return {
+    figureOf,
+    titleOf: (symbol: string) => (ratePairOf(symbol) ? symbol : namesOf(symbol).title),
+    latestOf: (need: PriceNeed) =>
+      need.latest
+        ? `${figureOf(need, need.latest.price)} · ${format.day(need.latest.date)} · ${t(`common.priceSource.${need.latest.source}`)}`
+        : t(need.assetClass ? 'assets.badge.noPrice' : 'assets.badge.noRate'),
+    isOld: ({ latest }: PriceNeed) => !latest || isStale(latest.date, today),
+    /** What to tell someone who is typing a price for `date`. */
+    remarkOn(need: PriceNeed, typed: string, date: Day): { text: string; isWarning: boolean } | undefined {
+      const move = moveFromLatestPct(need, typed);
+      if (move === undefined) return undefined;
+      if (need.latest!.date > date) return { text: t('prices.newerKnown'), isWarning: false };
+      const isWarning = Math.abs(move) >= SURPRISING_MOVE_PCT;
+      const percent = format.percent(move, { signed: true });
+      return { text: isWarning ? t('prices.bigMove', { percent }) : percent, isWarning };
+    },
+  };
+}

@@ -1,0 +1,77 @@
+import { cashBalanceOf, cashBalanceSchema, cashMoveToReach, isDay, isDecimalText, likelyAccount } from '@fire/core';
+import type { Account, CashTarget } from '@fire/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, FigureRow } from '../../components/common';
+import { AmountField, DateField, Editor, useSchemaForm } from '../../components/forms';
+import { useFormat } from '../../hooks/useFormat';
+import { useLedger } from '../../hooks/usePortfolio';
+import { useRecordSet } from '../../hooks/useRecords';
+import { useSave } from '../../hooks/useSave';
+import { useToday } from '../../hooks/useToday';
+import { useAppNavigation, useParams } from '../../navigation/hooks';
+import { CurrencyField } from '../assets/CurrencyField';
+import { AccountNeeded } from '../assets/deadEnds';
+import { AccountField } from './AccountField';
+
+export function CashBalanceEditorScreen() {
+  const params = useParams<'CashBalanceEditor'>();
+  const account = likelyAccount(useRecordSet(), params);
+  return account ? <CashBalanceFields account={account} currency={params.currency} /> : <AccountNeeded />;
+}
+
+function CashBalanceFields({ account, currency: asked = account.currency }: { account: Account; currency?: string }) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { navigate } = useAppNavigation();
+  const { put } = useSave();
+  const ledger = useLedger();
+  const today = useToday();
+  const form = useSchemaForm(cashBalanceSchema, { accountId: account.id, currency: asked, date: today, balance: '' });
+  const { control } = form;
+  const target = useWatch({ control }) as CashTarget;
+  const { accountId, currency, date, balance } = target;
+  const move = isDay(date) && isDecimalText(balance) ? cashMoveToReach(ledger, target) : undefined;
+
+  const save = (checked: CashTarget) => {
+    const needed = cashMoveToReach(ledger, checked);
+    return needed && put('transactions', { ...needed, note: t('transactions.cash.note') });
+  };
+
+  return (
+    <Editor
+      form={form}
+      onSave={save}
+      summary={
+        move && (
+          <FigureRow strong label={t(`transactions.cash.${move.type}`)} value={format.money(move.quantity, currency)} />
+        )
+      }
+    >
+      <Card>
+        <FigureRow
+          label={t('transactions.cash.recorded')}
+          value={format.money(cashBalanceOf(ledger, accountId, currency, date), currency)}
+        />
+        <AmountField
+          allowNegative
+          control={control}
+          name="balance"
+          currency={currency}
+          label={t('transactions.cash.balance')}
+          hint={t('transactions.cash.hint')}
+        />
+      </Card>
+      <Card>
+        <AccountField control={control} onChanged={(chosen) => form.setValue('currency', chosen.currency)} />
+        <CurrencyField control={control} />
+        <DateField control={control} name="date" max={today} label={t('transactions.field.date')} />
+      </Card>
+      <Button
+        variant="plain"
+        label={t('transactions.cash.history')}
+        onPress={() => navigate('Transactions', { accountId })}
+      />
+    </Editor>
+  );
+}

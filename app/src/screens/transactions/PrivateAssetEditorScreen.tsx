@@ -1,0 +1,79 @@
+import { decimalText, likelyAccount, privateAssetRecords, privateAssetSchema, privateSymbolFor } from '@fire/core';
+import type { Account, Holding, PrivateAsset } from '@fire/core';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/common';
+import { AmountField, Editor, TextField, useSchemaForm } from '../../components/forms';
+import { usePortfolio } from '../../hooks/usePortfolio';
+import { useRecordSet } from '../../hooks/useRecords';
+import { useSave } from '../../hooks/useSave';
+import { useSymbolNames } from '../../hooks/useSymbolNames';
+import { useToday } from '../../hooks/useToday';
+import { useParams } from '../../navigation/hooks';
+import { CurrencyField } from '../assets/CurrencyField';
+import { AccountNeeded, RecordGone } from '../assets/deadEnds';
+import { AccountField } from './AccountField';
+
+export function PrivateAssetEditorScreen() {
+  const params = useParams<'PrivateAssetEditor'>();
+  const account = likelyAccount(useRecordSet(), params);
+  const held = usePortfolio().holdings.find(({ symbol }) => symbol === params.symbol);
+  if (params.symbol && !held) return <RecordGone />;
+  return account ? <PrivateAssetFields account={account} held={held} /> : <AccountNeeded />;
+}
+
+function PrivateAssetFields({ account, held }: { account: Account; held?: Holding }) {
+  const { t } = useTranslation();
+  const { save } = useSave();
+  const records = useRecordSet();
+  const today = useToday();
+  const namesOf = useSymbolNames();
+  const form = useSchemaForm(privateAssetSchema, {
+    accountId: account.id,
+    name: held ? namesOf(held.symbol).title : '',
+    currency: held?.currency ?? account.currency,
+    value: held ? decimalText(held.price) : '',
+  });
+  const { control } = form;
+  const currency = useWatch({ control, name: 'currency' });
+
+  const store = (asset: PrivateAsset) => {
+    const { instrument, price, opening } = privateAssetRecords(
+      asset,
+      held?.symbol ?? privateSymbolFor(asset.name, records),
+      today,
+    );
+    const isRevalued = !held?.price.eq(asset.value);
+    return save([
+      { kind: 'own-instruments', input: instrument },
+      ...(held ? [] : [{ kind: 'transactions', input: opening } as const]),
+      ...(isRevalued ? [{ kind: 'typed-prices', input: price } as const] : []),
+    ]);
+  };
+
+  return (
+    <Editor form={form} onSave={store}>
+      <Card>
+        <TextField
+          control={control}
+          name="name"
+          label={t('assets.account.name')}
+          placeholder={t('transactions.private.example')}
+        />
+        <AmountField
+          control={control}
+          name="value"
+          currency={currency}
+          label={t('assets.figure.value')}
+          hint={t('transactions.private.hint')}
+        />
+      </Card>
+      {!held && (
+        <Card>
+          <AccountField control={control} onChanged={(chosen) => form.setValue('currency', chosen.currency)} />
+          <CurrencyField control={control} />
+        </Card>
+      )}
+    </Editor>
+  );
+}

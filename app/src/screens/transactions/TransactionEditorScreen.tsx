@@ -1,0 +1,96 @@
+import { isCashType, TRANSACTION_TYPES, transactionInputOf, type TransactionForm } from '@fire/core';
+import { useTranslation } from 'react-i18next';
+import { Card, useHeaderTitle } from '../../components/common';
+import { DateField, Editor, SegmentedField, TextField } from '../../components/forms';
+import { useToast } from '../../contexts/ToastContext';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useEditor } from '../../hooks/useEditor';
+import { useAccounts } from '../../hooks/useRecords';
+import { useSave } from '../../hooks/useSave';
+import { useToday } from '../../hooks/useToday';
+import { useParams } from '../../navigation/hooks';
+import { AccountNeeded, RecordGone } from '../assets/deadEnds';
+import { RefusalNotice } from '../assets/RefusalNotice';
+import { SymbolField } from '../prices/SymbolField';
+import { AccountField } from './AccountField';
+import { CashFields, SplitFields } from './otherFields';
+import { SymbolTraits, TradeFields, TradeSwitches } from './tradeFields';
+import { TransactionSummary } from './TransactionSummary';
+import { BLANK_AMOUNTS, useTransactionForm } from './useTransactionForm';
+
+type TransactionEditor = ReturnType<typeof useEditor<'transactions'>>;
+
+export function TransactionEditorScreen() {
+  const { t } = useTranslation();
+  const editor = useEditor('transactions', useParams<'TransactionEditor'>());
+  const hasAccount = useAccounts().some(({ archived }) => !archived);
+  useHeaderTitle(t(editor.isNew ? 'transactions.add' : 'transactions.edit'));
+  if (editor.missing) return <RecordGone />;
+  return hasAccount || editor.initial ? <TransactionFields editor={editor} /> : <AccountNeeded />;
+}
+
+function TransactionFields({ editor }: { editor: TransactionEditor }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const toast = useToast();
+  const { put } = useSave();
+  const remove = useDeleteWithUndo('transactions', t('transactions.deleted'));
+  const editing = useTransactionForm({ ...useParams<'TransactionEditor'>(), id: editor.id, initial: editor.initial });
+  const { form, values, stored } = editing;
+  const { control } = form;
+  const { type } = values;
+  const isTrade = type !== 'split' && !isCashType(type);
+
+  const saveAndStay = async (checked: TransactionForm) => {
+    const result = await put('transactions', transactionInputOf(checked));
+    if (result.ok) {
+      // An opening position is entered once for each symbol; trades often come in a row for one.
+      form.reset({ ...values, ...BLANK_AMOUNTS, ...(values.opening && { symbol: '' }) });
+      toast(t('common.saved'));
+    }
+    return result;
+  };
+
+  return (
+    <Editor
+      form={form}
+      onSave={(checked) => editor.save(transactionInputOf(checked))}
+      secondAction={editor.initial ? undefined : { label: t('transactions.saveAndAdd'), onSave: saveAndStay }}
+      remove={stored && !editor.isNew ? { label: t('transactions.delete'), onPress: () => remove(stored) } : undefined}
+      summary={<TransactionSummary editing={editing} />}
+    >
+      <RefusalNotice refusal={editor.refusal} />
+      <SegmentedField
+        hideLabel
+        control={control}
+        name="type"
+        label={t('transactions.filter.type')}
+        options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`common.transactionType.${value}`) }))}
+        onChanged={(chosen) => chosen && editing.typeChanged(chosen)}
+      />
+      <Card>
+        {!isCashType(type) && (
+          <SymbolField control={control} accountId={values.accountId} onPicked={editing.symbolChanged} />
+        )}
+        {isTrade && <TradeFields editing={editing} />}
+        {isCashType(type) && <CashFields editing={editing} />}
+        {type === 'split' && <SplitFields editing={editing} />}
+      </Card>
+      <Card>
+        {type !== 'split' && <AccountField control={control} onChanged={editing.accountChanged} />}
+        <DateField
+          control={control}
+          name="date"
+          max={today}
+          label={t('transactions.field.date')}
+          hint={type === 'split' ? t('transactions.hint.splitDate') : undefined}
+        />
+        {isTrade && <TradeSwitches editing={editing} />}
+      </Card>
+      <Card>
+        {isTrade && <SymbolTraits editing={editing} />}
+        <TextField optional control={control} name="note" label={t('transactions.field.note')} />
+      </Card>
+    </Editor>
+  );
+}

@@ -1,0 +1,104 @@
+import { CREATED_LAST, guessedInstrument, isCashType, lastSettledCash, likelyAccount } from '@fire/core';
+import { symbolHistoryOf, TRANSACTION_TYPES, transactionFormSchema } from '@fire/core';
+import type { Account, Instrument, Transaction, TransactionForm, TransactionType } from '@fire/core';
+import { useMemo, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useSchemaForm } from '../../components/forms';
+import { useInstrumentLookup } from '../../hooks/useInstruments';
+import { usePortfolio } from '../../hooks/usePortfolio';
+import { useRecordSet } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+
+interface Start {
+  id: string;
+  initial?: Transaction;
+  accountId?: string;
+  symbol?: string;
+  type?: TransactionType | 'opening';
+}
+
+export const BLANK_AMOUNTS = { quantity: '', price: '', fee: '', ratio: '', note: '' };
+
+export type TransactionEditing = ReturnType<typeof useTransactionForm>;
+
+/** The editor's form, and how its fields follow one another. */
+export function useTransactionForm({ id, initial, ...asked }: Start) {
+  const records = useRecordSet();
+  const today = useToday();
+  const { holdings, baseCurrency } = usePortfolio();
+  const instrumentOf = useInstrumentLookup();
+
+  const traitsOf = (symbol: string, account?: Account): Pick<Instrument, 'assetClass' | 'currency'> => {
+    const known = holdings.find((holding) => holding.symbol === symbol) ?? instrumentOf(symbol);
+    const { assetClass, currency } = known ?? guessedInstrument(symbol, account?.currency ?? baseCurrency);
+    return { assetClass, currency };
+  };
+
+  const [defaults] = useState((): TransactionForm => {
+    const symbol = initial?.symbol ?? asked.symbol ?? '';
+    const account = likelyAccount(records, { accountId: initial?.accountId ?? asked.accountId, symbol });
+    const blank = {
+      ...BLANK_AMOUNTS,
+      ...traitsOf(symbol, account),
+      type: TRANSACTION_TYPES.find((type) => type === asked.type) ?? 'buy',
+      accountId: account?.id ?? '',
+      symbol,
+      date: today,
+      settlesCash: !initial && asked.type !== 'opening' && !!account && lastSettledCash(records, account.id),
+      opening: asked.type === 'opening',
+    };
+    const stored = Object.entries(initial ?? {}).filter(([field, value]) => {
+      const isImplied = value === undefined || (field === 'fee' && value === '0');
+      return (
+        field in blank && !isImplied && !(initial?.symbol === undefined && ['assetClass', 'price'].includes(field))
+      );
+    });
+    return { ...blank, ...Object.fromEntries(stored) };
+  });
+  const form = useSchemaForm(transactionFormSchema, defaults);
+  const values = useWatch({ control: form.control }) as TransactionForm;
+  const history = useMemo(() => symbolHistoryOf(records, values.symbol, id), [records, values.symbol, id]);
+  const [accountIsChosen, setAccountIsChosen] = useState(!!(initial?.accountId ?? asked.accountId));
+  const [chosenTraits, setChosenTraits] = useState(initial?.symbol ? { currency: defaults.currency } : undefined);
+
+  const fill = (filled: Partial<TransactionForm>) => {
+    const shouldValidate = form.formState.isSubmitted;
+    for (const [name, value] of Object.entries(filled)) {
+      form.setValue(name as keyof TransactionForm, value, { shouldDirty: true, shouldValidate });
+    }
+  };
+  const cashSwitchOf = (account: Account) =>
+    !initial && { settlesCash: !values.opening && lastSettledCash(records, account.id) };
+
+  return {
+    form,
+    values,
+    history,
+    fill,
+    /** Where the transaction stands among those of its day. */
+    stamp: { id, createdAt: initial?.createdAt ?? CREATED_LAST },
+    /** The row as the ledger has it now. */
+    stored: records.transactions.get(id),
+
+    typeChanged(type: TransactionType) {
+      form.clearErrors();
+      if (isCashType(type) === isCashType(values.type)) return;
+      const account = records.accounts.get(values.accountId);
+      const ofSymbol = chosenTraits ?? traitsOf(values.symbol, account);
+      fill({ currency: isCashType(type) ? (account?.currency ?? baseCurrency) : ofSymbol.currency });
+    },
+    accountChanged(account: Account) {
+      setAccountIsChosen(true);
+      fill({
+        ...cashSwitchOf(account),
+        ...((isCashType(values.type) || !values.symbol) && { currency: account.currency }),
+      });
+    },
+    symbolChanged({ symbol, assetClass, currency }: Instrument) {
+      setChosenTraits({ currency });
+      const usual = accountIsChosen ? undefined : likelyAccount(records, { symbol });
+      const moves = usual && usual.id !== values.accountId;
+      fill({ assetClass, currency, ...(moves && { accountId: usual.id, ...cashSwitchOf(usual) }) });
+    },
+  };
+}
