@@ -1,4 +1,4 @@
-import { firstDayOf, localDateOf, type Day, type Month } from '@fire/core';
+import { firstDayOf, isDay, localDateOf, type Day, type Month } from '@fire/core';
 import { format as formatDate } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
@@ -34,7 +34,7 @@ function formatFor(language: Language) {
   const { t } = translators[language];
   const { locale, ...patterns } = CALENDARS[language];
   const dayAs = (pattern: string) => (day: Day | null | undefined) =>
-    day ? formatDate(localDateOf(day), pattern, { locale }) : numbers.NO_VALUE;
+    day && isDay(day) ? formatDate(localDateOf(day), pattern, { locale }) : numbers.NO_VALUE;
   const monthAs = (pattern: string) => (month: Month | null | undefined) => dayAs(pattern)(month && firstDayOf(month));
 
   return {
@@ -58,7 +58,9 @@ function formatFor(language: Language) {
     weekday: (weekday: number) => formatDate(new Date(1970, 0, A_SUNDAY + weekday), 'EEE', { locale }),
     /** An instant, in the device's time zone. */
     time: (instant: Date | string | number | null | undefined) =>
-      instant == null ? numbers.NO_VALUE : formatDate(instant, patterns.time, { locale }),
+      instant == null || isNaN(new Date(instant).getTime())
+        ? numbers.NO_VALUE
+        : formatDate(instant, patterns.time, { locale }),
     /** 70 gives "5 years 10 months". */
     duration: (totalMonths: number) => {
       const years = t('common.years', { count: Math.floor(totalMonths / 12) });

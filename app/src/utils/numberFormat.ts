@@ -30,7 +30,10 @@ interface Style extends SignOption {
   suffix?: string;
 }
 
-const isKnown = (value: Figure): value is Numeric => value != null && value !== '' && dec(value).isFinite();
+const NUMBER_TEXT = /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d{1,3})?$/;
+
+const isKnown = (value: Figure): value is Numeric =>
+  typeof value === 'string' ? NUMBER_TEXT.test(value) : value != null && dec(value).isFinite();
 
 function written(value: Figure, { minPlaces = 0, maxPlaces, signed, prefix = '', suffix = '' }: Style): string {
   if (!isKnown(value)) return NO_VALUE;

@@ -2,6 +2,7 @@ import { groupDigits } from '../../utils/numberFormat';
 
 const PLAIN = /^-?\d*\.?\d*$/;
 const GROUPED = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const DECIMAL_COMMA = /^-?\d+,\d\d?$/;
 const DECORATION = /[\s$₩￦€£¥%+원]/g;
 
 /** What the field shows for a value. Text that is no number stays as it is, for the form to refuse. */
@@ -40,7 +41,9 @@ export function editAmount({ value, text: typed, caret, decimalComma }: AmountEd
   const typedCaret = caret ?? end;
 
   // Commas that are neither ours nor groups of three, as in a pasted "1.259,59", are not guessed at.
-  const commasAreOurs = PLAIN.test(value) && (inserted === ',' || !inserted.includes(','));
+  const replaced = inserted !== '' && typed.length - inserted.length < shownAmount(value).length;
+  const broughtCommas = (inserted !== ',' && inserted.includes(',')) || (replaced && DECIMAL_COMMA.test(text));
+  const commasAreOurs = PLAIN.test(value) && !broughtCommas;
   const commasAreGroups = commasAreOurs || !text.includes(',') || GROUPED.test(bare(text));
   const plain = ungrouped(text);
   if (!commasAreGroups || !PLAIN.test(plain)) return { value: text, caret: typedCaret };
