@@ -4,6 +4,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useMarketStatus } from '../../hooks/useMarket';
 import { useProfile } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
+import { ValuationNotices } from '../assets/ValuationNotices';
 import { UpcomingDividends } from '../dividends/UpcomingDividends';
 import { GoalCard } from '../goal/GoalCard';
 import { FirstSteps } from './FirstSteps';
@@ -32,6 +33,7 @@ export function HomeScreen() {
   return (
     <Screen band={<Greeting />} onRefresh={refresh}>
       <NetWorthCard />
+      <ValuationNotices />
       <FirstSteps />
       <GoalCard />
       <QuickActions />
