@@ -26,7 +26,7 @@ describe('a backtest', () => {
     expect(backtest.results).toMatchObject({ from: '2020-01-01', to: '2020-12-31', months: 12, invested: 1200 });
     expect(backtest.results.outcomes[0]).toMatchObject({ finalValue: 2400, cagrPct: 100, maxDrawdownPct: 60 });
     expect(backtest.results.outcomes[0].curve.slice(-2)).toEqual([1100, 2400]);
-    expect(investedCurveOf(backtest.results)[1]).toEqual({ date: '2020-02-29', invested: 200 });
+    expect(investedCurveOf(backtest.results)[1]).toEqual({ month: '2020-02', invested: 200 });
     expect(isClipped(backtest)).toBe(false);
   });
 

@@ -1,4 +1,4 @@
-import { dayNumber, lastDayOf, monthOf, shiftMonth, type Day } from '../dates';
+import { dayNumber, monthOf, shiftMonth, type Month } from '../dates';
 import { MONTHS_PER_YEAR } from '../goal/recurrence';
 import type { SplitHistory } from '../ledger/splits';
 import type { Quote } from '../market/prices';
@@ -63,10 +63,10 @@ export function isClipped({ startMonth, endMonth, results }: Backtest): boolean 
   return monthOf(results.from) !== startMonth || monthOf(results.to) !== endMonth;
 }
 
-/** The day of each point of the curves, and what had been invested by then. */
-export function investedCurveOf({ from, to, months, invested }: BacktestResults): { date: Day; invested: number }[] {
+/** The month of each point of the curves, and what had been invested by its end. */
+export function investedCurveOf({ from, months, invested }: BacktestResults): { month: Month; invested: number }[] {
   return Array.from({ length: months }, (_, index) => ({
-    date: index === months - 1 ? to : lastDayOf(shiftMonth(monthOf(from), index)),
+    month: shiftMonth(monthOf(from), index),
     invested: (invested * (index + 1)) / months,
   }));
 }

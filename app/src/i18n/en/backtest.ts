@@ -15,6 +15,7 @@ export const backtest = {
   results: 'Results',
   range: '{{from}} to {{to}}',
   plan: '{{amount}} a month for {{months}} months',
+  perMonth: '{{amount}} a month',
   clipped: 'The price history does not cover {{asked}}, so this run covers {{covered}}.',
   chart: 'Value of each ETF over time',
   invested: 'Amount invested',
