@@ -9,7 +9,10 @@ export function useBacktestRunner(): (request: BacktestRequest) => Promise<Outco
   const load = useHistoryLoader();
   const { splits } = useLedger();
   return async (request) => {
-    const history = await load(request.symbols, { from: firstDayOf(request.startMonth), to: lastDayOf(request.endMonth) });
+    const history = await load(request.symbols, {
+      from: firstDayOf(request.startMonth),
+      to: lastDayOf(request.endMonth),
+    });
     return history.ok ? attempt(async () => ({ backtest: runBacktest(request, history.quotes, splits) })) : history;
   };
 }

@@ -35,7 +35,10 @@ export function SavedRuns({ onOpen }: { onOpen: (run: BacktestRun) => void }) {
   const [listed, setListed] = useState(PAGE);
   const discard = async (run: BacktestRun) => {
     if (!reported(await remove('backtest-runs', run.id))) return;
-    toast(t('backtest.deleted'), { label: t('common.undo'), onPress: () => void put('backtest-runs', run).then(reported) });
+    toast(t('backtest.deleted'), {
+      label: t('common.undo'),
+      onPress: () => void put('backtest-runs', run).then(reported),
+    });
   };
 
   if (runs.length === 0) return null;
@@ -50,7 +53,10 @@ export function SavedRuns({ onOpen }: { onOpen: (run: BacktestRun) => void }) {
           <SwipeRow
             key={run.id}
             title={run.symbols.join(', ')}
-            subtitle={t('backtest.range', { from: format.monthShort(run.startMonth), to: format.monthShort(run.endMonth) })}
+            subtitle={t('backtest.range', {
+              from: format.monthShort(run.startMonth),
+              to: format.monthShort(run.endMonth),
+            })}
             onPress={() => onOpen(run)}
             deleteLabel={t('backtest.deleteRun', { symbols: run.symbols.join(', ') })}
             onDelete={() => discard(run)}
