@@ -41,13 +41,14 @@ export const goal: Translation<typeof english> = {
   assumes: {
     plan: '매달 {{monthly}} 투자, 연 수익률 {{return}} 기준입니다.',
     inflation: '물가 상승률 {{inflation}}를 반영한 실질 수익률은 {{real}}이며, 금액은 현재 가치 기준입니다.',
+    parts: '달성 시점의 원금은 {{putIn}}, 수익은 {{growth}}입니다.',
     debt: '자산이 0보다 적어, 다 갚을 때까지 부족분도 같은 비율로 늘어난다고 계산합니다.',
     leftOut_other: '계좌 {{count}}개는 순자산에는 들어가지만 목표에는 반영하지 않습니다.',
     converted: '{{keptIn}} 기준 목표를 최근 환율로 환산해 표시합니다.',
   },
   chart: {
     label: '목표까지의 자산 변화',
-    recorded: '지금까지의 순자산',
+    recorded: '순자산',
     projected: '예상 자산',
     putIn: '원금',
     growth: '수익',
@@ -103,9 +104,9 @@ export const goal: Translation<typeof english> = {
   },
   practice: {
     title: '계획과 실제',
-    planned: '계획한 월 투자금',
-    added: '실제 월 투자금',
-    over: '{{months}}개월 평균',
+    planned: '계획',
+    added: '실제',
+    over: '최근 {{months}}개월의 월평균 투자금',
     chart: '새로 넣은 돈',
     atThisPace: '이 속도라면',
     explanation:
@@ -119,11 +120,11 @@ export const goal: Translation<typeof english> = {
     about:
       '시장은 고르게 오르지 않습니다. 좋은 해와 나쁜 해가 섞인 가상의 미래 {{paths}}개에 계획을 적용해 보았습니다.',
     earlier: '빠르면',
-    earlierShare: '10번 중 1번 달성',
+    earlierShare: '달성 확률 10%',
     middle: '보통',
-    middleShare: '절반이 달성',
+    middleShare: '달성 확률 50%',
     later: '늦으면',
-    laterShare: '10번 중 9번 달성',
+    laterShare: '달성 확률 90%',
     volatility: '변동성',
     volatilityHint: '1년 동안 수익률이 오르내리는 정도입니다. 채권은 약 5%, 주식 지수 펀드는 15~20%입니다.',
     caveat:

@@ -1,7 +1,8 @@
-import { yearOf, type Forecast, type ForecastRow } from '@fire/core';
+import { monthAfter, MONTHS_PER_YEAR, type Forecast, type ForecastRow } from '@fire/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, FitText, Table } from '../../components/common';
+import { useFormat } from '../../hooks/useFormat';
 import { useToday } from '../../hooks/useToday';
 import { useGoalWords } from './useGoalWords';
 
@@ -15,7 +16,8 @@ export const ForecastTable = memo(function ForecastTable({
 }) {
   const { t } = useTranslation();
   const words = useGoalWords();
-  const thisYear = yearOf(useToday());
+  const format = useFormat();
+  const today = useToday();
   const isGoalYear = ({ year }: ForecastRow) => year === forecast.goalYear;
   const plain = (text: string) => (
     <FitText variant="caption" color="textOnTint">
@@ -27,7 +29,7 @@ export const ForecastTable = memo(function ForecastTable({
       <FitText variant="captionStrong" color={isGoalYear(row) ? 'link' : 'text'}>
         {isGoalYear(row) ? t('goal.forecast.goalRow', { year: row.year }) : row.year}
       </FitText>
-      {plain(row.year === 0 ? t('common.today') : String(thisYear + row.year))}
+      {plain(row.year === 0 ? t('common.today') : format.monthShort(monthAfter(today, row.year * MONTHS_PER_YEAR)))}
     </>
   );
   const flowCell = ({ contributions, growth }: ForecastRow) => (
@@ -50,9 +52,9 @@ export const ForecastTable = memo(function ForecastTable({
         keyOf={({ year }) => year}
         highlighted={isGoalYear}
         columns={[
-          { title: t('goal.forecast.year'), width: 62, cell: yearCell },
-          { title: `${t('goal.forecast.contributions')}\n${t('goal.chart.growth')}`, width: 120, cell: flowCell },
-          { title: `${t('goal.forecast.start')}\n${t('goal.forecast.end')}`, width: 126, cell: valueCell },
+          { title: t('goal.forecast.year'), width: 72, cell: yearCell },
+          { title: `${t('goal.forecast.contributions')}\n${t('goal.chart.growth')}`, width: 114, cell: flowCell },
+          { title: `${t('goal.forecast.start')}\n${t('goal.forecast.end')}`, width: 122, cell: valueCell },
         ]}
       />
     </Card>

@@ -1,4 +1,11 @@
-import { chartHorizonOf, chartMonthsOf, monthsToGoal, realReturnPct, USUAL_VOLATILITY_PCT } from '@fire/core';
+import {
+  chartHorizonOf,
+  chartMonthsOf,
+  monthsToGoal,
+  projectionAt,
+  realReturnPct,
+  USUAL_VOLATILITY_PCT,
+} from '@fire/core';
 import type { Goal, Simulation } from '@fire/core';
 import { memo, startTransition, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -88,8 +95,17 @@ function Assumptions({ live }: { live: LiveGoal }) {
   const format = useFormat();
   const words = useGoalWords();
   const { plan, currency, keptIn, accountsLeftOut, isOverridden } = live;
+  const wait = monthsToGoal(plan);
+  const [atGoal] = wait ? projectionAt(plan, [wait]) : [];
   const sentences = [
     t('goal.assumes.plan', { monthly: format.money(plan.monthly, currency), return: words.pct(plan.returnPct) }),
+    atGoal &&
+      atGoal.growth > 0 &&
+      atGoal.putIn > 0 &&
+      t('goal.assumes.parts', {
+        putIn: format.compact(atGoal.putIn, { currency }),
+        growth: format.compact(atGoal.growth, { currency }),
+      }),
     plan.inflationPct !== 0 &&
       t('goal.assumes.inflation', { inflation: words.pct(plan.inflationPct), real: words.pct(realReturnPct(plan)) }),
     plan.current < 0 && t('goal.assumes.debt'),

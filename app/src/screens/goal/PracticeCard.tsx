@@ -35,11 +35,13 @@ export const PracticeCard = memo(function PracticeCard({ live }: { live: LiveGoa
           </Text>
         ) : (
           <>
+            <Text variant="small" color="textSecondary">
+              {t('goal.practice.over', { months: months.length })}
+            </Text>
             <FigureRow label={t('goal.practice.planned')} value={format.money(plan.monthly, currency)} />
             <FigureRow
               label={t('goal.practice.added')}
               value={format.money(average, currency)}
-              note={t('goal.practice.over', { months: months.length })}
               explanation={t('goal.practice.explanation')}
             />
             <PracticeChart months={months} currency={currency} />

@@ -37,8 +37,8 @@ export function TimelineChart({ plan, currency, months, band }: TimelineChartPro
     const convertible = points.filter((point) => point.currency === currency);
     const recorded = [...new Map(convertible.map(({ date, total }) => [monthOf(date), total.toNumber()]))];
     const series: LineSeries<Month>[] = [
-      { label: t('goal.chart.projected'), color: colors.brand, points: along('value') },
-      { label: t('goal.chart.putIn'), color: seriesColor(colors, 7), points: along('putIn'), stacked: true },
+      { label: t('goal.chart.projected'), color: colors.success, points: along('value') },
+      { label: t('goal.chart.putIn'), color: colors.brand, points: along('putIn'), stacked: true },
       { label: t('goal.chart.growth'), color: seriesColor(colors, 1), points: along('growth'), stacked: true },
     ];
     if (recorded.length > 1) {
@@ -54,14 +54,14 @@ export function TimelineChart({ plan, currency, months, band }: TimelineChartPro
       references: [
         { label: t('goal.chart.target', { amount: format.compact(plan.target, { currency }) }), y: plan.target },
       ],
-      markers: arrival.map(({ x }) => ({ x, y: plan.target, label: t('goal.chart.goal'), color: colors.brand })),
+      markers: arrival.map(({ x }) => ({ x, y: plan.target, label: t('goal.chart.goal'), color: colors.success })),
     };
   }, [plan, currency, months, points, today, t, format, colors]);
 
   const range = useMemo(
     () => ({
       label: t('goal.chart.band'),
-      color: colors.brand,
+      color: seriesColor(colors, 7),
       clipped: true,
       // A run for an earlier plan may reach further than this chart.
       points: (band ?? [])
