@@ -74,13 +74,14 @@ export function projectionAt(plan: GoalPlan, months: readonly number[]): Project
   });
 }
 
-const CHART_YEARS = { reached: 5, unreachable: 30, least: 2 };
+const CHART_YEARS = { reached: 5, unreachable: 30, least: 2, mostAfter: 4 };
 
 /** Whole years that show the goal with room after it. */
 export function chartHorizonOf(wait: Wait): number {
   if (wait === undefined) return CHART_YEARS.unreachable * MONTHS_PER_YEAR;
   if (wait === 0) return CHART_YEARS.reached * MONTHS_PER_YEAR;
-  const years = Math.max(CHART_YEARS.least, Math.ceil((wait * 1.2) / MONTHS_PER_YEAR));
+  const room = Math.min(wait / 5, CHART_YEARS.mostAfter * MONTHS_PER_YEAR);
+  const years = Math.max(CHART_YEARS.least, Math.ceil((wait + room) / MONTHS_PER_YEAR));
   return Math.min(MAX_GOAL_MONTHS, years * MONTHS_PER_YEAR);
 }
 
