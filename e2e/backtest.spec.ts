@@ -13,10 +13,7 @@ async function fillIn(page: Page, user: ApiUser, symbols: string[], from: string
     await button(page, 'Add an ETF').click();
     const sheet = page.getByRole('dialog');
     await sheet.getByRole('textbox').fill(symbol);
-    await sheet
-      .getByRole('button', { name: new RegExp(`^\\W*${symbol}\\b`) })
-      .first()
-      .click();
+    await sheet.getByTestId(`symbol-${symbol}`).click();
   }
   await pickMonth(page, 'Start month', from);
   await pickMonth(page, 'End month', to);

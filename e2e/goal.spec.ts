@@ -94,6 +94,7 @@ test('another base currency keeps the date, and saving untouched keeps the goal'
   await open(page, user, 'settings');
   await page.getByRole('button', { name: /Base currency/ }).click();
   await page.getByRole('radio', { name: /US dollar/ }).click();
+  await button(page, 'Save').click();
   await page.getByRole('tab', { name: 'Home' }).click();
   const card = page.getByTestId('goal-card');
   await expect(card).toContainText('$214,285.71 of $1,071,428.57');

@@ -35,6 +35,8 @@ export interface GoalStanding extends GoalView {
   excluded: Money[];
   /** How many accounts with something in them do not count toward the goal. */
   accountsLeftOut: number;
+  /** Some of `live` is at average cost, for want of a price. */
+  hasUnpriced: boolean;
 }
 
 export function goalViewOf(keptIn: string, { portfolio, rates }: GoalSetting): GoalView {
@@ -94,5 +96,8 @@ export function goalStandingOf(goal: GoalTerms, setting: GoalSetting): GoalStand
     isOverridden: override !== undefined,
     excluded,
     accountsLeftOut: accountsLeftOutOf(setting),
+    hasUnpriced: assetsTowardGoal(setting.portfolio, setting.accounts).holdings.some(
+      ({ isOpen, quote }) => isOpen && !quote,
+    ),
   };
 }

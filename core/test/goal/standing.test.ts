@@ -35,7 +35,12 @@ describe('a goal against live holdings', () => {
   test('leaves out accounts that do not count', () => {
     const withHome = [...savings, deposit('2026-01-05', 5e8, { ...WON, accountId: 'home' })];
     const standing = goalStandingOf(goal, settingOf(withHome, RATE, 'KRW'));
-    expect(standing).toMatchObject({ plan: { current: 3e8 }, accountsLeftOut: 1, isOverridden: false });
+    expect(standing).toMatchObject({
+      plan: { current: 3e8 },
+      accountsLeftOut: 1,
+      isOverridden: false,
+      hasUnpriced: true,
+    });
   });
 
   test('an override replaces the live value, even one of zero', () => {

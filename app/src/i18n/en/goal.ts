@@ -39,6 +39,7 @@ export const goal = {
     plan: 'Investing {{monthly}} a month at {{return}} a year.',
     inflation: "After {{inflation}} inflation the return is {{real}}, so amounts are in today's money.",
     parts: 'By the goal you will have put in {{putIn}}, and growth adds {{growth}}.',
+    unpriced: 'Holdings with no price count at what you paid.',
     debt: 'Your assets are below zero, and the shortfall grows at the same rate until it is paid off.',
     leftOut_one: 'One account does not count toward the goal, though it is in your net worth.',
     leftOut_other: '{{count}} accounts do not count toward the goal, though they are in your net worth.',

@@ -42,6 +42,7 @@ export const goal: Translation<typeof english> = {
     plan: '매달 {{monthly}} 투자, 연 수익률 {{return}} 기준입니다.',
     inflation: '물가 상승률 {{inflation}}를 반영한 실질 수익률은 {{real}}이며, 금액은 현재 가치 기준입니다.',
     parts: '달성 시점의 원금은 {{putIn}}, 수익은 {{growth}}입니다.',
+    unpriced: '시세가 없는 종목은 매수 금액으로 계산합니다.',
     debt: '자산이 0보다 적어, 다 갚을 때까지 부족분도 같은 비율로 늘어난다고 계산합니다.',
     leftOut_other: '계좌 {{count}}개는 순자산에는 들어가지만 목표에는 반영하지 않습니다.',
     converted: '{{keptIn}} 기준 목표를 최근 환율로 환산해 표시합니다.',

@@ -8,7 +8,7 @@ import { useInstrument } from '../../hooks/useInstruments';
 import type { Outcome } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/hooks';
-import { SymbolSheet } from '../transactions/SymbolSheet';
+import { SymbolSheet } from '../prices/SymbolSheet';
 
 interface BacktestFormProps {
   form: Form<BacktestRequest>;
@@ -92,7 +92,6 @@ function SymbolsField({ form }: { form: Form<BacktestRequest> }) {
       </Inline>
       <SymbolSheet
         open={searching}
-        title={t('backtest.addSymbol')}
         onClose={() => setSearching(false)}
         onPick={({ symbol }) => onChange([...new Set([...symbols, symbol])])}
       />

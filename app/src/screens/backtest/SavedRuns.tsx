@@ -1,7 +1,8 @@
 import { compareText, type Backtest, type BacktestRun } from '@fire/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, RowGroup, SectionTitle, SwipeRow, Text, useToast } from '../../components/common';
+import { Button, RowGroup, SectionTitle, SwipeRow, Text } from '../../components/common';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
@@ -28,18 +29,10 @@ export function SaveRunButton({ id, backtest }: { id: string; backtest: Backtest
 export function SavedRuns({ onOpen }: { onOpen: (run: BacktestRun) => void }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const toast = useToast();
   const reported = useReportRefusal();
-  const { put, remove } = useSave();
+  const discard = useDeleteWithUndo('backtest-runs', t('backtest.deleted'));
   const runs = [...useRecords('backtest-runs').values()].sort((a, b) => compareText(b.createdAt, a.createdAt));
   const [listed, setListed] = useState(PAGE);
-  const discard = async (run: BacktestRun) => {
-    if (!reported(await remove('backtest-runs', run.id))) return;
-    toast(t('backtest.deleted'), {
-      label: t('common.undo'),
-      onPress: () => void put('backtest-runs', run).then(reported),
-    });
-  };
 
   if (runs.length === 0) return null;
   return (
@@ -59,7 +52,7 @@ export function SavedRuns({ onOpen }: { onOpen: (run: BacktestRun) => void }) {
             })}
             onPress={() => onOpen(run)}
             deleteLabel={t('backtest.deleteRun', { symbols: run.symbols.join(', ') })}
-            onDelete={() => discard(run)}
+            onDelete={() => discard(run).then(reported)}
           >
             <Text variant="small" color="textSecondary">
               {t('backtest.perMonth', { amount: format.money(run.monthlyAmount, run.currency) })}

@@ -3,12 +3,13 @@ import { liveAssetsOf, monthsToGoal, reviseGoal, roundMoney, type GoalTerms, typ
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, EmptyState, Inline, Notice, Screen, Text } from '../../components/common';
+import { Button, Card, Column, Inline, Text } from '../../components/common';
 import { AmountField, AmountInput, Editor, useField, useSchemaForm, type Form } from '../../components/forms';
 import { useEditor } from '../../hooks/useEditor';
 import { useGoalSetting } from '../../hooks/useGoalStanding';
-import { useProblemText } from '../../hooks/useProblemText';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
+import { RecordGone } from '../assets/deadEnds';
+import { RefusalNotice } from '../assets/RefusalNotice';
 import { ExcludedNotice } from './GoalNotices';
 import { GoalDate } from './GoalSummary';
 import { TargetHelper } from './TargetHelper';
@@ -17,7 +18,6 @@ const USUAL_RETURN_PCT = '7';
 
 export function GoalEditorScreen() {
   const { t } = useTranslation();
-  const textOf = useProblemText();
   const { navigate } = useAppNavigation();
   const { initial, missing, refusal, save } = useEditor('goal', useParams<'GoalEditor'>());
   const setting = useGoalSetting();
@@ -30,13 +30,7 @@ export function GoalEditorScreen() {
   const { control } = form;
   const toStore = (edited: GoalTerms) => (initial ? reviseGoal(initial, view, edited) : edited);
 
-  if (missing) {
-    return (
-      <Screen>
-        <EmptyState icon="help-circle-outline" title={t('problems.notFound')} />
-      </Screen>
-    );
-  }
+  if (missing) return <RecordGone />;
   return (
     <Editor
       form={form}
@@ -44,7 +38,7 @@ export function GoalEditorScreen() {
       onDone={() => navigate('Home')}
       summary={<Preview form={form} toStore={toStore} />}
     >
-      {refusal && <Notice tone="warning" message={textOf(refusal)} />}
+      <RefusalNotice refusal={refusal} />
       <Card>
         <Column gap="none">
           <AmountField

@@ -1,4 +1,4 @@
-import { rateSymbol, type Money } from '@fire/core';
+import { usualRateSymbol, type Money } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,9 +10,8 @@ import { useUndoableChange } from './useUndoableChange';
 function RateNeeded({ message, from, into }: { message: string; from: string; into: string }) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  // People quote the dollar in won, not the won in dollars.
-  const symbol = from === 'KRW' ? rateSymbol(into, from) : rateSymbol(from, into);
-  const action = { label: t('goal.notice.enterRate', { symbol }), onPress: () => navigate('UpdatePrices', { symbol }) };
+  const symbol = usualRateSymbol(from, into);
+  const action = { label: t('goal.notice.enterRate', { symbol }), onPress: () => navigate('PriceEditor', { symbol }) };
   return <Notice tone="warning" message={message} action={action} />;
 }
 

@@ -94,7 +94,7 @@ function Assumptions({ live }: { live: LiveGoal }) {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useGoalWords();
-  const { plan, currency, keptIn, accountsLeftOut, isOverridden } = live;
+  const { plan, currency, keptIn, accountsLeftOut, hasUnpriced, isOverridden } = live;
   const wait = monthsToGoal(plan);
   const [atGoal] = wait ? projectionAt(plan, [wait]) : [];
   const sentences = [
@@ -110,6 +110,7 @@ function Assumptions({ live }: { live: LiveGoal }) {
       t('goal.assumes.inflation', { inflation: words.pct(plan.inflationPct), real: words.pct(realReturnPct(plan)) }),
     plan.current < 0 && t('goal.assumes.debt'),
     !isOverridden && accountsLeftOut > 0 && t('goal.assumes.leftOut', { count: accountsLeftOut }),
+    !isOverridden && hasUnpriced && t('goal.assumes.unpriced'),
     keptIn !== currency && t('goal.assumes.converted', { keptIn }),
   ];
   return (
