@@ -2,6 +2,7 @@ export { likeliestHeader, MARKET_COLUMNS, TRANSACTION_COLUMNS } from './columnNa
 export type { MarketField, TransactionField } from './columnNames';
 export type { ReadingContext, TransactionContext } from './context';
 export * from './csv';
+export * from './fileNames';
 export { NO_COLUMN, type ColumnReport } from './layout';
 export * from './marketPlan';
 export { DATE_ORDERS, DECIMAL_MARKS, ENCODINGS, ROW_ORDERS } from './questions';

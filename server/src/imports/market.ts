@@ -45,10 +45,13 @@ async function contradicted(db: Database, ownerId: string, { series }: MarketPla
   return symbols;
 }
 
+/** Only a number with an exponent needs the slow, exact conversion. */
+const plainDigits = (value: number) => (value < 1e-6 ? decimalText(value) : String(value));
+
 function* rowsOf(ownerId: string, all: readonly Series[], kind: Series['kind'], adjustedThrough: string) {
   for (const { symbol, currency, dates, values, payDates } of all.filter((series) => series.kind === kind)) {
     for (const [index, date] of dates.entries()) {
-      const [value, payDate = null] = [decimalText(values[index]!), payDates?.[index]];
+      const [value, payDate = null] = [plainDigits(values[index]!), payDates?.[index]];
       yield { key: { ownerId, symbol, currency, adjustedThrough }, date, value, payDate };
     }
   }

@@ -1,4 +1,7 @@
 import type { ScreenEntry } from '../../navigation/types';
+import { ExportDataScreen } from './ExportDataScreen';
+import { ImportMarketScreen } from './ImportMarketScreen';
+import { ImportTransactionsScreen } from './ImportTransactionsScreen';
 
 export type ImportsRoutes = {
   ImportTransactions: undefined;
@@ -6,4 +9,13 @@ export type ImportsRoutes = {
   ExportData: undefined;
 };
 
-export const importsScreens: ScreenEntry[] = [];
+export const importsScreens: ScreenEntry[] = [
+  {
+    kind: 'editor',
+    name: 'ImportTransactions',
+    component: ImportTransactionsScreen,
+    title: 'imports.transactions.title',
+  },
+  { kind: 'editor', name: 'ImportMarket', component: ImportMarketScreen, title: 'imports.market.title' },
+  { kind: 'page', name: 'ExportData', component: ExportDataScreen, title: 'imports.export.title' },
+];

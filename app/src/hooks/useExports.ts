@@ -1,0 +1,22 @@
+import { transactionsCsv } from '@fire/core';
+import { fetchEverything } from '../services/api/files';
+import { saveTextFile } from '../services/files';
+import { attempt } from '../services/outcome';
+import { useRecordSet } from './useRecords';
+import { useServer } from './useServer';
+import { useToday } from './useToday';
+
+export function useExports() {
+  const { api, sync } = useServer();
+  const records = useRecordSet();
+  const today = useToday();
+  return {
+    /** Made on the device, so it works offline and includes unsent edits. */
+    transactions: () => attempt(() => saveTextFile(`transactions-${today}.csv`, transactionsCsv(records))),
+    everything: () =>
+      attempt(async () => {
+        await sync();
+        await saveTextFile(`fire-asset-tracker-${today}.json`, await fetchEverything(api));
+      }),
+  };
+}

@@ -1,0 +1,73 @@
+import { hintsInFileName, wellKnownInstrument, type Answers, type MarketReport, type Problem } from '@fire/core';
+import { useState } from 'react';
+import { uploadMarketFile } from '../services/api/files';
+import { bytesOf, pickFiles, type PickedFile } from '../services/files';
+import { symbolsOf } from '../services/market/figures';
+import { attempt } from '../services/outcome';
+import { useLedger } from './usePortfolio';
+import { newId } from './useSave';
+import { useServer } from './useServer';
+
+export interface MarketUpload {
+  id: string;
+  file: PickedFile;
+  answers: Answers;
+  /** What to offer for a question, from the file's name or the screen that led here. */
+  hints: Answers;
+  /** While it waits or is under way: the part that has been sent. */
+  sent?: number;
+  report?: MarketReport;
+  stored?: boolean;
+  problem?: Problem;
+}
+
+/** Any number of market files, each stored as soon as nothing about it is left to ask. */
+export function useMarketImport(expected: Answers) {
+  const { api, sync, refresh } = useServer();
+  const held = symbolsOf(useLedger());
+  const [uploads, setUploads] = useState<readonly MarketUpload[]>([]);
+  const [problem, setProblem] = useState<Problem>();
+
+  const update = (id: string, change: Partial<MarketUpload>) =>
+    setUploads((all) => all.map((upload) => (upload.id === id ? { ...upload, ...change } : upload)));
+
+  async function send({ id, file }: MarketUpload, answers: Answers) {
+    update(id, { answers, sent: 0, problem: undefined });
+    // The last progress event can come after the answer.
+    const onUploadProgress = (sent: number) =>
+      setUploads((all) =>
+        all.map((upload) => (upload.id === id && upload.sent !== undefined ? { ...upload, sent } : upload)),
+      );
+    const outcome = await attempt(async () => {
+      const bytes = await bytesOf(file);
+      // The user's trades tell the server which currency a symbol is in.
+      await sync();
+      return uploadMarketFile(api, bytes, answers, { onUploadProgress });
+    });
+    if (!outcome.ok) return update(id, { sent: undefined, report: undefined, problem: outcome.problem });
+    update(id, { sent: undefined, report: outcome.report, stored: outcome.stored });
+    if (outcome.stored) void refresh();
+  }
+
+  function uploadOf(file: PickedFile): MarketUpload {
+    const named = hintsInFileName(file.name, (symbol) => held.includes(symbol) || !!wellKnownInstrument(symbol));
+    const hints = { ...expected, date: named.date, symbol: named.symbol ?? expected.symbol };
+    return { id: newId(), file, answers: {}, hints, sent: 0 };
+  }
+
+  return {
+    uploads,
+    held,
+    problem,
+    async pick() {
+      const picked = await attempt(async () => ({ files: await pickFiles(true) }));
+      setProblem(picked.ok ? undefined : picked.problem);
+      const added = picked.ok ? picked.files.map(uploadOf) : [];
+      setUploads((all) => [...added, ...all]);
+      for (const upload of added) await send(upload, {});
+    },
+    answer: (upload: MarketUpload, changed: Answers) => send(upload, { ...upload.answers, ...changed }),
+    startOver: (upload: MarketUpload) => send(upload, {}),
+    dismiss: ({ id }: MarketUpload) => setUploads((all) => all.filter((upload) => upload.id !== id)),
+  };
+}
