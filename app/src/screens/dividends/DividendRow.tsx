@@ -2,6 +2,7 @@ import type { DatedDividend } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Inline, Row, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
+import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { DateMark } from './DateMark';
 
 export const dividendKey = ({ event, kind }: DatedDividend) =>
@@ -15,11 +16,12 @@ interface DividendRowProps {
 export function DividendRow({ dividend: { event, shares, perShare, amount, date, kind }, onPress }: DividendRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
+  const names = useSymbolNames()(event.symbol);
   const figures = { shares: format.quantity(shares), perShare: format.price(perShare, event.currency) };
   return (
     <Row
       testID="dividend"
-      title={event.symbol}
+      title={names.title === event.symbol ? names.title : names.full}
       subtitle={shares.isZero() ? t('dividends.noShares', figures) : t('dividends.sharesTimesAmount', figures)}
       value={format.money(amount, event.currency)}
       subvalue={event.currency}
