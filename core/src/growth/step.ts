@@ -3,7 +3,6 @@ import { addDays, lastThrough, type DayRange } from '../dates';
 import { balanceOn } from '../ledger/cash';
 import type { Ledger } from '../ledger/ledger';
 import { percentOf, roundMoney, sumOf, ZERO, type Dec } from '../money';
-import { inLedgerOrder, type Transaction } from '../records/transaction';
 import { currenciesInLedger } from './snapshot';
 import type { GrowthPoint } from './point';
 import { symbolMoves } from './symbolMove';
@@ -98,9 +97,4 @@ export function topMovers({ movers, to }: GrowthStep, count: number): Mover[] {
 /** The days whose transactions belong to a change. */
 export function daysOfChange({ from, to }: Change): DayRange {
   return { from: addDays(from.date, 1), to: to.date };
-}
-
-/** Newest first. */
-export function transactionsWithin(transactions: Iterable<Transaction>, { from, to }: DayRange): Transaction[] {
-  return [...transactions].filter(({ date }) => date >= from && date <= to).sort((a, b) => inLedgerOrder(b, a));
 }

@@ -68,6 +68,7 @@ export const growth = {
     date: 'Date',
     return: 'Return',
     export: 'Export CSV',
+    hint: 'Scroll sideways for the parts and the return.',
     showMore: 'Show more',
   },
 };

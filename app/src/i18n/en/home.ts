@@ -1,7 +1,7 @@
 export const home = {
   greeting: 'Hello, {{name}}',
   today: 'today',
-  noChangeYet: "Today's change shows from your second day",
+  noChangeYet: "Today's change starts tomorrow",
   noTrendYet: 'How did it get here?',
   openGrowth: 'Growth report',
   firstAccount: {

@@ -68,6 +68,7 @@ export const growth: Translation<typeof english> = {
     date: '날짜',
     return: '수익률',
     export: 'CSV 내보내기',
+    hint: '옆으로 밀면 변동 요인과 수익률을 볼 수 있어요.',
     showMore: '더 보기',
   },
 };

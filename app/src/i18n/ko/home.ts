@@ -4,8 +4,8 @@ import type { Translation } from '../translation';
 export const home: Translation<typeof english> = {
   greeting: '{{name}}님, 안녕하세요',
   today: '오늘',
-  noChangeYet: '오늘의 변동은 둘째 날부터 표시돼요',
-  noTrendYet: '어떻게 불어났을까요?',
+  noChangeYet: '오늘의 변동은 내일부터 표시돼요',
+  noTrendYet: '어떻게 달라져 왔을까요?',
   openGrowth: '자산 성장 리포트',
   firstAccount: {
     title: '가진 자산부터 기록해 보세요',

@@ -33,4 +33,6 @@ export function QuickActions() {
   );
 }
 
-const styles = StyleSheet.create({ action: { alignItems: 'center', gap: space.sm, paddingVertical: space.xs } });
+const styles = StyleSheet.create({
+  action: { alignItems: 'center', gap: space.sm, paddingVertical: space.xs, paddingHorizontal: space.sm },
+});

@@ -1,0 +1,53 @@
+import { growthReport, lastDays, lastMonths, PriceBook, withLeadSlot } from '@fire/core';
+import type { GrowthPeriod, GrowthView, Ledger } from '@fire/core';
+import { useMemo } from 'react';
+import { useHistory } from './useHistory';
+import { useMarket } from './useMarket';
+import { useLedger } from './usePortfolio';
+import { rangeQueryOf, useRecordedPoints } from './useRecordedPoints';
+import { useBaseCurrency } from './useRecords';
+import { useToday } from './useToday';
+
+export interface GrowthOptions {
+  view: GrowthView;
+  estimating: boolean;
+  /** For the monthly view with the estimate. */
+  sinceFirstTrade: boolean;
+}
+
+/** The closes that the estimate reads, fetched only while it is asked for. */
+function usePriceHistory(ledger: Ledger, period: GrowthPeriod, wanted: boolean) {
+  const symbols = useMemo(() => [...new Set(ledger.positions.map(({ symbol }) => symbol))].sort(), [ledger]);
+  const { data, ...status } = useHistory(wanted ? symbols : [], rangeQueryOf(withLeadSlot(period)));
+  const { rates } = useMarket();
+  // Without the server's closes every holding would be drawn at cost.
+  const answered = !status.loading && (!status.problem || data.some(({ source }) => source !== 'typed'));
+  const usable = wanted && answered;
+  const history = useMemo(() => (usable ? { prices: new PriceBook(data), rates } : undefined), [usable, data, rates]);
+  return { history, status };
+}
+
+export function useGrowthReport({ view, estimating, sinceFirstTrade }: GrowthOptions) {
+  const today = useToday();
+  const ledger = useLedger();
+  const baseCurrency = useBaseCurrency();
+  const reachBackTo = estimating && sinceFirstTrade ? ledger.firstDate : undefined;
+  const period = useMemo(
+    () => (view === 'daily' ? lastDays(today) : lastMonths(today, reachBackTo)),
+    [view, today, reachBackTo],
+  );
+  const snapshots = useRecordedPoints(period);
+  const { history, status: historyStatus } = usePriceHistory(ledger, period, estimating);
+  const recorded = snapshots.points;
+  const report = useMemo(
+    () => growthReport(period, { ledger, baseCurrency, recorded, history }),
+    [period, ledger, baseCurrency, recorded, history],
+  );
+  return {
+    report,
+    snapshots,
+    historyStatus,
+    hasTransactions: ledger.firstDate !== undefined,
+    canReachBack: view === 'monthly' && lastMonths(today, ledger.firstDate).from < lastMonths(today).from,
+  };
+}

@@ -1,0 +1,97 @@
+import { GROWTH_VIEWS } from '@fire/core';
+import { useCallback, useDeferredValue, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
+import { Card, EmptyState, LoadingState, Notice, Screen, Segmented } from '../../components/common';
+import { useGrowthReport, type GrowthOptions } from '../../hooks/useGrowthReport';
+import { useMarketStatus, useRefreshOnFocus } from '../../hooks/useMarket';
+import { useRecords } from '../../hooks/useRecords';
+import { useAppNavigation } from '../../navigation/hooks';
+import { ChartHeading } from './ChartHeading';
+import { EstimateCard } from './EstimateCard';
+import { FiguresTable } from './FiguresTable';
+import { GrowthCharts } from './GrowthCharts';
+import { StepCard } from './StepCard';
+import { SummaryCard } from './SummaryCard';
+
+function NothingYet() {
+  const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
+  return (
+    <Screen>
+      <EmptyState
+        icon="trending-up"
+        title={t('growth.empty.title')}
+        message={t('growth.empty.message')}
+        action={{ label: t('home.firstAccount.add'), onPress: () => navigate('AccountEditor') }}
+      />
+    </Screen>
+  );
+}
+
+export function GrowthScreen() {
+  const { t } = useTranslation();
+  const { refresh } = useMarketStatus();
+  useRefreshOnFocus();
+  const hasAccounts = useRecords('accounts').size > 0;
+  const [options, setOptions] = useState<GrowthOptions>({ view: 'daily', estimating: false, sinceFirstTrade: true });
+  const change = (changed: Partial<GrowthOptions>) => setOptions({ ...options, ...changed });
+  const growth = useGrowthReport(options);
+  const { report, snapshots } = growth;
+  const { view } = options;
+
+  const [selectedKey, select] = useState<string>();
+  const selected = report.slots.find(({ key, point }) => key === selectedKey && point);
+  // The cursor keeps up with the finger, and the card below follows when it can.
+  const detailed = useDeferredValue(selected);
+  const scroll = useRef<ScrollView>(null);
+  const clear = useCallback(() => select(undefined), []);
+  const selectAndShow = useCallback((key: string) => {
+    select(key);
+    scroll.current?.scrollTo({ y: 0 });
+  }, []);
+
+  if (!hasAccounts && !snapshots.loading && snapshots.points.length === 0) return <NothingYet />;
+
+  const hasPoints = report.slots.some(({ point }) => point);
+  const isStarting = snapshots.points.length < 2 && !snapshots.problem;
+  const estimateCard = <EstimateCard growth={growth} options={options} onChange={change} explain={isStarting} />;
+  return (
+    <Screen scrollRef={scroll} onRefresh={refresh}>
+      <Segmented
+        label={t('growth.view.label')}
+        value={view}
+        onChange={(chosen) => change({ view: chosen })}
+        options={GROWTH_VIEWS.map((value) => ({ value, label: t(`growth.view.${value}`) }))}
+      />
+      {snapshots.loading && isStarting ? (
+        <LoadingState />
+      ) : (
+        <>
+          {snapshots.problem && (
+            <Notice
+              tone="neutral"
+              icon="cloud-offline-outline"
+              message={t('growth.incomplete')}
+              action={{ label: t('common.retry'), onPress: snapshots.refetch }}
+            />
+          )}
+          {isStarting && estimateCard}
+          {hasPoints && (
+            <Card>
+              <ChartHeading report={report} selected={selected} onSelect={select} />
+              <GrowthCharts report={report} selected={selected} onSelect={select} />
+            </Card>
+          )}
+          {snapshots.points.some(({ atLatestRate }) => atLatestRate) && (
+            <Notice tone="warning" message={t('growth.atLatestRate')} />
+          )}
+          {selected && detailed && <StepCard view={view} slot={detailed} onClose={clear} />}
+          {!isStarting && estimateCard}
+          {report.summary && <SummaryCard view={view} summary={report.summary} onSelect={selectAndShow} />}
+          {hasPoints && <FiguresTable report={report} onSelect={selectAndShow} />}
+        </>
+      )}
+    </Screen>
+  );
+}
