@@ -14,9 +14,13 @@ export function searchWordsOf(text: string): string[] {
 
 const squashed = (text: string) => searchWordsOf(text).join('');
 
+const searchTexts = new WeakMap<Instrument, string>();
+
 /** The symbol and each name, squashed. An instrument matches when this holds every word of the query. */
-export function searchTextOf({ symbol, name, nameKo = '' }: Instrument): string {
-  return [symbol, name, nameKo].map(squashed).join(' ');
+export function searchTextOf(instrument: Instrument): string {
+  const { symbol, name, nameKo = '' } = instrument;
+  if (!searchTexts.has(instrument)) searchTexts.set(instrument, [symbol, name, nameKo].map(squashed).join(' '));
+  return searchTexts.get(instrument)!;
 }
 
 /** One instrument per symbol: that of the first list to have it. */

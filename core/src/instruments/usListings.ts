@@ -22,7 +22,7 @@ export const US_ETFS: Listing[] = [
   ['AGG', 'NYSE Arca', 'iShares Core US Aggregate Bond ETF'],
   ['TLT', 'NASDAQ', 'iShares 20+ Year Treasury Bond ETF'],
   ['IEF', 'NASDAQ', 'iShares 7-10 Year Treasury Bond ETF'],
-  ['SGOV', 'NYSE', 'iShares 0-3 Month Treasury Bond ETF'],
+  ['SGOV', 'NYSE Arca', 'iShares 0-3 Month Treasury Bond ETF'],
   ['IWM', 'NYSE Arca', 'iShares Russell 2000 ETF'],
   ['DGRO', 'NYSE Arca', 'iShares Core Dividend Growth ETF'],
   ['EWY', 'NYSE Arca', 'iShares MSCI South Korea ETF'],

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
+import { compiledOnce } from '../db/compiledOnce';
 import type { Database } from '../db/schema';
 import { refuse } from '../http/errors';
 import type { Services } from '../services';
@@ -36,16 +37,19 @@ export async function endSession(db: Database, { tokenHash }: User): Promise<voi
   await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 
-async function userOf({ db, now }: Services, authorization = ''): Promise<User> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  if (!token) throw refuse('notSignedIn');
-  const session = await db
+const liveSession = compiledOnce((db, tokenHash: string, instant: string) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['id', 'email', 'epoch', 'revision', 'tokenHash', 'expiresAt'])
-    .where('tokenHash', '=', digestOf(token))
-    .where('expiresAt', '>', now().toISOString())
-    .executeTakeFirst();
+    .where('tokenHash', '=', tokenHash)
+    .where('expiresAt', '>', instant),
+);
+
+async function userOf({ db, now }: Services, authorization = ''): Promise<User> {
+  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+  if (!token) throw refuse('notSignedIn');
+  const [session] = await liveSession(db, digestOf(token), now().toISOString());
   if (!session) throw refuse('notSignedIn');
 
   const { expiresAt, ...user } = session;

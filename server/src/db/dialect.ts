@@ -1,10 +1,11 @@
 import BetterSqlite from 'better-sqlite3';
 import { CompiledQuery, PostgresAdapter, PostgresDialect, SqliteAdapter, SqliteDialect, SqliteDriver } from 'kysely';
-import type { DatabaseConnection, Dialect, Kysely } from 'kysely';
+import type { DatabaseConnection, Dialect, Kysely, SqliteDatabase, SqliteStatement } from 'kysely';
 import pg from 'pg';
 
 /** How long a write waits for another process, such as a large `market import`. */
 const SQLITE_BUSY_MS = 120_000;
+const SQLITE_STATEMENTS_KEPT = 500;
 const POSTGRES_CONNECTIONS = 20;
 
 /** Takes the write lock at the start, so that a transaction waits for another process instead of failing midway. */
@@ -21,11 +22,27 @@ class AtomicAdapter extends SqliteAdapter {
   }
 }
 
+function withStatementsKept(connection: BetterSqlite.Database): SqliteDatabase {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+    prepare(text) {
+      if (statements.size === SQLITE_STATEMENTS_KEPT) statements.clear();
+      if (!statements.has(text)) statements.set(text, connection.prepare(text));
+      return statements.get(text)!;
+    },
+  };
+}
+
 export function sqliteDialect(file: string): Dialect {
-  const database = new BetterSqlite(file, { timeout: SQLITE_BUSY_MS });
+  const connection = new BetterSqlite(file, { timeout: SQLITE_BUSY_MS });
   for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
-    database.pragma(pragma);
+    connection.pragma(pragma);
   }
+  const database = withStatementsKept(connection);
   return Object.assign(new SqliteDialect({ database }), {
     createDriver: () => new ImmediateDriver({ database }),
     createAdapter: () => new AtomicAdapter(),

@@ -1,11 +1,16 @@
 import { addDays, groupBy, quoteOfTyped, winningQuotes, type Day, type Quote } from '@fire/core';
+import { sql } from 'kysely';
 import { selectInBatches } from '../db/batches';
-import type { CloseRow } from '../db/schema';
+import { compiledOnce } from '../db/compiledOnce';
+import type { CloseRow, Database } from '../db/schema';
 import { readRecords } from '../records/read';
 import { ownersSeenBy, sourceOf, type Viewer } from './viewer';
 
 export const FIRST_DAY = '0000-01-01';
 export const LAST_DAY = '9999-12-31';
+
+/** Written into the SQL as it is, which lets the index of rates serve it. */
+const RATE_PATTERN = '___/___';
 
 function quoteOf({ ownerId, symbol, currency, date, close, adjustedThrough }: CloseRow): Quote {
   return { symbol, currency, date, price: close, adjustedThrough, source: sourceOf(ownerId) };
@@ -22,33 +27,59 @@ export function seriesOf(quotes: Quote[]): (readonly Quote[])[] {
   return [...groupBy(quotes, ({ symbol, currency }) => `${symbol}@${currency}`).values()].map(winningQuotes);
 }
 
-function seriesSeenBy({ db, userId }: Viewer) {
-  return db.selectFrom('series').where('series.ownerId', 'in', ownersSeenBy(userId));
-}
+const seriesSeenBy = (db: Database, userId: string) =>
+  db.selectFrom('series').where('series.ownerId', 'in', ownersSeenBy(userId));
 
-/** The newest quote of each symbol and currency, by index lookups, however long its series is. */
+const seriesNamed = (db: Database, userId: string, symbols: string[]) =>
+  seriesSeenBy(db, userId).where('series.symbol', 'in', symbols).selectAll('series');
+
+const storedSeries = compiledOnce(seriesNamed);
+
+/** By index lookups, however long a series is. A series that starts after `through` gives a row of nulls. */
+const newestCloses = compiledOnce((db, userId: string, symbols: string[], through: Day) =>
+  seriesNamed(db, userId, symbols).select((eb) => {
+    const newest = eb
+      .selectFrom('closes')
+      .whereRef('closes.ownerId', '=', 'series.ownerId')
+      .whereRef('closes.symbol', '=', 'series.symbol')
+      .whereRef('closes.currency', '=', 'series.currency')
+      .where('date', '<=', through)
+      .orderBy('date', 'desc')
+      .limit(sql.lit(1));
+    return [
+      newest.select('date').as('date'),
+      newest.select('close').as('close'),
+      newest.select('adjustedThrough').as('adjustedThrough'),
+    ];
+  }),
+);
+
+const closesBetween = compiledOnce((db, ownerId: string, symbol: string, currency: string, from: Day, to: Day) =>
+  db
+    .selectFrom('closes')
+    .select(['date', 'close', 'adjustedThrough'])
+    .where('ownerId', '=', ownerId)
+    .where('symbol', '=', symbol)
+    .where('currency', '=', currency)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .orderBy('date'),
+);
+
+const rateSymbols = compiledOnce((db, userId: string) => {
+  const typed = db
+    .selectFrom('records')
+    .select('symbol')
+    .where('userId', '=', userId)
+    .where('kind', '=', 'typed-prices')
+    .where('symbol', 'like', sql.lit(RATE_PATTERN))
+    .$castTo<{ symbol: string }>();
+  return seriesSeenBy(db, userId).select('symbol').where('symbol', 'like', sql.lit(RATE_PATTERN)).union(typed);
+});
+
+/** The newest quote of each symbol and currency. */
 export async function newestQuotes(viewer: Viewer, symbols: string[], through: Day): Promise<Quote[]> {
-  const closes = await selectInBatches(symbols, (batch) =>
-    seriesSeenBy(viewer)
-      .where('series.symbol', 'in', batch)
-      .selectAll('series')
-      .select((eb) => {
-        const newest = eb
-          .selectFrom('closes')
-          .whereRef('closes.ownerId', '=', 'series.ownerId')
-          .whereRef('closes.symbol', '=', 'series.symbol')
-          .whereRef('closes.currency', '=', 'series.currency')
-          .where('date', '<=', through)
-          .orderBy('date', 'desc')
-          .limit(1);
-        return [
-          newest.select('date').as('date'),
-          newest.select('close').as('close'),
-          newest.select('adjustedThrough').as('adjustedThrough'),
-        ];
-      })
-      .execute(),
-  );
+  const closes = await selectInBatches(symbols, (batch) => newestCloses(viewer.db, viewer.userId, batch, through));
   const stored = closes.filter((close): close is CloseRow => close.date !== null).map(quoteOf);
   const typed = (await typedQuotes(viewer, symbols)).filter(({ date }) => date <= through);
   return seriesOf([...stored, ...typed]).map((series) => series.at(-1)!);
@@ -56,36 +87,18 @@ export async function newestQuotes(viewer: Viewer, symbols: string[], through: D
 
 /** Every source's quotes from `from` to `to`, and the newest before them, in no order. */
 export async function quotesAround(viewer: Viewer, symbols: string[], from?: Day, to: Day = LAST_DAY) {
+  const { db, userId } = viewer;
   const first = from ?? FIRST_DAY;
-  const lists = [(await typedQuotes(viewer, symbols)).filter(({ date }) => date >= first && date <= to)];
-  if (from) lists.push(await newestQuotes(viewer, symbols, addDays(from, -1)));
-
-  const stored = await selectInBatches(symbols, (batch) =>
-    seriesSeenBy(viewer).selectAll().where('symbol', 'in', batch).execute(),
-  );
-  for (const series of stored) {
-    const closes = await viewer.db
-      .selectFrom('closes')
-      .select(['date', 'close', 'adjustedThrough'])
-      .where((eb) => eb.and(series))
-      .where('date', '>=', first)
-      .where('date', '<=', to)
-      .orderBy('date')
-      .execute();
+  const lists = from ? [await newestQuotes(viewer, symbols, addDays(from, -1))] : [];
+  lists.push((await typedQuotes(viewer, symbols)).filter(({ date }) => date >= first && date <= to));
+  for (const series of await selectInBatches(symbols, (batch) => storedSeries(db, userId, batch))) {
+    const closes = await closesBetween(db, series.ownerId, series.symbol, series.currency, first, to);
     lists.push(closes.map((close) => quoteOf(Object.assign(close, series))));
   }
   return lists.flat();
 }
 
 /** The symbols of all pairs that have a rate. */
-export async function knownRateSymbols(viewer: Viewer): Promise<string[]> {
-  const typed = viewer.db
-    .selectFrom('records')
-    .select('symbol')
-    .where('userId', '=', viewer.userId)
-    .where('kind', '=', 'typed-prices')
-    .where('symbol', 'like', '___/___')
-    .$castTo<{ symbol: string }>();
-  const rows = await seriesSeenBy(viewer).select('symbol').where('symbol', 'like', '___/___').union(typed).execute();
-  return rows.map(({ symbol }) => symbol);
+export async function knownRateSymbols({ db, userId }: Viewer): Promise<string[]> {
+  return (await rateSymbols(db, userId)).map(({ symbol }) => symbol);
 }

@@ -2,6 +2,7 @@ import { applyChanges, effectsOf, invalidFields, latestDayOnEarth, normaliseSymb
 import { NO_RECORDS, problem, ProblemError, recordsNeededFor, refusalOf, stalenessOf, withDefaults } from '@fire/core';
 import type { Edit, EditAnswer, Kind, Problem, RecordQuery, RecordSet } from '@fire/core';
 import type { User } from '../auth/sessions';
+import { compiledOnce } from '../db/compiledOnce';
 import { refuse } from '../http/errors';
 import { findInstruments } from '../market/instruments';
 import type { Services } from '../services';
@@ -93,22 +94,22 @@ async function outcomeOf(locked: LockedUser, request: EditInput, now: Date): Pro
   }
 }
 
+const findReceipt = compiledOnce((db, userId: string, editId: string) =>
+  db.selectFrom('receipts').select('outcome').where('userId', '=', userId).where('editId', '=', editId),
+);
+
+const keepReceipt = compiledOnce((db, userId: string, editId: string, outcome: string, createdAt: string) =>
+  db.insertInto('receipts').values({ userId, editId, outcome, createdAt }),
+);
+
 /** A refusal gets a receipt too: a delayed copy of an edit that the user has seen refused must not apply later. */
 async function outcomeOnce(locked: LockedUser, editId: string, request: EditInput, now: Date): Promise<Outcome> {
   const { trx, userId } = locked;
-  const receipt = await trx
-    .selectFrom('receipts')
-    .select('outcome')
-    .where('userId', '=', userId)
-    .where('editId', '=', editId)
-    .executeTakeFirst();
+  const [receipt] = await findReceipt(trx, userId, editId);
   if (receipt) return JSON.parse(receipt.outcome) as Outcome;
 
   const outcome = await outcomeOf(locked, request, now);
-  await trx
-    .insertInto('receipts')
-    .values({ userId, editId, outcome: JSON.stringify(outcome), createdAt: now.toISOString() })
-    .execute();
+  await keepReceipt(trx, userId, editId, JSON.stringify(outcome), now.toISOString());
   return outcome;
 }
 

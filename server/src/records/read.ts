@@ -3,6 +3,7 @@ import type { ChangesPage, Kind, RangeQuery, RecordQuery, RecordSet, RecordTypes
 import { sql } from 'kysely';
 import type { User } from '../auth/sessions';
 import { selectInBatches } from '../db/batches';
+import { compiledOnce } from '../db/compiledOnce';
 import type { Database, RecordRow } from '../db/schema';
 
 export const PAGE_SIZE = 2000;
@@ -18,18 +19,49 @@ const rowsOf = (db: Database, userId: string) => db.selectFrom('records').where(
 
 const changesOf = (db: Database, userId: string) => rowsOf(db, userId).select(['kind', 'id', 'revision', 'data']);
 
+const liveRowsOf = (db: Database, userId: string, kind: Kind) =>
+  rowsOf(db, userId).where('kind', '=', kind).where('data', 'is not', null);
+
+const rowById = compiledOnce((db, userId: string, kind: Kind, id: string) =>
+  changesOf(db, userId).where('kind', '=', kind).where('id', '=', id),
+);
+
+const dataOfKind = compiledOnce((db, userId: string, kind: Kind) => liveRowsOf(db, userId, kind).select('data'));
+
+const dataWhere = (field: NonNullable<RecordQuery['where']>['field']) =>
+  compiledOnce((db, userId: string, kind: Kind, values: string[]) =>
+    liveRowsOf(db, userId, kind).select('data').where(field, 'in', values),
+  );
+
+const dataBy = {
+  id: dataWhere('id'),
+  symbol: dataWhere('symbol'),
+  accountId: dataWhere('accountId'),
+  categoryId: dataWhere('categoryId'),
+  type: dataWhere('type'),
+};
+
+const syncedRows = compiledOnce((db, userId: string, since: number, through: number, limit: number) =>
+  changesOf(db, userId)
+    .where('revision', '>', since)
+    .where('revision', '<=', through)
+    // The concatenation keeps the planner on the index of revisions, which already has the order.
+    .where(sql<Kind>`kind || ''`, 'in', SYNCED_KINDS)
+    .orderBy('revision')
+    .limit(limit),
+);
+
 /** The row or its tombstone. */
 export async function readRow(db: Database, userId: string, kind: Kind, id: string) {
-  const row = await changesOf(db, userId).where('kind', '=', kind).where('id', '=', id).executeTakeFirst();
+  const [row] = await rowById(db, userId, kind, id);
   return row && changeOf(row);
 }
 
 export async function readRecords<K extends Kind>(db: Database, userId: string, query: RecordQuery & { kind: K }) {
   const { kind, where } = query;
-  const live = rowsOf(db, userId).select('data').where('kind', '=', kind).where('data', 'is not', null);
   const rows = await (where
-    ? selectInBatches(where.values, (values) => live.where(where.field, 'in', values).execute())
-    : live.execute());
+    ? selectInBatches(where.values, (values) => dataBy[where.field](db, userId, kind, values))
+    : dataOfKind(db, userId, kind));
   return rows.map(({ data }) => JSON.parse(data!) as RecordTypes[K]);
 }
 
@@ -48,14 +80,7 @@ export async function readRecordSet(db: Database, userId: string, queries: Recor
 
 /** Rows above the revision that the user had when the call began wait for the next call, so none is ever skipped. */
 export async function readChanges(db: Database, user: User, since: number, limit: number): Promise<ChangesPage> {
-  const rows = await changesOf(db, user.id)
-    .where('revision', '>', since)
-    .where('revision', '<=', user.revision)
-    // The concatenation keeps the planner on the index of revisions, which already has the order.
-    .where(sql<Kind>`kind || ''`, 'in', SYNCED_KINDS)
-    .orderBy('revision')
-    .limit(limit + 1)
-    .execute();
+  const rows = since < user.revision ? await syncedRows(db, user.id, since, user.revision, limit + 1) : [];
   const changes = rows.slice(0, limit).map(changeOf);
   const more = rows.length > limit;
   return { epoch: user.epoch, changes, revision: more ? changes.at(-1)!.revision : user.revision, more };
@@ -69,7 +94,7 @@ export interface PageQuery extends RangeQuery {
 /** In the order of ids. A range is a range of ids, which for snapshots are dates. */
 export async function readPage(db: Database, userId: string, kind: Kind, page: PageQuery) {
   const { after, limit, from, to, lastOf, lead } = page;
-  const live = rowsOf(db, userId).where('kind', '=', kind).where('data', 'is not', null);
+  const live = liveRowsOf(db, userId, kind);
   const lastId = sql<string>`max(id)`.as('id');
 
   let chosen = to ? live.where('id', '<=', to) : live;

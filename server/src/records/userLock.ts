@@ -1,5 +1,6 @@
 import { ProblemError, transactionCountRefusal, type RecordChange, type StoredChange } from '@fire/core';
 import { selectInBatches } from '../db/batches';
+import { compiledOnce } from '../db/compiledOnce';
 import type { Database, RecordRow } from '../db/schema';
 import { upsert } from '../db/upsert';
 import { refuse } from '../http/errors';
@@ -10,6 +11,30 @@ function rowOf(userId: string, { kind, id, revision, record }: StoredChange): Re
   const { symbol = null, accountId = null, categoryId = null, type = null } = indexed;
   return { userId, kind, id, revision, data: record && JSON.stringify(record), symbol, accountId, categoryId, type };
 }
+
+/** An update that changes nothing is the row lock that both databases have. */
+const lockUser = compiledOnce((db, id: string, epoch: number) =>
+  db
+    .updateTable('users')
+    .set({ epoch })
+    .where('id', '=', id)
+    .where('epoch', '=', epoch)
+    .returning(['revision', 'transactionCount']),
+);
+
+const saveCounters = compiledOnce((db, id: string, revision: number, transactionCount: number) =>
+  db.updateTable('users').set({ revision, transactionCount }).where('id', '=', id),
+);
+
+const liveTransactions = compiledOnce((db, userId: string, ids: string[]) =>
+  db
+    .selectFrom('records')
+    .select('id')
+    .where('userId', '=', userId)
+    .where('kind', '=', 'transactions')
+    .where('id', 'in', ids)
+    .where('data', 'is not', null),
+);
 
 /** A transaction in which nobody else, on any server, can write this user's rows. */
 export class LockedUser {
@@ -34,24 +59,14 @@ export class LockedUser {
     const rows = stored.map((change) => rowOf(this.userId, change));
     await upsert(this.trx, 'records', ['userId', 'kind', 'id'], rows);
     this.counters = { revision: this.counters.revision + stored.length, transactionCount };
-    await this.trx.updateTable('users').set(this.counters).where('id', '=', this.userId).execute();
+    await saveCounters(this.trx, this.userId, this.counters.revision, transactionCount);
     return stored;
   }
 
   private async transactionsGainedBy(changes: readonly RecordChange[]): Promise<number> {
     const transactions = changes.filter(({ kind }) => kind === 'transactions');
-    const replaced = await selectInBatches(
-      transactions.map(({ id }) => id),
-      (ids) =>
-        this.trx
-          .selectFrom('records')
-          .select('id')
-          .where('userId', '=', this.userId)
-          .where('kind', '=', 'transactions')
-          .where('id', 'in', ids)
-          .where('data', 'is not', null)
-          .execute(),
-    );
+    const ids = transactions.map(({ id }) => id);
+    const replaced = await selectInBatches(ids, (batch) => liveTransactions(this.trx, this.userId, batch));
     return transactions.filter(({ record }) => record).length - replaced.length;
   }
 }
@@ -63,14 +78,7 @@ export function withUserLock<T>(
   work: (locked: LockedUser) => Promise<T>,
 ): Promise<T> {
   return db.transaction().execute(async (trx) => {
-    // An update that changes nothing is the row lock that both databases have.
-    const counters = await trx
-      .updateTable('users')
-      .set({ epoch })
-      .where('id', '=', id)
-      .where('epoch', '=', epoch)
-      .returning(['revision', 'transactionCount'])
-      .executeTakeFirst();
+    const [counters] = await lockUser(trx, id, epoch);
     if (!counters) throw refuse('dataDeleted');
     return work(new LockedUser(trx, id, counters));
   });

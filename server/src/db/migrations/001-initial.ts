@@ -39,6 +39,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       primary key ("userId", id))`,
 
     sql`create table series (${series}, primary key ("ownerId", symbol, currency)) ${clustered}`,
+    sql`create index series_of_rates on series ("ownerId", symbol) where symbol like '___/___'`,
 
     sql`create table closes (
       ${series}, date ${text} not null, close text not null, "adjustedThrough" text not null,
