@@ -1,4 +1,6 @@
 export * from './client';
+export * from './command';
 export * from './database';
-export * from './server';
+export * from './everything';
 export * from './records';
+export * from './server';
