@@ -189,3 +189,13 @@ test('an edit on a stale copy is refused and never revives a deleted row', () =>
   expect(code(4, { revision: 4, deleted: true })).toBeUndefined();
   expect(code(3, { revision: 4, deleted: true }, removal('accounts', 'main'))).toBeUndefined();
 });
+
+test('a symbol of one’s own needs no exchange', () => {
+  const input = { symbol: 'flat', name: 'Flat', assetClass: 'private', currency: 'KRW' };
+  expect(parseRecord('own-instruments', input, context)).toEqual({
+    ...input,
+    id: 'FLAT',
+    symbol: 'FLAT',
+    exchange: '',
+  });
+});

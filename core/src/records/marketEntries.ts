@@ -36,7 +36,7 @@ export const ownInstrumentSchema = shape({
   id: idField().required(REQUIRED),
   symbol: symbolField().required(REQUIRED),
   name: textField(120).required(REQUIRED),
-  exchange: textField(40).default(''),
+  exchange: textField(40, 0).default(''),
   assetClass: choiceField(SECURITY_CLASSES).required(REQUIRED),
   currency: currencyField().required(REQUIRED),
 });
