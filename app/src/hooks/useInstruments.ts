@@ -1,13 +1,12 @@
 import { mergeInstruments, searchInstruments, WELL_KNOWN_INSTRUMENTS, wellKnownInstrument } from '@fire/core';
 import type { Instrument } from '@fire/core';
-import { keepPreviousData, useQueries, useQuery } from '@tanstack/react-query';
-import { useCallback, useMemo } from 'react';
-import { symbolsOf } from '../services/market/figures';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 import { instrumentQuery, instrumentSearchQuery } from '../services/market/queries';
+import { rememberLast } from '../services/rememberLast';
 import { useFetched, type Fetched } from './fetched';
-import { useLedger } from './usePortfolio';
 import { useRecords } from './useRecords';
-import { useWorkspace } from './useWorkspace';
+import { useObserved, useWorkspace } from './useWorkspace';
 
 /** The user's own symbols and the well-known ones match at once and offline. The server's directory joins them. */
 export function useInstrumentSearch(text: string): Fetched<readonly Instrument[]> {
@@ -25,32 +24,20 @@ export function useInstrumentSearch(text: string): Fetched<readonly Instrument[]
   return useFetched(matches, query);
 }
 
-const found = (results: { data?: Instrument | null }[]) => results.flatMap(({ data }) => data ?? []);
+const lookupOf = rememberLast((own: ReadonlyMap<string, Instrument>, found: readonly Instrument[]) => {
+  const fetched = new Map(found.map((instrument) => [instrument.symbol, instrument]));
+  return (symbol: string) => own.get(symbol) ?? wellKnownInstrument(symbol) ?? fetched.get(symbol);
+});
 
-/** Only symbols that the device does not know are asked of the server. */
-function useLookup(symbols: readonly string[]): (symbol: string) => Instrument | undefined {
-  const { api } = useWorkspace();
-  const own = useRecords('own-instruments');
-  const queries = useMemo(
-    () =>
-      symbols
-        .filter((symbol) => !own.has(symbol) && !wellKnownInstrument(symbol))
-        .map((symbol) => instrumentQuery(api, symbol)),
-    [api, own, symbols],
-  );
-  const fetched = useQueries({ queries, combine: found });
-  return useCallback(
-    (symbol) => own.get(symbol) ?? wellKnownInstrument(symbol) ?? fetched.find((known) => known.symbol === symbol),
-    [own, fetched],
-  );
-}
-
-export function useInstrument(symbol: string | undefined): Instrument | undefined {
-  const lookUp = useLookup(useMemo(() => (symbol ? [symbol] : []), [symbol]));
-  return symbol ? lookUp(symbol) : undefined;
-}
-
-/** Names for every traded symbol. The function keeps its identity until one of them changes. */
+/** Names for every traded symbol. All callers share one function, which keeps its identity until a name changes. */
 export function useInstrumentLookup(): (symbol: string) => Instrument | undefined {
-  return useLookup(symbolsOf(useLedger()));
+  const fetched = useObserved(useWorkspace().market.directory.state, ({ found }) => found);
+  return lookupOf(useRecords('own-instruments'), fetched);
+}
+
+/** Any symbol, traded or not. The server is asked only where the device does not know it. */
+export function useInstrument(symbol = ''): Instrument | undefined {
+  const known = useInstrumentLookup()(symbol);
+  const { data } = useQuery({ ...instrumentQuery(useWorkspace().api, symbol), enabled: symbol !== '' && !known });
+  return known ?? data ?? undefined;
 }

@@ -1,4 +1,4 @@
-import { compareText, goalOf, profileOf } from '@fire/core';
+import { accountsInOrder, goalOf, profileOf } from '@fire/core';
 import type { Account, BaseCurrency, Goal, Kind, Profile, RecordSet } from '@fire/core';
 import { rememberLast } from '../services/rememberLast';
 import { useObserved, useWorkspace } from './useWorkspace';
@@ -28,9 +28,7 @@ export function useGoal(): Goal | undefined {
   return useRecordPart(goalOf);
 }
 
-const sorted = rememberLast((accounts: RecordSet['accounts']) =>
-  [...accounts.values()].sort((a, b) => a.sortOrder - b.sortOrder || compareText(a.name, b.name)),
-);
+const sorted = rememberLast(accountsInOrder);
 
 /** Archived ones too. */
 export function useAccounts(): readonly Account[] {

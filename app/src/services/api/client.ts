@@ -51,7 +51,7 @@ const sendable = (body: unknown) => (body instanceof Uint8Array ? new Uint8Array
 
 /** An error's body is JSON even where the call asked for text or bytes. */
 function errorBody(data: unknown): unknown {
-  const text = data instanceof ArrayBuffer ? new TextDecoder().decode(data) : data;
+  const text = data instanceof ArrayBuffer || data instanceof Uint8Array ? new TextDecoder().decode(data) : data;
   if (typeof text !== 'string') return text;
   try {
     return JSON.parse(text);

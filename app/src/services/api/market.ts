@@ -37,5 +37,10 @@ export function fetchDividendEvents(api: Api, symbols: readonly string[], range:
 }
 
 export function fetchInstruments(api: Api, q: string): Promise<Instrument[]> {
-  return api.call({ path: '/instruments', query: { q } });
+  return api.call({ path: '/instruments', query: { ...FILES_ONLY, q } });
+}
+
+/** Null where the server does not know it. */
+export async function fetchInstrument(api: Api, symbol: string): Promise<Instrument | null> {
+  return (await fetchInstruments(api, symbol)).find((found) => found.symbol === symbol) ?? null;
 }

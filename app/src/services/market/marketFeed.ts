@@ -4,6 +4,7 @@ import { fetchPrices, fetchRates } from '../api/market';
 import { Observable } from '../observable';
 import type { Workspace } from '../session/workspace';
 import { sameContent } from '../sync/content';
+import { Directory } from './directory';
 import { ledgerOf, symbolsOf, type ServerQuotes } from './figures';
 import { keepOnDevice } from './persistence';
 import { KEPT } from './queries';
@@ -44,16 +45,20 @@ export class MarketFeed {
     failed: false,
     settled: false,
   });
+  readonly directory: Directory;
   private askedSymbols: ReadonlySet<string> | undefined;
   private askedHistory: RateHistoryNeed | undefined;
   private latestRequest = 0;
 
-  constructor(private readonly workspace: Workspace) {}
+  constructor(private readonly workspace: Workspace) {
+    this.directory = new Directory(workspace.api, this.client);
+  }
 
   async open() {
     const { workspace, client } = this;
     workspace.onClose(await keepOnDevice(client, workspace.storage.market));
     this.publish();
+    this.directory.publish();
     workspace.onClose(workspace.local.state.subscribe(() => this.followLedger()));
     workspace.onClose(() => void client.cancelQueries());
     let wasOnline = true;
@@ -79,6 +84,7 @@ export class MarketFeed {
   readonly refresh = async (): Promise<void> => {
     await this.workspace.syncer.sync();
     await this.refetchEverything();
+    void this.directory.learn(symbolsOf(this.ledger), true);
   };
 
   private async refetchEverything() {
@@ -114,6 +120,7 @@ export class MarketFeed {
     if (request !== this.latestRequest) return;
     this.publish({ failed, settled: true });
     if (failed) return;
+    void this.directory.learn(symbols);
     // New closes mean a new file, which may have brought history and dividends too.
     const hasNews = before.settled && (before.failed || before.prices !== this.state.get().prices);
     if (hasNews) void this.client.invalidateQueries({ predicate: isScreenQuery }, { cancelRefetch: false });
@@ -147,6 +154,7 @@ export class MarketFeed {
   }
 }
 
+/** Those that hooks make, as against the feed's own.*/
 function isScreenQuery({ queryKey: [name] }: { queryKey: readonly unknown[] }): boolean {
   return name !== LATEST[0] && name !== RATE_HISTORY[0];
 }

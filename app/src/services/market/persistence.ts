@@ -8,7 +8,7 @@ import { KEPT } from './queries';
 /** Android cannot read back a value over 2 MB. */
 const MOST_CHARACTERS = 900_000;
 const DIVIDEND_ANSWERS = 6;
-const BY_IMPORTANCE: unknown[] = ['latest', 'instrument', 'dividends', 'rateHistory'];
+const BY_IMPORTANCE: unknown[] = ['latest', 'names', 'dividends', 'rateHistory'];
 
 type StoredQuery = PersistedClient['clientState']['queries'][number];
 

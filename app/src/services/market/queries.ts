@@ -1,7 +1,7 @@
 import type { DayRange, DividendEvent, RangeQuery } from '@fire/core';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api/client';
-import { fetchDividendEvents, fetchHistory, fetchInstruments } from '../api/market';
+import { fetchDividendEvents, fetchHistory, fetchInstrument, fetchInstruments } from '../api/market';
 
 /** Marks a query whose answer stays on the device. React Query would otherwise forget it once no screen shows it. */
 export const KEPT = { gcTime: Infinity } as const;
@@ -32,9 +32,4 @@ export const instrumentSearchQuery = (api: Api, text: string) =>
   queryOptions({ queryKey: ['search', text], queryFn: () => fetchInstruments(api, text) });
 
 export const instrumentQuery = (api: Api, symbol: string) =>
-  queryOptions({
-    ...KEPT,
-    staleTime: Infinity,
-    queryKey: ['instrument', symbol],
-    queryFn: async () => (await fetchInstruments(api, symbol)).find((found) => found.symbol === symbol) ?? null,
-  });
+  queryOptions({ queryKey: ['instrument', symbol], queryFn: () => fetchInstrument(api, symbol) });

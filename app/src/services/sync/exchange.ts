@@ -2,11 +2,10 @@ import { problem, ProblemError, type Problem, type StoredChange } from '@fire/co
 import { ApiError, type Api } from '../api/client';
 import { fetchChanges, sendEdit } from '../api/records';
 import type { Platform } from '../platform/types';
+import { isStaleRefusal } from './conflicts';
 import { sameContent } from './content';
 import { isSnapshot, type LocalData } from './localData';
 import type { QueuedEdit } from './queue';
-
-export const isStaleRefusal = ({ code }: Problem) => code === 'staleCopy' || code === 'deletedElsewhere';
 
 /** One round with the server: fetch what changed, then send the queue in order. */
 export class Exchange {

@@ -3,6 +3,7 @@ import { takeTurns } from '../inTurn';
 import { Observable } from '../observable';
 import type { Platform } from '../platform/types';
 import type { UserStorage } from '../storage/userStorage';
+import { isConflict } from './conflicts';
 import { isSameRow, sameContent } from './content';
 import type { CheckedEdit } from './drafts';
 import { latestEditOf, overlayOf, type Overlay } from './overlay';
@@ -16,6 +17,7 @@ export interface AttentionItem {
   edit: Edit;
   madeOn: Edit['record'];
   problem: Problem;
+  isConflict: boolean;
   queuedAt: string;
 }
 
@@ -109,7 +111,7 @@ export class LocalData {
       .filter(({ entry }) => !this.awaited.has(entry.id))
       .map((item): AttentionItem => {
         const { id, madeOn, refusal, queuedAt } = item.entry;
-        return { id, edit: latestEditOf(item), madeOn, problem: refusal, queuedAt };
+        return { id, edit: latestEditOf(item), madeOn, problem: refusal, isConflict: isConflict(refusal), queuedAt };
       });
     this.state.update({
       records,

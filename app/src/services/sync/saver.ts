@@ -1,9 +1,9 @@
-import { problem, ProblemError, type Edit, type Problem, type RecordSet } from '@fire/core';
+import { problem, ProblemError, type Edit, type RecordSet } from '@fire/core';
 import { attempt, type Outcome } from '../outcome';
 import type { Platform } from '../platform/types';
+import { isConflict } from './conflicts';
 import { sameContent } from './content';
 import { checkDrafts, type Draft } from './drafts';
-import { isStaleRefusal } from './exchange';
 import { isSnapshot, type LocalData } from './localData';
 import { latestEditOf } from './overlay';
 import type { QueuedEdit } from './queue';
@@ -18,10 +18,7 @@ export interface SaveOptions {
   precondition?(records: RecordSet): void;
 }
 
-export const SERVER_WAIT_MS = 1000;
-
-/** The other device's version stands in the way, rather than a rule. */
-export const isConflict = (refusal: Problem) => isStaleRefusal(refusal) || refusal.code === 'accountGainedTransactions';
+const SERVER_WAIT_MS = 1000;
 
 const draftOf = ({ kind, id, record, ...options }: Edit): Draft =>
   record ? { kind, input: record } : { kind, remove: id, ...options };
