@@ -94,7 +94,7 @@ test('offline, an entry in a new category counts at once and is sent later', asy
   await button(page, 'Save').click();
 
   await expect(page.getByTestId('budget-expense')).toContainText('₩12,000');
-  await expect(page.getByText('2 unsent').filter({ visible: true })).toBeVisible();
+  await expect(page.getByTestId('budget').getByText('2 unsent')).toBeVisible();
   expect(await user.list('budget-entries')).toEqual([]);
 
   await context.setOffline(false);

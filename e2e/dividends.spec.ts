@@ -4,7 +4,7 @@ import { expect, signIn, test, utcToday, type ApiUser } from './support';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
-const rows = (page: Page) => page.getByTestId('dividend').filter({ visible: true });
+const rows = (page: Page) => page.getByTestId('listed-dividends').getByTestId('dividend');
 const marks = (page: Page, day: string, kind: string) => page.getByTestId(`day-${day}`).getByTestId(`mark-${kind}`);
 
 const dayIn = (monthsAhead: number, day: number) => `${shiftMonth(monthOf(utcToday()), monthsAhead)}-${day}`;
@@ -73,9 +73,10 @@ test('Home shows the next three, and each leads to its day', async ({ page, user
   await importDividends(user, 'SPY', 'USD', lines);
   await signIn(page, user);
 
-  await expect(rows(page)).toContainText(['$20.00', '$30.00', '$40.00']);
-  await expect(rows(page)).toHaveCount(3);
-  await rows(page).nth(1).click();
+  const upcoming = page.getByTestId('upcoming-dividends').getByTestId('dividend');
+  await expect(upcoming).toContainText(['$20.00', '$30.00', '$40.00']);
+  await expect(upcoming).toHaveCount(3);
+  await upcoming.nth(1).click();
   await expect(marks(page, dayIn(4, 10), 'exDate')).toBeVisible();
   await expect(rows(page)).toContainText('$30.00');
 });

@@ -47,6 +47,7 @@ export function BudgetScreen() {
   );
   return (
     <Screen
+      testID="budget"
       header={header}
       scroll={view !== 'list'}
       onRefresh={sync}

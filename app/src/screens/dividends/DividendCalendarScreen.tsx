@@ -63,7 +63,7 @@ export function DividendCalendarScreen() {
       />
       {listed.length > 0 && (
         <>
-          <RowGroup>
+          <RowGroup testID="listed-dividends">
             {listed.map((dividend) => (
               <DividendRow key={dividendKey(dividend)} dividend={dividend} onPress={editorOf(dividend)} />
             ))}
