@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { daysIn } from '@fire/core';
 import { REFERENCE_DIR, referenceJson, referencePath } from '@fire/core/testing';
 import type { Page } from '@playwright/test';
 import { expect, signIn, test, type ApiUser } from './support';
@@ -24,7 +25,7 @@ async function fillIn(page: Page, user: ApiUser, symbols: string[], from: string
 /** 10 all through 2024, and 20 on its last day. */
 const MADE_UP_CLOSES = [
   'Date,Close',
-  ...Array.from({ length: 12 }, (_, month) => `2024-${String(month + 1).padStart(2, '0')}-02,10`),
+  ...daysIn({ from: '2024-01-02', to: '2024-12-30' }).map((day) => `${day},10`),
   '2024-12-31,20',
 ].join('\n');
 
