@@ -47,7 +47,8 @@ test('a clipped run is saved, reopens without the history, and is deleted', asyn
   await user.importMarket(MADE_UP_CLOSES, { symbol: 'SPY', currency: 'USD' });
   await fillIn(page, user, ['SPY'], '2023-06', '2025-02', '10000000000000');
   const outcome = page.getByTestId('backtest-SPY');
-  await expect(page.getByText('this run covers Jan 2024 to Dec 2024')).toBeVisible();
+  await expect(page.getByText('this run covers Jan 2024 to Dec 2024')).toBeInViewport();
+  await expect(page.getByTestId('backtest-summary')).toBeInViewport({ ratio: 1 });
   await expect(outcome).toContainText('$240,000,000,000,000.00');
   await expect(outcome).toContainText('+100.00%');
   await expectNothingBroken(page);

@@ -2,8 +2,6 @@ import { simulateGoal, type GoalPlan, type Simulation } from '@fire/core';
 import { useEffect, useState } from 'react';
 
 const SLICE_MS = 5;
-/** Long enough for a slider's next step to arrive first. */
-const SETTLE_MS = 80;
 
 /** Runs in short slices between frames. Until a run ends, `simulation` is the one before it. */
 export function useSimulation(plan: GoalPlan, volatilityPct: number, bandMonths: readonly number[]) {
@@ -18,7 +16,7 @@ export function useSimulation(plan: GoalPlan, volatilityPct: number, bandMonths:
       if (step.done) setLast({ plan, volatilityPct, simulation: step.value });
       else timer = setTimeout(work);
     };
-    let timer = setTimeout(work, SETTLE_MS);
+    let timer = setTimeout(work);
     return () => clearTimeout(timer);
   }, [plan, volatilityPct, bandMonths]);
 

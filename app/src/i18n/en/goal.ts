@@ -86,7 +86,7 @@ export const goal = {
     noGrowth: 'Coasting needs a return above zero after inflation.',
   },
   remedies: {
-    title: 'Any one of these gets you there in {{years}} years',
+    title: 'To get there in {{years}} years, change one figure',
     none: 'No single change gets you there in {{years}} years. Check your current assets.',
   },
   whatIf: {

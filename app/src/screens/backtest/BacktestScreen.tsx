@@ -2,8 +2,8 @@ import { backtestRequestSchema, monthOf, readBacktestResults, shiftMonth } from 
 import type { Backtest, BacktestRequest, BacktestRun } from '@fire/core';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View, type ScrollView } from 'react-native';
-import { Notice, Screen } from '../../components/common';
+import { Keyboard, type LayoutChangeEvent, type ScrollView } from 'react-native';
+import { Column, Notice, Screen } from '../../components/common';
 import { KeyboardSafe, useSchemaForm } from '../../components/forms';
 import { useBacktestRunner } from '../../hooks/useBacktest';
 import { newId } from '../../hooks/useSave';
@@ -19,6 +19,8 @@ interface Shown {
   id: string;
   /** Undefined for a saved run whose results are not the app's own. */
   backtest?: Backtest;
+  /** New each time, so that opening the same run again scrolls to it again. */
+  showing: string;
 }
 
 export function BacktestScreen() {
@@ -33,12 +35,14 @@ export function BacktestScreen() {
   });
   const [shown, setShown] = useState<Shown>();
   const scroller = useRef<ScrollView>(null);
-  const formEnd = useRef(0);
-  const show = (next: Shown) => {
+  const scrolledTo = useRef<Shown>(undefined);
+  const show = (next: Omit<Shown, 'showing'>) => {
     Keyboard.dismiss();
-    setShown(next);
-    // The page is only long enough to scroll there once the results are laid out.
-    requestAnimationFrame(() => scroller.current?.scrollTo({ y: formEnd.current }));
+    setShown({ ...next, showing: newId() });
+  };
+  const bringIntoView = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    if (scrolledTo.current !== shown) scroller.current?.scrollTo({ y: layout.y });
+    scrolledTo.current = shown;
   };
 
   const run = async (request: BacktestRequest) => {
@@ -57,15 +61,18 @@ export function BacktestScreen() {
   return (
     <KeyboardSafe>
       <Screen scrollRef={scroller}>
-        <View onLayout={({ nativeEvent: { layout } }) => (formEnd.current = layout.y + layout.height)}>
-          <BacktestForm form={form} onRun={run} />
-        </View>
-        {shown && !shown.backtest && <Notice tone="warning" message={t('backtest.unreadable')} />}
-        {shown?.backtest && (
-          <>
-            <BacktestReport backtest={shown.backtest} />
-            <SaveRunButton id={shown.id} backtest={shown.backtest} />
-          </>
+        <BacktestForm form={form} onRun={run} />
+        {shown && (
+          <Column key={shown.showing} gap="md" onLayout={bringIntoView}>
+            {shown.backtest ? (
+              <>
+                <BacktestReport backtest={shown.backtest} />
+                <SaveRunButton id={shown.id} backtest={shown.backtest} />
+              </>
+            ) : (
+              <Notice tone="warning" message={t('backtest.unreadable')} />
+            )}
+          </Column>
         )}
         <SavedRuns onOpen={reopen} />
       </Screen>

@@ -1,5 +1,5 @@
 import { SIMULATED_PATHS, USUAL_VOLATILITY_PCT, VOLATILITY_SCALE, type Simulation } from '@fire/core';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Divider, Row, SectionTitle, Slider, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
@@ -7,6 +7,7 @@ import { NO_VALUE } from '../../utils/numberFormat';
 import { useGoalWords } from './useGoalWords';
 
 const OUTCOMES = ['earlier', 'middle', 'later'] as const;
+const SETTLE_MS = 120;
 
 interface CertaintyCardProps {
   simulation: Simulation | undefined;
@@ -49,11 +50,15 @@ export function CertaintyCard({ simulation, running, onVolatility }: CertaintyCa
   );
 }
 
-/** Keeps its own value, so that the thumb never waits for the screen. */
+/** Tells the screen only once the thumb rests, so that it never waits for the simulation. */
 function VolatilitySlider({ onChange }: { onChange: (pct: number) => void }) {
   const { t } = useTranslation();
   const words = useGoalWords();
   const [pct, setPct] = useState<number>(USUAL_VOLATILITY_PCT);
+  useEffect(() => {
+    const timer = setTimeout(() => onChange(pct), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [pct, onChange]);
   return (
     <Column gap="none">
       <Slider
@@ -61,10 +66,7 @@ function VolatilitySlider({ onChange }: { onChange: (pct: number) => void }) {
         {...VOLATILITY_SCALE}
         value={pct}
         valueText={words.pct(pct)}
-        onChange={(value) => {
-          setPct(value);
-          onChange(value);
-        }}
+        onChange={setPct}
       />
       <Text variant="caption" color="textSecondary">
         {t('goal.certainty.volatilityHint')}

@@ -7,9 +7,19 @@ import {
   USUAL_VOLATILITY_PCT,
 } from '@fire/core';
 import type { Goal, Simulation } from '@fire/core';
-import { memo, startTransition, useCallback, useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Divider, Row, RowGroup, Screen, Text, useHeaderActions } from '../../components/common';
+import {
+  Card,
+  Column,
+  Divider,
+  Row,
+  RowGroup,
+  Screen,
+  SectionTitle,
+  Text,
+  useHeaderActions,
+} from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useLiveGoal, type LiveGoal } from '../../hooks/useGoalStanding';
 import { useMarketStatus } from '../../hooks/useMarket';
@@ -46,7 +56,6 @@ function Timeline({ goal }: { goal: Goal }) {
   const horizon = chartHorizonOf(wait);
   const months = useMemo(() => chartMonthsOf(horizon), [horizon]);
   const [volatilityPct, setVolatilityPct] = useState<number>(USUAL_VOLATILITY_PCT);
-  const changeVolatility = useCallback((pct: number) => startTransition(() => setVolatilityPct(pct)), []);
   const { simulation, running } = useSimulation(live.plan, volatilityPct, months);
   const isAhead = wait !== 0;
 
@@ -55,10 +64,11 @@ function Timeline({ goal }: { goal: Goal }) {
       <GoalNotices live={live} />
       <Headline live={live} months={months} band={isAhead ? simulation?.band : undefined} />
       <MilestonesCard live={live} />
+      {isAhead && <SectionTitle title={t('goal.whatIf.title')} />}
       {/* Tried amounts mean nothing in another currency. */}
       {isAhead && <WhatIfCard key={live.currency} live={live} />}
       {isAhead && <PracticeCard live={live} />}
-      {isAhead && <CertaintyCard simulation={simulation} running={running} onVolatility={changeVolatility} />}
+      {isAhead && <CertaintyCard simulation={simulation} running={running} onVolatility={setVolatilityPct} />}
       <RowGroup>
         <Row icon="stats-chart-outline" title={t('goal.toForecast')} chevron onPress={() => navigate('Forecast')} />
       </RowGroup>
