@@ -28,7 +28,7 @@ function deviceStorage(page: Page): Promise<string> {
 
 async function deleteData(page: Page, { closeLogin = false } = {}) {
   await row(page, 'Delete my data').click();
-  if (closeLogin) await page.getByRole('switch', { name: 'Also close my login' }).click();
+  if (closeLogin) await page.getByRole('switch', { name: 'Also close my login' }).press('Space');
   await page.getByLabel('Type DELETE to confirm').fill('delete');
   await expect(button(page, 'Delete my data')).toBeDisabled();
   await page.getByLabel('Type DELETE to confirm').fill('DELETE');

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Your assets, and the date you reach financial independence',
+  tagline: 'Your way to financial independence',
   email: 'E-mail',
   password: 'Password',
   passwordHint: 'At least 8 characters.',
@@ -12,7 +12,7 @@ export const auth = {
   signUp: { title: 'Create your login', action: 'Sign up', other: 'Have a login? Sign in' },
   onboarding: {
     title: 'Welcome',
-    tagline: 'Two things to start with. You can change both later.',
+    tagline: 'You can change these later in Settings.',
     action: 'Get started',
   },
 };
