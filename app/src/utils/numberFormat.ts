@@ -49,9 +49,9 @@ export function money(amount: Figure, currency: string, options?: SignOption): s
 }
 
 /** A price or an average cost: two places more than money, and up to eight for a fraction of a unit. */
-export function price(amount: Figure, currency: string): string {
+export function price(amount: Figure, currency: string, options?: { maxPlaces: number }): string {
   const minPlaces = currencyPlaces(currency);
-  const maxPlaces = isKnown(amount) && dec(amount).abs().lt(1) ? 8 : minPlaces + 2;
+  const maxPlaces = options?.maxPlaces ?? (isKnown(amount) && dec(amount).abs().lt(1) ? 8 : minPlaces + 2);
   return written(amount, { minPlaces, maxPlaces, prefix: currencyPrefix(currency) });
 }
 

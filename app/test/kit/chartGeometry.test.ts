@@ -64,7 +64,8 @@ describe('the x axis', () => {
 
   test('follows the calendar', () => {
     expect(dayTexts('2025-03-01', '2025-03-31')).toEqual(['3 Mar', '17 Mar', '31 Mar']);
-    expect(dayTexts('2024-10-15', '2025-02-10')).toEqual(['Nov', 'Dec', '2025', 'Feb']);
+    expect(dayTexts('2024-10-15', '2025-02-10')).toEqual(['Nov', 'Dec', 'Jan', 'Feb']);
+    expect(dayTexts('2023-03-01', '2025-02-10')).toEqual(['Jul', '2024', 'Jul', '2025']);
     expect(dayTexts('2027-01-06', '2041-03-01')).toEqual(['2030', '2035', '2040']);
     expect(dayTexts('2025-03-03', '2025-03-03')).toEqual(['3 Mar']);
   });

@@ -20,6 +20,8 @@ export interface RowProps {
   subvalue?: ReactNode;
   /** Under the subtitle: badges or a progress bar. */
   children?: ReactNode;
+  /** A full-width line under the words and the value. */
+  footer?: ReactNode;
   /** A control of its own, outside the part that `onPress` covers. */
   trailing?: ReactNode;
   chevron?: boolean;
@@ -60,6 +62,7 @@ export function Row(props: RowProps) {
             )}
           </View>
         )}
+        {!!props.footer && <View style={styles.footer}>{props.footer}</View>}
       </View>
       {props.chevron && <Icon name="chevron-forward" size={18} />}
       {expanded !== undefined && <Icon name={expanded ? 'chevron-up' : 'chevron-down'} size={18} />}
@@ -92,6 +95,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2 },
   values: { alignItems: 'flex-end', gap: 2, maxWidth: '100%', marginLeft: 'auto' },
+  footer: { width: '100%', marginTop: 2 },
   pair: { flexDirection: 'row', alignItems: 'center' },
   pairPadded: { paddingRight: space.xs },
 });

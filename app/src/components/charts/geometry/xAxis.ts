@@ -55,8 +55,9 @@ function tickings(axis: Axis, extent: Extent, format: TickFormat): (Tick[] | und
       multiples(step, extent)?.map((position) => ({ position, text: format.tick(position) })),
     );
   }
+  const spansYears = extent[1] - extent[0] >= (axis === 'day' ? 365 : 12);
   const monthText = (months: number) =>
-    months % 12 === 0 ? `${months / 12}` : format.monthName(monthFromNumber(months));
+    spansYears && months % 12 === 0 ? `${months / 12}` : format.monthName(monthFromNumber(months));
   const byMonth = (months: Extent, place: (months: number) => number) =>
     MONTH_STEPS.map((step) =>
       multiples(step, months)?.map((month) => ({ position: place(month), text: monthText(month) })),
