@@ -41,7 +41,7 @@ export async function openGrowth(page: Page) {
 }
 
 /** Each key is a figure's test id after `prefix`. */
-export async function expectFigures(page: Page, prefix: string, figures: Record<string, string>) {
+export async function expectFigures(page: Page, prefix: string, figures: Record<string, string | RegExp>) {
   for (const [name, text] of Object.entries(figures)) {
     await expect(page.getByTestId(`${prefix}-${name}`)).toContainText(text);
   }
