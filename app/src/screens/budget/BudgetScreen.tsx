@@ -1,6 +1,7 @@
 import { firstDayOf, monthOf, type Day } from '@fire/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { MonthSwitcher, Screen, Segmented, useHeaderActions } from '../../components/common';
 import { useServer } from '../../hooks/useServer';
 import { useToday } from '../../hooks/useToday';
@@ -18,6 +19,7 @@ export function BudgetScreen() {
   const { sync } = useServer();
   const today = useToday();
   const [view, setView] = useState<(typeof VIEWS)[number]>('list');
+  const scroller = useRef<ScrollView>(null);
   // Unset, the screen follows today across midnight.
   const [chosenDay, setChosenDay] = useState<Day>();
   const day = chosenDay ?? today;
@@ -40,7 +42,10 @@ export function BudgetScreen() {
         label={t('budget.view')}
         options={VIEWS.map((value) => ({ value, label: t(`budget.views.${value}`) }))}
         value={view}
-        onChange={setView}
+        onChange={(next) => {
+          setView(next);
+          scroller.current?.scrollTo({ y: 0, animated: false });
+        }}
       />
       <StatusLine prices={false} />
     </>
@@ -49,6 +54,7 @@ export function BudgetScreen() {
     <Screen
       testID="budget"
       header={header}
+      scrollRef={scroller}
       scroll={view !== 'list'}
       onRefresh={sync}
       add={{ label: t('budget.entry.add'), onPress: addEntry }}

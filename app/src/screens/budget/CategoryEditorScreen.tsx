@@ -1,15 +1,16 @@
-import { BUDGET_KINDS, budgetCategorySchema, categoriesOfKind, categoryNameRefusal } from '@fire/core';
+import { BUDGET_KINDS, budgetCategorySchema, categoryNameRefusal } from '@fire/core';
 import { entriesOfCategory, type BudgetCategory } from '@fire/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Notice, useConfirm, useHeaderTitle } from '../../components/common';
-import { Editor, SegmentedField, SelectInput, TextField, useSchemaForm } from '../../components/forms';
+import { Card, useConfirm, useHeaderTitle } from '../../components/common';
+import { Editor, SegmentedField, TextField, useSchemaForm } from '../../components/forms';
 import { useCategoryName } from '../../hooks/useBudget';
 import { useEditor } from '../../hooks/useEditor';
 import { useRecordSet } from '../../hooks/useRecords';
 import { useParams } from '../../navigation/hooks';
 import { RecordGone } from '../assets/deadEnds';
 import { RefusalNotice } from '../assets/RefusalNotice';
+import { MoveEntries } from './MoveEntries';
 
 const schema = budgetCategorySchema.omit(['id']);
 
@@ -20,9 +21,8 @@ export function CategoryEditorScreen() {
   const editor = useEditor('budget-categories', params);
   const { id, initial, isNew } = editor;
   const records = useRecordSet();
-  const categories = [...records['budget-categories'].values()];
   const nameOf = useCategoryName();
-  const [move, setMove] = useState<{ to?: string; error?: string }>();
+  const [countToMove, setCountToMove] = useState(0);
   useHeaderTitle(t(isNew ? 'budget.categories.add' : 'budget.categories.edit'));
 
   const form = useSchemaForm(schema, {
@@ -34,32 +34,33 @@ export function CategoryEditorScreen() {
   const save = (values: Omit<BudgetCategory, 'id'>) => {
     // Saving a translated name unchanged is no renaming.
     if (initial && values.name === nameOf(initial)) return editor.save({ ...values, name: initial.name });
-    const problem = categoryNameRefusal({ ...values, id }, categories, nameOf);
+    const problem = categoryNameRefusal({ ...values, id }, records['budget-categories'].values(), nameOf);
     return problem ? { ok: false as const, problem } : editor.save(values);
   };
 
-  const count = entriesOfCategory(records, id).length;
-  const others = categoriesOfKind(categories, initial?.kind ?? 'expense').filter((other) => other.id !== id);
-  const moving = count > 0 && move;
   const remove = async () => {
-    if (count === 0) {
-      const question = {
-        title: t('budget.categories.removeTitle', { name: nameOf(initial) }),
-        message: t('budget.categories.removeMessage'),
-        confirmLabel: t('common.delete'),
-        destructive: true,
-      };
-      return (await confirm(question)) && editor.remove();
+    const count = entriesOfCategory(records, id).length;
+    if (count > 0) {
+      setCountToMove(count);
+      return false;
     }
-    if (move?.to) return editor.remove({ reassignTo: move.to });
-    setMove({ error: move && t('problems.categoryInUse') });
-    return false;
+    const sure = await confirm({
+      title: t('budget.categories.removeTitle', { name: nameOf(initial) }),
+      message: t('budget.categories.removeMessage'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    });
+    return sure && editor.remove();
   };
 
   if (editor.missing) return <RecordGone />;
-  const removeLabel = t(moving && others.length > 0 ? 'budget.categories.moveAndRemove' : 'budget.categories.remove');
+  if (initial && countToMove) return <MoveEntries category={initial} count={countToMove} onRemove={editor.remove} />;
   return (
-    <Editor form={form} onSave={save} remove={isNew ? undefined : { label: removeLabel, onPress: remove }}>
+    <Editor
+      form={form}
+      onSave={save}
+      remove={isNew ? undefined : { label: t('budget.categories.remove'), onPress: remove }}
+    >
       <RefusalNotice refusal={editor.refusal} />
       {isNew && (
         <SegmentedField
@@ -73,19 +74,6 @@ export function CategoryEditorScreen() {
       <Card>
         <TextField control={form.control} name="name" label={t('budget.categories.name')} />
       </Card>
-      {moving && others.length === 0 && <Notice tone="warning" message={t('budget.categories.onlyOne')} />}
-      {moving && others.length > 0 && (
-        <Card>
-          <Notice tone="warning" message={t('budget.categories.inUse', { count })} />
-          <SelectInput
-            label={t('budget.categories.moveTo')}
-            options={others.map((other) => ({ value: other.id, label: nameOf(other) }))}
-            value={moving.to}
-            error={moving.error}
-            onChange={(to) => setMove({ to })}
-          />
-        </Card>
-      )}
     </Editor>
   );
 }

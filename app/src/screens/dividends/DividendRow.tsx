@@ -31,7 +31,7 @@ export function DividendRow({ dividend: { event, shares, perShare, amount, date,
       <Inline>
         <DateMark kind={kind} />
         <Text variant="small" color="textSecondary" style={{ flex: 1 }}>
-          {`${t(`dividends.${kind}`)} · ${format.day(date)}`}
+          {`${t(`dividends.${kind}`)} · ${format.dayShort(date)}`}
         </Text>
       </Inline>
     </Row>
