@@ -36,7 +36,7 @@ test('check 8: next month has a dot on the ex-date, and quantity × amount per s
   await hold(user, 'SCHD', 100);
   await hold(user, 'SCHD', 20);
   const [exDate, payDate] = [dayIn(1, 10), dayIn(1, 15)];
-  await importDividends(user, 'SCHD', 'USD', [`${exDate},${payDate},0.2645`]);
+  await importDividends(user, 'SCHD', 'USD', [`${exDate},${payDate},1.26453`]);
   await openCalendar(page, user);
   await button(page, 'Next month').click();
 
@@ -45,7 +45,7 @@ test('check 8: next month has a dot on the ex-date, and quantity × amount per s
   await expect(marks(page, payDate, 'payDate')).toBeVisible();
   await expect(rows(page)).toHaveCount(2);
   await page.getByTestId(`day-${exDate}`).click();
-  await expect(rows(page)).toContainText(/SCHD.*120 × \$0\.2645 a share.*Ex-date.*\$31\.74USD/);
+  await expect(rows(page)).toContainText(/SCHD.*120 × \$1\.26453 a share.*Ex-date.*\$151\.74USD/);
   await page.getByTestId(`day-${dayIn(1, 11)}`).click();
   await expect(page.getByText('No dividends on this day.')).toBeVisible();
 });

@@ -10,7 +10,6 @@ import { LeftOutNotice } from './LeftOutNotice';
 import { KIND_COLORS } from './looks';
 
 const SIGNS = { income: '+', expense: '-' };
-const CELL_HEIGHT = 64;
 
 export function EntryCalendar({ day, onSelect }: { day: Day; onSelect: (day: Day) => void }) {
   const { t } = useTranslation();
@@ -58,7 +57,6 @@ export function EntryCalendar({ day, onSelect }: { day: Day; onSelect: (day: Day
         onSelect={onSelect}
         renderDay={renderDay}
         describeDay={describeDay}
-        cellHeight={CELL_HEIGHT}
       />
       <LeftOutNotice count={totals.leftOut} />
       <SectionTitle title={format.dayLong(day)} />

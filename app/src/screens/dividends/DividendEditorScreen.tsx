@@ -49,7 +49,7 @@ export function DividendEditorScreen() {
       message: t('dividends.editor.replaceMessage', {
         symbol: other.symbol,
         date: format.day(other.exDate),
-        amount: format.price(other.amountPerShare, other.currency),
+        amount: format.price(other.amountPerShare, other.currency, { maxPlaces: 8 }),
       }),
       confirmLabel: t('dividends.editor.replace'),
     });

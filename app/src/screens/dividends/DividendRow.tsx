@@ -17,7 +17,10 @@ export function DividendRow({ dividend: { event, shares, perShare, amount, date,
   const { t } = useTranslation();
   const format = useFormat();
   const names = useSymbolNames()(event.symbol);
-  const figures = { shares: format.quantity(shares), perShare: format.price(perShare, event.currency) };
+  const figures = {
+    shares: format.quantity(shares),
+    perShare: format.price(perShare, event.currency, { maxPlaces: 8 }),
+  };
   return (
     <Row
       testID="dividend"
