@@ -52,10 +52,10 @@ test('a day spent offline is recorded, and sent on reconnecting', async ({ page,
   await expectSnapshots(user, { [TUE]: '1000' });
 
   await context.setOffline(true);
-  const queued = page.waitForEvent('requestfailed', (request) => !!request.postData()?.includes(WED));
   await page.clock.fastForward('11:00');
   await expect(page.getByTestId('todays-change')).toHaveText('$0.00today');
-  await queued;
+  const onDevice = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+  await expect.poll(onDevice).toMatch(new RegExp(`valuedAt\\W+${WED}`));
   await page.clock.fastForward('24:00:00');
   await expect(page.getByText('Thu, 6 Mar 2025')).toBeVisible();
   await expect(page.getByTestId('todays-change')).toHaveText('$0.00today');
