@@ -1,6 +1,7 @@
 import { groupBy } from '../collections';
 import { problem } from '../problems';
-import { nameKey, type Account } from '../records/account';
+import { accountSchema, nameKey, type Account } from '../records/account';
+import { shape, validate } from '../records/fields';
 import { parseRecord } from '../records/kinds';
 import { isSplit, type Transaction } from '../records/transaction';
 import type { TransactionContext } from './context';
@@ -17,6 +18,11 @@ export interface AccountCells {
 
 /** Stands in while a new account's rows, which decide its currency, are still being read. */
 const UNDECIDED = 'XXX';
+
+/** So that a bad name is blamed on the file's account column. */
+const namedSchema = shape({ account: accountSchema.fields.name });
+
+const bySortOrder = (a: Account, b: Account) => a.sortOrder - b.sortOrder;
 
 function likelyType(rows: readonly Transaction[]): Account['type'] {
   const classes = new Set(rows.flatMap((row) => (isSplit(row) || row.assetClass === 'cash' ? [] : row.assetClass)));
@@ -50,7 +56,7 @@ export class AccountBook {
     if (byId) return byId;
     const name = stated.name ?? answers.account;
     if (!name) {
-      const open = [...records.accounts.values()].filter(({ archived }) => !archived);
+      const open = [...records.accounts.values()].filter(({ archived }) => !archived).sort(bySortOrder);
       const choices = literalChoices([...new Set(open.map((account) => account.name))]);
       throw new QuestionError({ option: 'account', problem: problem('whichAccount'), choices, open: true });
     }
@@ -86,13 +92,14 @@ export class AccountBook {
     const chosen = namesakes.find(({ id }) => id === this.context.answers[option]);
     if (chosen) return chosen;
     const choices = namesakes
-      .sort((a, b) => a.sortOrder - b.sortOrder)
+      .sort(bySortOrder)
       .map(({ id, currency }, index) => ({ value: id, label: `${name} (${index + 1}) · ${currency}` }));
     throw new QuestionError({ option, problem: problem('whichNamesake', { account: name }), choices });
   }
 
   private create(key: string, stated: AccountCells, keptId?: string): Account {
     if (!this.created.has(key)) {
+      validate(namedSchema, { account: stated.name });
       const id = keptId ?? this.context.newId();
       const input = { ...stated, name: stated.name?.normalize('NFC'), id, currency: stated.currency ?? UNDECIDED };
       this.created.set(key, { account: parseRecord('accounts', input, this.context), stated });

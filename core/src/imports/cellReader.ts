@@ -85,7 +85,7 @@ export async function surveyCells<F extends string>(
     for (const column of columns.numbers) if (column !== undefined) numbers.see(cells[column] ?? '', number);
   });
   // Where decimals follow a comma, spreadsheets separate with semicolons.
-  const customary = table.separator === ',' || isKorean(layout) ? 'point' : undefined;
+  const customary = table.separator === ',' || (isKorean(layout) && table.separator !== ';') ? 'point' : undefined;
   return new CellReader(
     layout,
     dates.reader(answers.dateOrder as DateOrder | undefined),

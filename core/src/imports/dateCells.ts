@@ -1,7 +1,7 @@
 import { addDays, isDay, type Day } from '../dates';
 import { problem } from '../problems';
 import { DATE_ORDERS, QuestionError, wordChoices, type DateOrder } from './questions';
-import { excerptOf, remembered, textOf, type Cell } from './table';
+import { excerptOf, MOST_REMEMBERED, remembered, textOf, type Cell } from './table';
 
 /** The day that a cell names under each order of its parts. */
 type Readings = Partial<Record<DateOrder, Day>>;
@@ -73,7 +73,7 @@ export class DateSurvey {
   see(cell: Cell, row: number) {
     const readings = this.readings(cell);
     if ((readings.ymd === readings.mdy && readings.mdy === readings.dmy) || this.doubtful.has(cell)) return;
-    this.doubtful.set(cell, row);
+    if (this.doubtful.size < MOST_REMEMBERED) this.doubtful.set(cell, row);
     this.fitting = this.fitting.filter((order) => readings[order]);
   }
 

@@ -86,12 +86,13 @@ export function columnQuestion<F extends string>(layout: Layout<F>, field: F): Q
 }
 
 const TOTAL = /^(\p{L}+ )?((sub|grand )?totals?|sum|합\s?계|소계|총계|총합|누계)\s?:?$/iu;
-const REMARK = /^(#|```|\*|※|file creation time)/i;
+// Not `#VALUE!` or `#####`, which stand where a spreadsheet lost a date.
+const REMARK = /^(#+ |```|\*|※|file creation time)/i;
 
 /** A total, a footnote, a row of units or the header again: a row without a date that holds no data. */
 export function isRemark<F extends string>(row: Row, layout: Layout<F>): boolean {
   const texts = row.cells.map(textOf).filter(Boolean);
-  if (REMARK.test(texts[0]!) || texts.some((text) => TOTAL.test(text))) return true;
+  if (REMARK.test(texts[0]!) || TOTAL.test(texts[0]!)) return true;
   if (row.cells.every((cell, index) => cell === layout.header[index])) return true;
   const isUnits = row.number <= layout.headerRow + 2 && !texts.some((text) => /\d/.test(text));
   const isFootnote = texts.length === 1 && /\p{L}{2}.* .* /u.test(excerptOf(texts[0]));

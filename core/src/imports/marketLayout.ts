@@ -60,14 +60,16 @@ export function valueColumnsOf(layout: Layout<MarketField>, symbols: SymbolBook,
   if (date === undefined && symbol !== undefined && (name ?? nameKo) !== undefined) return [];
 
   const names = layout.header.map((cell) => (isColumnName(cell) ? '' : tidySymbol(textOf(cell))));
-  const symbolOf = (text: string) => {
-    if (isEuroTable(names)) return /^[A-Z]{3}$/.test(text) ? rateSymbol('EUR', text) : undefined;
-    return fredRate(text) ?? (text === given || symbols.currencyOf(text) ? text : undefined);
-  };
-  const headed = names.flatMap((text, column): ValueColumn[] => {
-    const own = text && column !== date ? symbolOf(text) : undefined;
-    return own ? [{ kind: 'closes', column, symbol: own }] : [];
-  });
-  if (headed.length === 0) throw columnQuestion(layout, 'close');
-  return headed;
+  const isSymbol = (text: string) => text === given || !!fredRate(text) || !!symbols.currencyOf(text);
+  const headed = names.flatMap((text, column) => (text && column !== date ? { text, column } : []));
+  if (isEuroTable(names)) {
+    return headed
+      .filter(({ text }) => /^[A-Z]{3}$/.test(text))
+      .map(({ text, column }) => ({ kind: 'closes', column, symbol: rateSymbol('EUR', text) }));
+  }
+  // One known symbol shows that there is a column for each symbol. The others are those written in capitals.
+  if (!headed.some(({ text }) => isSymbol(text))) throw columnQuestion(layout, 'close');
+  return headed
+    .filter(({ text, column }) => isSymbol(text) || text === layout.header[column])
+    .map(({ text, column }) => ({ kind: 'closes', column, symbol: fredRate(text) ?? text }));
 }

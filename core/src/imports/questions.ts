@@ -2,7 +2,7 @@ import { problem, ProblemError, type Problem } from '../problems';
 import { choiceField, currencyField, dayField, shape, textField, validate } from '../records/fields';
 import type { ValidationContext } from '../records/fields';
 
-export const ENCODINGS = ['utf-8', 'cp949', 'utf-16', 'windows-1252'] as const;
+export const ENCODINGS = ['utf-8', 'cp949', 'utf-16le', 'utf-16be', 'windows-1252'] as const;
 export const DATE_ORDERS = ['ymd', 'mdy', 'dmy'] as const;
 export const DECIMAL_MARKS = ['point', 'comma'] as const;
 export const ROW_ORDERS = ['oldestFirst', 'newestFirst'] as const;

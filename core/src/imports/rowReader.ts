@@ -91,7 +91,8 @@ export class RowReader {
   }
 
   accountCells(row: Row): AccountCells {
-    return { name: this.cells.text(row, 'account'), id: this.cells.text(row, 'accountId') };
+    const name = this.cells.text(row, 'account')?.replace(/\u00a0/g, ' ');
+    return { name, id: this.cells.text(row, 'accountId') };
   }
 
   private accountOf(row: Row): Account {
@@ -111,8 +112,9 @@ export class RowReader {
   private symbolOf(row: Row, stated: Partial<KnownSymbol>): string {
     const [written, name] = [this.cells.text(row, 'symbol'), this.cells.text(row, 'name')];
     if (written && isOptionContract(written)) throw new ProblemError(problem('optionsNotSupported'));
-    // Only our own export has account ids, and its symbols mean just what they say.
-    if (written) return this.cells.has('accountId') ? normaliseSymbol(written) : this.symbols.resolve(written, stated);
+    // Only our own export has account ids. Its symbols mean just what they say, unless a spreadsheet ate their zeros.
+    const isLiteral = this.cells.has('accountId') && !/^\d{1,5}$/.test(written ?? '');
+    if (written) return isLiteral ? normaliseSymbol(written) : this.symbols.resolve(written, stated);
     if (name) return this.symbols.named(name, stated);
     throw this.cells.has('symbol') ? cellError('symbol', 'required') : columnQuestion(this.cells.layout, 'symbol');
   }

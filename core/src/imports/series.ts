@@ -72,7 +72,7 @@ export function disagreementOf(
   if (gaps.length === 0) return undefined;
   const median = Number(((gaps[(gaps.length - 1) >> 1]! + gaps[gaps.length >> 1]!) / 2).toFixed(6));
   if (median <= DISAGREEMENT_PERCENT) return undefined;
-  const cause = problem('closesDisagree', { symbol, percent: Number(median.toFixed(2)), days: gaps.length });
+  const cause = problem('closesDisagree', { symbol, percent: Number(median.toFixed(2)), count: gaps.length });
   return { option: 'replace', problem: cause, choices: [{ value: 'true' }] };
 }
 

@@ -44,10 +44,13 @@ export function vocabulary<T extends string>(spellings: Partial<Record<T, string
   );
 }
 
+export const MOST_REMEMBERED = 100_000;
+
 /** Files repeat their dates, words and symbols many times over. */
 export function remembered<K, V>(work: (key: K) => V): (key: K) => V {
   const known = new Map<K, V>();
   return (key) => {
+    if (known.size > MOST_REMEMBERED) known.clear();
     if (!known.has(key)) known.set(key, work(key));
     return known.get(key) as V;
   };

@@ -83,6 +83,7 @@ class Planner {
     const saved = await this.accepted(fresh);
     refuseOverLimit(context.records.transactions.size + saved.length);
 
+    await context.pause();
     const extras = this.symbolRecordsOf(saved);
     const transactions = saved.map(({ transaction }) => transaction);
     const accounts = reader.accounts.newAccounts(transactions);

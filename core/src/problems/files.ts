@@ -6,7 +6,7 @@ export const FILE_MESSAGES = {
   fileNotOpened: 'The file cannot be opened on this device.',
   fileNotSaved: 'The file cannot be saved or shared on this device.',
   workbookUnreadable: 'This workbook cannot be read. Save it again as xlsx or CSV.',
-  quoteNotClosed: 'Row {{row}} opens a quotation mark that is never closed.',
+  quoteNotClosed: 'Row {{row}} has a cell that begins with a quotation mark but does not end with one.',
   rowTooLong: 'Row {{row}} is too long to be a row of a table. Look for a quotation mark that is never closed.',
   tooManyColumns: 'Row {{row}} has more than the limit of {{max}} columns.',
 
@@ -27,7 +27,7 @@ export const FILE_MESSAGES = {
   whichCurrency: 'The file does not say which currency {{subject}} is in. Which is it?',
   whichRatio: 'What is the ratio of the {{symbol}} split on {{date}}, such as 10-for-1?',
   closesDisagree:
-    'The closes of {{symbol}} differ from the stored ones by a median of {{percent}}% on {{days}} shared days, so the file is adjusted differently. Replace the whole stored history of {{symbol}} with it?',
+    'The closes of {{symbol}} differ from the stored ones by a median of {{percent}}% on {{count}} shared days, so the file is adjusted differently. Replace the whole stored history of {{symbol}} with it?',
   answerWith: '{{question}} Answer with {{option}}.',
 
   cellNotADate: '"{{value}}" is not a date.',

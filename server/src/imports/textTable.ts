@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { Readable } from 'node:stream';
 import {
   ENCODINGS,
@@ -36,13 +37,15 @@ const READ_AS: Record<string, string> = {
   ascii: 'utf-8',
   'utf-8-sig': 'utf-8',
   'euc-kr': 'cp949',
-  'utf-16-le': 'utf-16',
-  'utf-16-be': 'utf-16',
+  'utf-16-le': 'utf-16le',
+  'utf-16-be': 'utf-16be',
 };
 
 function encodingOf(bytes: Buffer): string {
   const detected = detect(bytes, { detectEncodings: DETECTABLE }).encoding?.toLowerCase();
   if (!detected) throw refuse('fileNotATable');
+  // The detector has one name for both byte orders, and the decoder two.
+  if (detected === 'utf-16') return bytes[0] === 0xfe ? 'utf-16be' : 'utf-16le';
   return READ_AS[detected] ?? detected;
 }
 
@@ -74,11 +77,12 @@ const HEAD_IS_READ = new Error('The head is read');
 /** Rows of a CSV, TSV or pasted text. */
 export async function textTable(bytes: Buffer, chosenEncoding?: string): Promise<Table & { encoding: string }> {
   const encoding = chosenEncoding ?? encodingOf(bytes);
+  const isInDoubt = !chosenEncoding && !isUtf8(bytes);
   const separator = separatorOf((await piecesOf(bytes, encoding).next()).value ?? '');
 
   const rowOf = (number: number, written: string[]): Row | undefined => {
     if (written.length > MOST_COLUMNS) throw refuse('tooManyColumns', { row: number, max: MOST_COLUMNS });
-    if (!chosenEncoding && written.some((text) => text.includes('\uFFFD'))) {
+    if (isInDoubt && written.some((text) => text.includes('\uFFFD'))) {
       const cause = problem('whichEncoding', { encoding });
       throw new QuestionError({ option: 'encoding', problem: cause, choices: literalChoices(ENCODINGS), row: number });
     }
@@ -93,7 +97,8 @@ export async function textTable(bytes: Buffer, chosenEncoding?: string): Promise
       const takePiece = ({ data, errors }: Papa.ParseResult<string[]>) => {
         piecesInRow = data.length > 0 ? 0 : piecesInRow + 1;
         if (piecesInRow * PIECE_BYTES > LONGEST_ROW) throw refuse('rowTooLong', { row: rowCount + 1 });
-        const unclosed = errors.find(({ code }) => code === 'MissingQuotes');
+        // Read on, such a cell would swallow the rows after it.
+        const unclosed = errors.find(({ type, row = 0 }) => type === 'Quotes' && row < data.length);
         if (unclosed) throw refuse('quoteNotClosed', { row: rowCount + (unclosed.row ?? 0) + 1 });
         for (const written of data) {
           const row = rowOf((rowCount += 1), written);

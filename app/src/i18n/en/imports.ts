@@ -27,7 +27,6 @@ export const imports = {
     added: 'To add {{number}}',
     leftOut: 'Left out {{number}}',
     duplicates: 'Already saved {{number}}',
-    empty: 'No rows here.',
     row: 'Row {{row}}',
     fee: 'fee {{amount}}',
     allAccounts: 'All accounts',
@@ -132,7 +131,7 @@ export const imports = {
     payDate: 'Pay date',
   },
   market: {
-    title: 'Import prices',
+    title: 'Import market data',
     heading: 'Prices, rates and dividends',
     intro:
       'Daily files as you download them from Yahoo Finance, Nasdaq, Investing.com, Stooq, KRX, FRED or the ECB, or your own with date, symbol and close. Only you see them.',
@@ -151,6 +150,7 @@ export const imports = {
     dividends_other: '{{symbol}}: {{number}} dividends in {{currency}}',
     listings_one: '{{number}} symbol added to search',
     listings_other: '{{number}} symbols added to search',
+    many: '{{number}} values for {{symbols}} symbols',
     andMore: 'and {{number}} more',
     skipped_one: '{{number}} row without a value was skipped.',
     skipped_other: '{{number}} rows without a value were skipped.',

@@ -9,23 +9,29 @@ import { useImportText } from './useImportText';
 const MOST_LINES = 5;
 const STATES = { stored: 'success', waiting: 'info', refused: 'danger' } as const;
 
-function Lines({ lines, total = lines.length }: { lines: readonly string[]; total?: number }) {
-  const { t } = useTranslation();
-  const more = t('imports.market.andMore', useImportText().counted(total - MOST_LINES));
-  return [...lines.slice(0, MOST_LINES), ...(total > MOST_LINES ? [more] : [])].map((line) => (
+function Lines({ lines }: { lines: readonly string[] }) {
+  return lines.map((line) => (
     <Text key={line} variant="small">
       {line}
     </Text>
   ));
 }
 
-function Stored({ report: { series, listings, skipped, takenAsDollars } }: { report: MarketReport }) {
+function Stored({ report: { added, series, listings, skipped, takenAsDollars } }: { report: MarketReport }) {
   const { t } = useTranslation();
   const [format, text] = [useFormat(), useImportText()];
-  const lines = series.slice(0, MOST_LINES).map(({ kind, symbol, currency, count, from, to }) => {
-    const days = [...new Set([from, to])].map((day) => format.day(day)).join(' – ');
-    return `${t(`imports.market.${kind}`, { symbol, currency, ...text.counted(count) })}\n${days}`;
-  });
+  const span = (days: string[]) => [...new Set([days[0]!, days.at(-1)!])].map((day) => format.day(day)).join(' – ');
+  const symbols = format.number(new Set(series.map(({ symbol }) => symbol)).size, 0);
+  const lines =
+    series.length > MOST_LINES
+      ? [
+          t('imports.market.many', { symbols, number: format.number(added, 0) }),
+          span(series.flatMap(({ from, to }) => [from, to]).sort()),
+        ]
+      : series.map(
+          ({ kind, symbol, currency, count, from, to }) =>
+            `${t(`imports.market.${kind}`, { symbol, currency, ...text.counted(count) })}\n${span([from, to])}`,
+        );
   const notes = [
     skipped > 0 && t('imports.market.skipped', text.counted(skipped)),
     takenAsDollars.length > 0 &&
@@ -34,7 +40,7 @@ function Stored({ report: { series, listings, skipped, takenAsDollars } }: { rep
   return (
     <Column gap="xs">
       {listings > 0 && <Text variant="small">{t('imports.market.listings', text.counted(listings))}</Text>}
-      <Lines lines={lines} total={series.length} />
+      <Lines lines={lines} />
       {notes.length > 0 && (
         <Text variant="caption" color="textSecondary">
           {notes.join('\n')}
@@ -83,7 +89,13 @@ function Unsettled({ upload, report, symbols, onAnswer }: MarketFileCardProps & 
     .map((error) => `${t('imports.lists.row', { row: error.row })}: ${text.cause(error)}`);
   return (
     <>
-      <Lines lines={lines} total={errors.length} />
+      <Lines
+        lines={
+          errors.length > MOST_LINES
+            ? [...lines, t('imports.market.andMore', text.counted(errors.length - MOST_LINES))]
+            : lines
+        }
+      />
       {report.series.length + report.listings > 0 && (
         <Button variant="secondary" label={t('imports.market.skip')} onPress={() => onAnswer({ skipErrors: 'true' })} />
       )}

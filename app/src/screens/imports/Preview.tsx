@@ -91,7 +91,8 @@ export function Preview({ importer }: { importer: TransactionImporter }) {
   const listProps = useListProps();
   const [chosen, setChosen] = useState<(typeof LISTS)[number]>();
   const lists = useMemo(() => (preview && !preview.blocked ? listsOf(preview) : undefined), [preview]);
-  const shown = chosen ?? LISTS.find((name) => lists?.[name].length) ?? 'added';
+  const filled = LISTS.filter((name) => lists?.[name].length);
+  const shown = filled.find((name) => name === chosen) ?? filled[0] ?? 'added';
 
   const header = (
     <Column gap="sm" style={{ pointerEvents: importer.progress?.committed ? 'none' : 'auto' }}>
@@ -100,7 +101,7 @@ export function Preview({ importer }: { importer: TransactionImporter }) {
         <Chips
           wrap
           label={t('imports.lists.label')}
-          options={LISTS.map((value) => ({
+          options={filled.map((value) => ({
             value,
             label: t(`imports.lists.${value}`, text.counted(lists[value].length)),
           }))}
@@ -109,11 +110,6 @@ export function Preview({ importer }: { importer: TransactionImporter }) {
         />
       )}
     </Column>
-  );
-  const empty = (
-    <Text variant="small" color="textSecondary" align="center">
-      {t('imports.lists.empty')}
-    </Text>
   );
   return (
     <Screen scroll={false} footer={<Footer importer={importer} />}>
@@ -124,7 +120,6 @@ export function Preview({ importer }: { importer: TransactionImporter }) {
         renderItem={renderItem}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header}
-        ListEmptyComponent={lists && empty}
         windowSize={7}
       />
     </Screen>
