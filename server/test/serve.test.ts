@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:https';
+import { connect } from 'node:net';
 import { join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { afterEach, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
@@ -26,6 +27,14 @@ test('prints its real address, stops cleanly, and keeps data and sign-ins across
   const { token } = await first.signUp();
   expect((await first.stop()).status).toBe(0);
   expect((await (await serve()).withToken(token).get('/profile')).status).toBe(200);
+});
+
+test('stops although a browser holds a spare connection open', async () => {
+  const server = await serve();
+  const spare = connect(Number(new URL(server.address).port), '127.0.0.1').on('error', () => {});
+  await once(spare, 'connect');
+  await server.anonymous.get('/health');
+  expect((await server.stop()).status).toBe(0);
 });
 
 test('a port in use and a bad setting each end in one line that names the cause', async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
-import { addAccount, addTrade, allChanges, startTestServer, succeeded, trade } from './support';
+import { withUserLock } from '../src/records/userLock';
+import { addAccount, addTrade, allChanges, POSTGRES_URL, startTestServer, succeeded, trade } from './support';
 import type { TestServer, TestUser } from './support';
 
 let server: TestServer;
@@ -84,4 +85,14 @@ test('changes come oldest first in pages, with tombstones and without snapshots 
   expect(changes.map(({ id, record }) => `${id} ${record?.type ?? 'gone'}`)).toEqual(['b buy', 'c buy', 'a gone']);
   expect(revision).toBe(since + 6);
   expect((await user.get(`/changes?since=${revision + 50}`)).body).toMatchObject({ changes: [], revision });
+});
+
+test.runIf(POSTGRES_URL)("writes that wait behind a user's own long one hold up nobody else", async () => {
+  const other = await server.signUp();
+  let waiting: Promise<unknown>[] = [];
+  await withUserLock(server.db, { id: user.userId, epoch: user.epoch }, async () => {
+    waiting = Array.from({ length: 40 }, () => addTrade(user, 'buy', 1, 1));
+    for (const id of ['a', 'b', 'c']) await addAccount(other, id);
+  });
+  expect(await Promise.all(waiting)).toHaveLength(40);
 });

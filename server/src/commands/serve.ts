@@ -10,6 +10,7 @@ import { assertEncryptedBeyondLoopback, readSettings, type Settings } from '../s
 import { withServices } from './withServices';
 
 const HOUSEKEEPING_MS = 3_600_000;
+const CLOSING_MS = 5000;
 
 function readTls({ certFile, keyFile }: NonNullable<Settings['tls']>) {
   try {
@@ -43,6 +44,8 @@ export async function serve(webRoot: string): Promise<void> {
       await stopped;
     } finally {
       clearInterval(timer);
+      // A browser opens spare connections and sends nothing on them, and closing would wait for those for ever.
+      setTimeout(() => app.server.closeAllConnections(), CLOSING_MS).unref();
       await app.close();
     }
   }, settings);

@@ -7,7 +7,9 @@ import { refuse } from './errors';
 const CONTENT_SECURITY_POLICY = {
   'default-src': ["'none'"],
   'script-src': ["'self'"],
+  // react-native-web and expo-font write style elements as they run, and can take no nonce.
   'style-src': ["'self'", "'unsafe-inline'"],
+  'style-src-attr': ["'none'"],
   'img-src': ["'self'", 'data:'],
   'font-src': ["'self'"],
   'manifest-src': ["'self'"],

@@ -71,15 +71,28 @@ export class LockedUser {
   }
 }
 
+const lastInLine = new Map<string, Promise<unknown>>();
+
+/** A user's writes wait here and not in the database, where they could use up the connections that others need. */
+function inLine<T>(userId: string, task: () => Promise<T>): Promise<T> {
+  const result = (lastInLine.get(userId) ?? Promise.resolve()).then(task, task).finally(() => {
+    if (lastInLine.get(userId) === result) lastInLine.delete(userId);
+  });
+  lastInLine.set(userId, result);
+  return result;
+}
+
 /** Runs `work` in one transaction, which a throw undoes. Refuses if the user's data was deleted since `epoch`. */
 export function withUserLock<T>(
   db: Database,
   { id, epoch }: { id: string; epoch: number },
   work: (locked: LockedUser) => Promise<T>,
 ): Promise<T> {
-  return db.transaction().execute(async (trx) => {
-    const [counters] = await lockUser(trx, id, epoch);
-    if (!counters) throw refuse('dataDeleted');
-    return work(new LockedUser(trx, id, counters));
-  });
+  return inLine(id, () =>
+    db.transaction().execute(async (trx) => {
+      const [counters] = await lockUser(trx, id, epoch);
+      if (!counters) throw refuse('dataDeleted');
+      return work(new LockedUser(trx, id, counters));
+    }),
+  );
 }
