@@ -153,6 +153,19 @@ test('sliders move the date and the chart at once, and save only on Apply', asyn
   await expect(headline).toContainText('(24 months)');
 });
 
+test('offline, the timeline works and an applied change waits for the connection', async ({ page, context, user }) => {
+  await seedSaver(user);
+  await signIn(page, user);
+  await expect(page.getByTestId('goal-card')).toContainText('(159 months)');
+  await context.setOffline(true);
+  await page.getByTestId('goal-card').getByRole('button').click();
+  await page.getByRole('slider', { name: 'Annual return' }).fill('9');
+  await button(page, 'Apply').click();
+  await expect(page.getByTestId('goal-headline')).toContainText('(138 months)');
+  await context.setOffline(false);
+  await expect.poll(async () => (await user.call('GET', '/goal')).annualReturnPct).toBe('9');
+});
+
 test('milestones, the coast point, practice and the simulation', async ({ page, user }) => {
   const bank = await seedSaver(user, { currentAssetsOverride: 300_000_000 }, inMonths(-4).day);
   for (const ago of [1, 2, 3]) {

@@ -3,7 +3,7 @@ import { liveAssetsOf, monthsToGoal, reviseGoal, roundMoney, type GoalTerms, typ
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Inline, Text } from '../../components/common';
+import { Button, Card, Column, Text } from '../../components/common';
 import { AmountField, AmountInput, Editor, useField, useSchemaForm, type Form } from '../../components/forms';
 import { useEditor } from '../../hooks/useEditor';
 import { useGoalSetting } from '../../hooks/useGoalStanding';
@@ -55,25 +55,15 @@ export function GoalEditorScreen() {
         </Column>
         <CurrentAssetsField form={form} view={view} />
         <AmountField control={control} name="monthlyContribution" label={t('goal.monthly')} currency={currency} />
-        <Inline gap="md">
-          <AmountField
-            control={control}
-            name="annualReturnPct"
-            label={t('goal.return')}
-            suffix="%"
-            allowNegative
-            grow
-          />
-          <AmountField
-            control={control}
-            name="inflationPct"
-            label={t('goal.inflation')}
-            suffix="%"
-            allowNegative
-            optional
-            grow
-          />
-        </Inline>
+        <AmountField control={control} name="annualReturnPct" label={t('goal.return')} suffix="%" allowNegative />
+        <AmountField
+          control={control}
+          name="inflationPct"
+          label={t('goal.inflation')}
+          suffix="%"
+          allowNegative
+          optional
+        />
       </Card>
     </Editor>
   );
