@@ -6,6 +6,7 @@ import { parseRecord } from '../records/kinds';
 import { isSplit, type Transaction } from '../records/transaction';
 import type { TransactionContext } from './context';
 import { literalChoices, QuestionError } from './questions';
+import { remembered } from './table';
 
 /** What a row says of its account. Only our own export gives more than the name. */
 export interface AccountCells {
@@ -40,6 +41,7 @@ export class AccountBook {
   private readonly existingByName: Map<string, Account[]>;
   private readonly created = new Map<string, { account: Account; stated: AccountCells }>();
   private readonly idsInFile = new Map<string, Set<string>>();
+  private readonly keyOf = remembered(nameKey);
 
   constructor(private readonly context: TransactionContext) {
     this.existingByName = groupBy(context.records.accounts.values(), ({ name }) => nameKey(name));
@@ -60,10 +62,9 @@ export class AccountBook {
       const choices = literalChoices([...new Set(open.map((account) => account.name))]);
       throw new QuestionError({ option: 'account', problem: problem('whichAccount'), choices, open: true });
     }
-    const key = nameKey(name);
-    if (stated.id && this.idsInFile.get(key)!.size > 1)
-      return this.create(`id ${stated.id}`, { ...stated, name }, stated.id);
-    return this.named(name) ?? this.create(`name ${key}`, { ...stated, name });
+    const key = this.keyOf(name);
+    if (stated.id && this.idsInFile.get(key)!.size > 1) return this.create(`id ${stated.id}`, name, stated, stated.id);
+    return this.named(name) ?? this.create(`name ${key}`, name, stated);
   }
 
   /** Of an account that exists or whose currency the file states. */
@@ -86,7 +87,7 @@ export class AccountBook {
   }
 
   private named(name: string): Account | undefined {
-    const namesakes = this.existingByName.get(nameKey(name)) ?? [];
+    const namesakes = this.existingByName.get(this.keyOf(name)) ?? [];
     if (namesakes.length < 2) return namesakes[0];
     const option = `account.${nameKey(name)}`;
     const chosen = namesakes.find(({ id }) => id === this.context.answers[option]);
@@ -97,11 +98,11 @@ export class AccountBook {
     throw new QuestionError({ option, problem: problem('whichNamesake', { account: name }), choices });
   }
 
-  private create(key: string, stated: AccountCells, keptId?: string): Account {
+  private create(key: string, name: string, stated: AccountCells, keptId?: string): Account {
     if (!this.created.has(key)) {
-      validate(namedSchema, { account: stated.name });
+      validate(namedSchema, { account: name });
       const id = keptId ?? this.context.newId();
-      const input = { ...stated, name: stated.name?.normalize('NFC'), id, currency: stated.currency ?? UNDECIDED };
+      const input = { ...stated, name: name.normalize('NFC'), id, currency: stated.currency ?? UNDECIDED };
       this.created.set(key, { account: parseRecord('accounts', input, this.context), stated });
     }
     return this.created.get(key)!.account;

@@ -55,8 +55,9 @@ export class CellReader<F extends string> {
 
   flag(row: Row, field: F): boolean | undefined {
     const cell = this.cell(row, field);
+    if (cell === '') return undefined;
     const flag = FLAGS.get(wordKey(cell));
-    if (flag || cell === '') return flag && flag === 'yes';
+    if (flag) return flag === 'yes';
     throw cellError(field, 'cellNotYesOrNo', { value: excerptOf(cell) });
   }
 

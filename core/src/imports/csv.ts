@@ -13,9 +13,11 @@ function csvCell(cell: CsvCell): string {
   return /[",;\t\r\n]/.test(inert) ? `"${inert.replace(/"/g, '""')}"` : inert;
 }
 
+export const csvLine = (row: readonly CsvCell[]) => `${row.map(csvCell).join(',')}\r\n`;
+
 /** CSV that spreadsheets open as UTF-8, and in which no text runs as a formula. Numbers stay numbers. */
 export function csvText(rows: readonly (readonly CsvCell[])[]): string {
-  return `\uFEFF${rows.map((row) => `${row.map(csvCell).join(',')}\r\n`).join('')}`;
+  return `\uFEFF${rows.map(csvLine).join('')}`;
 }
 
 /** Takes off the apostrophe that `csvText` adds, and the `="005930"` with which exports protect leading zeros. */

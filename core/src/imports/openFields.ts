@@ -24,11 +24,11 @@ export function cashCurrencyFinder(drafts: readonly Draft[], reader: RowReader, 
       [...new Set(own.flatMap(({ fields }) => fields.currency ?? []))],
     ]),
   );
-  return ({ account, fields }: Draft): string => {
+  return ({ account, unit }: Draft): string => {
     const option = `cash.${nameKey(account!.name)}`;
     const shared = currencies.get(account!.id)!;
     const own = reader.accounts.currencyOf(account!) ?? (shared.length === 1 ? shared[0] : undefined);
-    const implied = fields.unit === '$' && !own?.endsWith('D') ? 'USD' : own;
+    const implied = unit === '$' && !own?.endsWith('D') ? 'USD' : own;
     const currency = answers[option] ?? answers.currency ?? implied;
     if (!currency) throw currencyQuestion(option, account!.name);
     return currency;

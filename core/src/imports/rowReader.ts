@@ -20,7 +20,8 @@ import { assetClassOfWord, isOptionContract, TypeWords } from './typeWords';
 export interface Draft {
   row: Row;
   account?: Account;
-  fields: Partial<Omit<Figures, 'type'>> & {
+  unit?: Figures['unit'];
+  fields: Omit<Figures, 'type' | 'unit'> & {
     type: Transaction['type'];
     date: Day;
     symbol?: string;
@@ -68,25 +69,27 @@ export class RowReader {
       return { row, fields: { type: meaning, date, symbol, ratio: cells.text(row, 'ratio'), note } };
     }
 
-    const { unit, ...figures } = figuresOf(cells, row, meaning);
-    const fields = { ...figures, date, note, unit, currency: currency ?? (unit === '$' ? undefined : unit) };
-    if (figures.type === 'deposit' || figures.type === 'withdraw') {
-      const written = cells.text(row, 'symbol');
-      const symbol = written && !/^(\$?cash|현금|KRW$|USD$)/i.test(written) ? written : undefined;
+    const { type, quantity, price, fee, unit } = figuresOf(cells, row, meaning);
+    const written = currency ?? (unit === '$' ? undefined : unit);
+    if (type === 'deposit' || type === 'withdraw') {
+      const named = cells.text(row, 'symbol');
+      const symbol = named && !/^(\$?cash|현금|KRW$|USD$)/i.test(named) ? named : undefined;
       // Interest, fees and taxes have no type of their own, so the note keeps what the row was.
-      const told = answered ? { note: [word, symbol, note].filter(Boolean).join(' · ') } : { symbol };
-      return { row, account: this.accountOf(row), fields: { ...fields, ...told } };
+      const told = answered ? { note: [word, symbol, note].filter(Boolean).join(' · ') } : { symbol, note };
+      const fields = { type, date, quantity, price, fee, currency: written, ...told };
+      return { row, account: this.accountOf(row), unit, fields };
     }
 
     const opening = meaning === 'opening' || cells.flag(row, 'opening');
     const settlesCash = cells.flag(row, 'settlesCash') ?? (!opening && isSet(this.context.answers.settlesCash));
-    const security = this.securityOf(row, fields.currency, unit);
-    if (!figures.price && !cells.has('price')) throw columnQuestion(cells.layout, 'price');
-    return { row, account: this.accountOf(row), fields: { ...fields, ...security, opening, settlesCash } };
+    const security = this.securityOf(row, written, unit);
+    if (!price && !cells.has('price')) throw columnQuestion(cells.layout, 'price');
+    const fields = { type, date, quantity, price, fee, note, opening, settlesCash, ...security };
+    return { row, account: this.accountOf(row), unit, fields };
   }
 
-  candidateOf({ row, account, fields: { unit, ...fields } }: Draft, createdAt: string): Candidate {
-    const input = { ...fields, id: this.context.newId(), accountId: account?.id, createdAt };
+  candidateOf({ row, account, fields }: Draft, createdAt: string): Candidate {
+    const input = { id: this.context.newId(), accountId: account?.id, createdAt, ...fields };
     return { row, account, transaction: parseRecord('transactions', input, this.context) };
   }
 
@@ -96,8 +99,10 @@ export class RowReader {
   }
 
   private accountOf(row: Row): Account {
+    const { name, id } = this.accountCells(row);
     return this.accounts.resolve({
-      ...this.accountCells(row),
+      name,
+      id,
       type: this.cells.text(row, 'accountType'),
       currency: this.cells.text(row, 'accountCurrency'),
       countsTowardGoal: this.cells.flag(row, 'countsTowardGoal'),

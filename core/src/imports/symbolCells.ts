@@ -4,7 +4,7 @@ import { nameKey } from '../records/account';
 import type { RecordSet } from '../records/recordSet';
 import { isTrade } from '../records/transaction';
 import { literalChoices, QuestionError, type Answers } from './questions';
-import { excerptOf } from './table';
+import { excerptOf, remembered } from './table';
 
 export type KnownSymbol = Pick<Instrument, 'assetClass' | 'currency'> & Partial<Instrument>;
 
@@ -23,6 +23,7 @@ export function tidySymbol(text: string): string {
 export class SymbolBook {
   private readonly known = new Map<string, KnownSymbol>();
   private readonly byName = new Map<string, Set<string>>();
+  private readonly tidy = remembered(tidySymbol);
 
   constructor(
     directory: Iterable<Instrument>,
@@ -45,7 +46,7 @@ export class SymbolBook {
 
   /** The symbol that a cell means. Throws a QuestionError where it could mean two. */
   resolve(text: string, stated: Partial<KnownSymbol> = {}): string {
-    const written = tidySymbol(text);
+    const written = this.tidy(text);
     const option = `symbol.${written}`;
     const answer = this.answers[option];
     if (answer) return tidySymbol(answer);

@@ -11,7 +11,7 @@ import { withoutStored } from './duplicates';
 import { refusedByHistory } from './historyCheck';
 import { columnQuestion, columnReports, isRemark, layoutOf, NO_COLUMN, type Layout } from './layout';
 import { cashCurrencyFinder, confirmedRatio } from './openFields';
-import { blockedBy, Findings, QuestionError, type RowOrder, type RowProblem } from './questions';
+import { blockedBy, Findings, isSet, QuestionError, type RowOrder, type RowProblem } from './questions';
 import type { PreviewRow, TransactionReport } from './reports';
 import { inTimeOrder } from './rowOrder';
 import { RowReader, type Candidate, type Draft } from './rowReader';
@@ -109,8 +109,7 @@ class Planner {
         columns: columnReports(reader.cells.layout),
         words: reader.words.all,
         order,
-        rows: saved.map(preview),
-        duplicateRows: duplicates.map(preview),
+        ...(isSet(context.answers.dryRun) && { rows: saved.map(preview), duplicateRows: duplicates.map(preview) }),
       },
     };
   }

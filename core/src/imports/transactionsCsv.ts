@@ -2,7 +2,7 @@ import type { TypedPrice } from '../records/marketEntries';
 import type { RecordSet } from '../records/recordSet';
 import { inLedgerOrder, isSplit, isTrade, type Transaction } from '../records/transaction';
 import type { TransactionField } from './columnNames';
-import { csvText, type CsvCell } from './csv';
+import { csvLine, csvText, type CsvCell } from './csv';
 
 const COLUMNS = [
   'date',
@@ -29,8 +29,13 @@ const COLUMNS = [
 
 type Cells = Partial<Record<TransactionField, CsvCell>>;
 
-/** Every transaction in the order of replay, with what it takes to import back to the same portfolio. */
-export function transactionsCsv(records: RecordSet): string {
+const ROWS_BETWEEN_PAUSES = 500;
+
+/**
+ * Every transaction in the order of replay, with what it takes to import back to the same portfolio. `pause` is
+ * awaited now and then, to let a screen draw or a server answer.
+ */
+export async function transactionsCsv(records: RecordSet, pause?: () => Promise<void>): Promise<string> {
   const newestPrices = new Map<string, TypedPrice>();
   for (const typed of records['typed-prices'].values()) {
     const key = `${typed.symbol}@${typed.currency}`;
@@ -56,9 +61,11 @@ export function transactionsCsv(records: RecordSet): string {
     return { account: name, accountType: type, accountCurrency: currency, countsTowardGoal };
   };
 
-  const rows = [...records.transactions.values()].sort(inLedgerOrder).map((transaction) => {
-    const cells: Cells = { ...transaction, ...accountCells(transaction), ...symbolCells(transaction) };
-    return COLUMNS.map((column) => cells[column]);
-  });
-  return csvText([COLUMNS, ...rows]);
+  let text = csvText([COLUMNS]);
+  for (const [index, transaction] of [...records.transactions.values()].sort(inLedgerOrder).entries()) {
+    if (index % ROWS_BETWEEN_PAUSES === 0) await pause?.();
+    const cells: Cells = Object.assign(accountCells(transaction), symbolCells(transaction), transaction);
+    text += csvLine(COLUMNS.map((column) => cells[column]));
+  }
+  return text;
 }

@@ -4,6 +4,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import type { User } from '../auth/sessions';
 import type { Database } from '../db/schema';
 import { recentImports } from '../imports/pastImports';
+import { timeSharing } from '../imports/pause';
 import { storedCloses } from '../market/store';
 import { readRecords, readRecordSet } from '../records/read';
 import type { Services } from '../services';
@@ -48,7 +49,7 @@ export const exportRoutes: FastifyPluginAsync<Services> = async (app, { db, now 
     return reply
       .type('text/csv; charset=utf-8')
       .header(...attachment('transactions.csv'))
-      .send(transactionsCsv(records));
+      .send(await transactionsCsv(records, timeSharing()));
   });
 
   app.get('/exports/everything.json', ({ user }, reply) =>

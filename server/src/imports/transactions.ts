@@ -52,12 +52,11 @@ async function planAndSave({ db, now }: Services, user: User, bytes: Buffer, ans
     const repeated = await repeatedImport(locked.trx, user.id, answers.importId);
     if (repeated) return repeated;
     const { report, changes } = (await changedSince(locked.trx, user)) ? await planOn(locked.trx) : early;
-    const { rows, duplicateRows, ...summary } = report;
-    if (isRefused(report, answers)) return { ...summary, added: 0, newAccounts: [] };
+    if (isRefused(report, answers)) return { ...report, added: 0, newAccounts: [] };
     if (answers.expectAdded && Number(answers.expectAdded) !== report.added) throw refuse('previewOutdated');
-    if (report.added === 0) return summary;
+    if (report.added === 0) return report;
 
-    const saved = { ...summary, importId: answers.importId ?? randomUUID() };
+    const saved = { ...report, importId: answers.importId ?? randomUUID() };
     await locked.write(changes);
     await rememberImport(locked, { report: saved, fileName: answers.fileName }, madeBy(changes), now());
     return saved;

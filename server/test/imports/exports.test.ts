@@ -71,7 +71,7 @@ test('any history exports to a CSV that imports back the same, and adds nothing 
     .map(soundHistory)
     .filter(({ length }) => length > 0);
   const property = fc.asyncProperty(histories, async (history) => {
-    const csv = transactionsCsv(
+    const csv = await transactionsCsv(
       applyChanges(NO_RECORDS, [
         ...ACCOUNTS.map((row) => putChange('accounts', row)),
         ...history.map((row) => putChange('transactions', row)),
