@@ -1,10 +1,10 @@
 /** Keeps a statement well under both databases' limits on parameters. */
 const BATCH_SIZE = 500;
 
-export function* batchesOf<T>(items: Iterable<T>): Generator<T[]> {
+export function* batchesOf<T>(items: Iterable<T>, size = BATCH_SIZE): Generator<T[]> {
   let batch: T[] = [];
   for (const item of items) {
-    if (batch.push(item) < BATCH_SIZE) continue;
+    if (batch.push(item) < size) continue;
     yield batch;
     batch = [];
   }

@@ -5,7 +5,7 @@ import type { Answers, MarketPlan, MarketReport, Series } from '@fire/core';
 import type { User } from '../auth/sessions';
 import { batchesOf } from '../db/batches';
 import { isPostgres } from '../db/dialect';
-import { OPERATOR, type Database } from '../db/schema';
+import { OPERATOR, type CloseRow, type Database, type DividendRow } from '../db/schema';
 import { wholeDirectory } from '../market/instruments';
 import { deleteCloses, storeCloses, storedCloses, storeDividends, storeInstruments } from '../market/store';
 import { ownersSeenBy } from '../market/viewer';
@@ -20,6 +20,7 @@ import { isRefused } from './refusal';
 const ROWS_IN_TURN = 50_000;
 /** SQLite has no queue for its write lock: a writer that has waited a while looks again every 100 ms. */
 const BETWEEN_TURNS_MS = 110;
+const CLOSES_AT_ONCE = 4000;
 
 /** The symbols whose stored closes the file contradicts. Throws a QuestionError unless `replace` is given. */
 async function contradicted(db: Database, ownerId: string, { series }: MarketPlan, answers: Answers) {
@@ -48,34 +49,41 @@ async function contradicted(db: Database, ownerId: string, { series }: MarketPla
 /** Only a number with an exponent needs the slow, exact conversion. */
 const plainDigits = (value: number) => (value < 1e-6 ? decimalText(value) : String(value));
 
-function* rowsOf(ownerId: string, all: readonly Series[], kind: Series['kind'], adjustedThrough: string) {
-  for (const { symbol, currency, dates, values, payDates } of all.filter((series) => series.kind === kind)) {
+function* closeRows(ownerId: string, all: readonly Series[], adjustedThrough: string): Generator<CloseRow> {
+  for (const { symbol, currency, dates, values } of all) {
     for (const [index, date] of dates.entries()) {
-      const [value, payDate = null] = [plainDigits(values[index]!), payDates?.[index]];
-      yield { key: { ownerId, symbol, currency, adjustedThrough }, date, value, payDate };
+      yield { ownerId, symbol, currency, date, close: plainDigits(values[index]!), adjustedThrough };
     }
   }
 }
 
+function dividendRows(ownerId: string, { symbol, currency, dates, values, payDates }: Series, adjustedThrough: string) {
+  return dates.map((exDate, index): DividendRow => {
+    const [amountPerShare, payDate = null] = [plainDigits(values[index]!), payDates?.[index]];
+    return { ownerId, symbol, currency, exDate, payDate, amountPerShare, adjustedThrough };
+  });
+}
+
 async function storeSeries(trx: Database, ownerId: string, series: readonly Series[], plan: MarketPlan) {
+  const { adjustedThrough, report } = plan;
   const pause = timeSharing();
-  for (const { kind, symbol, currency } of series) {
-    if (kind === 'closes' && plan.report.replaced.includes(symbol))
-      await deleteCloses(trx, { ownerId, symbol, currency });
+  const closes = series.filter(({ kind }) => kind === 'closes');
+  for (const { symbol, currency } of closes) {
+    if (report.replaced.includes(symbol)) await deleteCloses(trx, { ownerId, symbol, currency });
   }
-  for (const batch of batchesOf(rowsOf(ownerId, series, 'closes', plan.adjustedThrough))) {
-    await storeCloses(
-      trx,
-      batch.map(({ key, date, value }) => ({ ...key, date, close: value })),
-    );
-    await pause();
+
+  // Two writers share the rows, so that one prepares its batch while the database stores the other's.
+  const batches = batchesOf(closeRows(ownerId, closes, adjustedThrough), CLOSES_AT_ONCE);
+  const write = async () => {
+    for (const batch of batches) await storeCloses(trx, batch).then(pause);
+  };
+  // Both must have stopped before a failure rolls the transaction back.
+  for (const writer of await Promise.allSettled([write(), write()])) {
+    if (writer.status === 'rejected') throw writer.reason;
   }
-  for (const batch of batchesOf(rowsOf(ownerId, series, 'dividends', plan.adjustedThrough))) {
-    await storeDividends(
-      trx,
-      batch.map(({ key, date, value, payDate }) => ({ ...key, exDate: date, amountPerShare: value, payDate })),
-    );
-    await pause();
+
+  for (const dividends of series.filter(({ kind }) => kind === 'dividends')) {
+    await storeDividends(trx, dividendRows(ownerId, dividends, adjustedThrough)).then(pause);
   }
 }
 
