@@ -11,6 +11,8 @@ export interface Intent {
   told?: 'saved' | 'refused';
   /** The user saw it under Needs attention and fixed or discarded it. */
   resolved?: boolean;
+  /** Another device deleted the row while this deletion of it was queued. */
+  overtaken?: boolean;
   /** The revision of its row in each answer that accepted it. */
   revisions: Set<number | undefined>;
 }
@@ -52,6 +54,9 @@ export class ServerLog {
       if (change.revision <= (this.rows.get(key)?.revision ?? 0)) continue;
       this.rows.set(key, { revision: change.revision, mark: markOf(change.record) });
       this.appliedMarks.add(markOf(change.record));
+      for (const other of change.record ? [] : this.intents.values()) {
+        if (!other.edit.record && `${other.edit.kind}/${other.edit.id}` === key) other.overtaken = true;
+      }
     }
   }
 }

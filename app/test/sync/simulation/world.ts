@@ -124,13 +124,14 @@ export class World {
     }
 
     for (const intent of new Set(this.log.intents.values())) {
-      const { edit, epoch, told, resolved, revisions } = intent;
+      const { edit, epoch, told, resolved, overtaken, revisions } = intent;
       const label = JSON.stringify(edit);
       expect(revisions.size, `applied twice: ${label}`).toBeLessThanOrEqual(1);
       if (told === 'refused') expect(revisions.size, `applied though refused: ${label}`).toBe(0);
       if (told !== 'saved' || epoch < this.log.epoch) continue;
-      // The same content may have come from elsewhere, as when two devices undo one delete.
-      const isApplied = revisions.size === 1 || (edit.record && this.log.appliedMarks.has(markOf(edit.record)));
+      // The same result may have come from elsewhere, as when two devices delete one row, or undo that.
+      const isApplied =
+        revisions.size === 1 || (edit.record ? this.log.appliedMarks.has(markOf(edit.record)) : overtaken);
       const fate = isApplied ? 'applied' : resolved || shown.has(intent) ? 'shown' : 'lost';
       expect(fate, label).not.toBe('lost');
       this.count(`saved and ${fate}`);
