@@ -45,3 +45,18 @@ test('an amount is grouped while typed, and the caret stays where it was put', a
   for (const key of ['ArrowLeft', 'ArrowLeft', '8', '9', 'Backspace', '0']) await rate.press(key);
   await expect(rate).toHaveValue('123,458,067');
 });
+
+test('30 February is refused as no real date, and stays in the field to be corrected', async ({ page, user }) => {
+  await user.addAccount();
+  await page.goto('/app/transaction-editor?type=deposit');
+  await page.getByLabel('Amount', { exact: true }).fill('100');
+  const date = page.getByLabel('Date', { exact: true });
+  await date.pressSequentially('02302024');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toContainText('Enter a real date');
+
+  await date.click({ position: { x: 8, y: 20 } });
+  await page.keyboard.type('0229');
+  await expect(date).toHaveValue('2024-02-29');
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});

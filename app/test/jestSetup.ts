@@ -1,3 +1,13 @@
+import { timeoutManager } from '@tanstack/react-query';
+
+// React Query waits minutes before it drops a query, which must not keep the test run alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (task, delay) => setTimeout(task, delay).unref(),
+  clearTimeout,
+  setInterval,
+  clearInterval,
+});
+
 // Native modules that jest-expo has no stand-in for.
 jest.mock('../src/services/platform', () => require('./standIns/platformModule'));
 jest.mock('@react-native-async-storage/async-storage', () =>

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useState, type SyntheticEvent } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FONT_FAMILY, typography } from '../../constants/theme';
 import { useColors } from '../../hooks/useTheme';
@@ -8,20 +9,30 @@ import { FIELD_HEIGHT, FieldFrame, useFieldStyles } from './FieldFrame';
 /** Without a last day, browsers take six digits for the year. */
 const LAST_DAY = '2999-12-31';
 
+/** Browsers give '' for 30 February and for a half-typed date, which must not pass as an empty field. */
+const NOT_A_DAY = '0000-00-00';
+
 export function DateInput({ value, onChange, min, max = LAST_DAY, ...frame }: DateInputProps) {
+  const { t } = useTranslation();
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
+  const error = frame.error ?? (value === NOT_A_DAY && !focused ? t('problems.notADate') : undefined);
+  const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) => {
+    const typed = input.validity.badInput ? NOT_A_DAY : input.value;
+    if (typed !== (value ?? '')) onChange(typed);
+  };
   return (
-    <FieldFrame {...frame}>
-      <View style={[styles.box, styles.padded, focused && styles.focused, !!frame.error && styles.invalid]}>
+    <FieldFrame {...frame} error={error}>
+      <View style={[styles.box, styles.padded, focused && styles.focused, !!error && styles.invalid]}>
         <input
           type="date"
           aria-label={frame.label}
-          aria-invalid={!!frame.error}
-          value={value ?? ''}
+          aria-invalid={!!error}
+          value={value === NOT_A_DAY ? '' : (value ?? '')}
           min={min}
           max={max}
-          onChange={(event) => onChange(event.target.value)}
+          onChange={report}
+          onKeyUp={report}
           onFocus={() => setFocused(true)}
           onBlur={() => setFocused(false)}
           style={{
