@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { expect, signIn, test, type ApiUser } from './support';
 import { cutOffApi, fillStore, storedKeys } from './support/device';
+import { expectNothingBroken } from './support/screens';
 
 test.use({ baseCurrency: 'USD' });
 
@@ -37,6 +38,14 @@ async function saveTrade(...args: Parameters<typeof typeTrade>) {
   await save(args[0]);
 }
 
+/** Leaves the API cut off and one trade unsent. Gives the way to reconnect. */
+async function queueTrade(page: Page, user: ApiUser, type: 'buy' | 'sell', quantity: number) {
+  await openWithShares(page, user);
+  const reconnect = await cutOffApi(page.context());
+  await saveTrade(page, type, quantity);
+  return reconnect;
+}
+
 const expectOnServer = (user: ApiUser, count: number) =>
   expect.poll(() => user.list('transactions')).toHaveLength(count);
 
@@ -45,12 +54,11 @@ test('an offline edit counts at once, survives a reload, and is sent when the ne
   context,
   user,
 }) => {
-  await openWithShares(page, user);
-  const reconnect = await cutOffApi(context);
-  await saveTrade(page, 'buy', 5);
+  const reconnect = await queueTrade(page, user, 'buy', 5);
   await page.reload();
   await expect(netWorth(page)).toHaveText('$1,800.00');
   await expect(status(page)).toContainText(/as of.*offline.*1 unsent edit/);
+  await expectNothingBroken(page);
 
   await context.setOffline(true);
   await reconnect();
@@ -70,10 +78,8 @@ test('prices are fetched again every minute, and when a screen gains focus', asy
   await expect(page.getByTestId('assets-total')).toHaveText('$1,400.00');
 });
 
-test('a 401 returns to Sign in, and the queued edit is sent after it', async ({ page, context, user }) => {
-  await openWithShares(page, user);
-  const reconnect = await cutOffApi(context);
-  await saveTrade(page, 'buy', 5);
+test('a 401 returns to Sign in, and the queued edit is sent after it', async ({ page, user }) => {
+  const reconnect = await queueTrade(page, user, 'buy', 5);
   await user.call('POST', '/auth/password', { currentPassword: user.password, newPassword: 'another password' });
   await reconnect();
   await page.reload();
@@ -83,14 +89,8 @@ test('a 401 returns to Sign in, and the queued edit is sent after it', async ({ 
   await expectOnServer(user, 2);
 });
 
-test('the second of two sales of 8 of 10 needs attention, and is fixed in its editor', async ({
-  page,
-  context,
-  user,
-}) => {
-  await openWithShares(page, user);
-  const reconnect = await cutOffApi(context);
-  await saveTrade(page, 'sell', 8);
+test('the second of two sales of 8 of 10 needs attention, and is fixed in its editor', async ({ page, user }) => {
+  const reconnect = await queueTrade(page, user, 'sell', 8);
   await user.addTransaction({ ...trade('sell', 8), date: '2024-02-05' });
   await reconnect();
   await page.reload();
@@ -119,7 +119,8 @@ for (const [choice, quantity] of [
     await reconnect();
     await page.reload();
     await button(page, '1 edit needs attention').click();
-    await expect(page.getByTestId('differences')).toHaveText(/Mine.*Other device.*Quantity1211/);
+    await expect(page.getByTestId('differences')).toHaveText('QuantityMine12Other device11');
+    await expectNothingBroken(page);
 
     await button(page, choice).click();
     if (choice === 'Keep theirs') await button(page, 'Discard').click();
@@ -173,14 +174,8 @@ test('a full store gives up its caches for an edit', async ({ page, context, use
   await expectOnServer(user, 2);
 });
 
-test('a store with no room at all says so, keeps the form, and keeps the earlier edit', async ({
-  page,
-  context,
-  user,
-}) => {
-  await openWithShares(page, user);
-  const reconnect = await cutOffApi(context);
-  await saveTrade(page, 'buy', 5);
+test('a store with no room at all says so, keeps the form, and keeps the earlier edit', async ({ page, user }) => {
+  const reconnect = await queueTrade(page, user, 'buy', 5);
   await typeTrade(page, 'buy', 7);
   await fillStore(page, 'reload');
   await button(page, 'Save').click();
@@ -194,10 +189,8 @@ test('a store with no room at all says so, keeps the form, and keeps the earlier
   await expectOnServer(user, 2);
 });
 
-test('a corrupt cache is fetched again, and costs no queued edit', async ({ page, context, user }) => {
-  await openWithShares(page, user);
-  const reconnect = await cutOffApi(context);
-  await saveTrade(page, 'buy', 5);
+test('a corrupt cache is fetched again, and costs no queued edit', async ({ page, user }) => {
+  const reconnect = await queueTrade(page, user, 'buy', 5);
   for (const folder of ['records', 'market'] as const) expect(await storedKeys(page, folder, '{"cut')).not.toEqual([]);
   await page.reload();
   await expect(page.getByText('The server cannot be reached')).toBeVisible();

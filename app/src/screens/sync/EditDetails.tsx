@@ -7,7 +7,7 @@ import { FIELD_NAMES, useFieldText, type FieldName } from './useFieldText';
 /** Worth a line only where two versions differ in them. */
 const MINOR_FIELDS: FieldName[] = ['assetClass', 'currency', 'sortOrder'];
 
-function Line({ label, values, heading }: { label: string; values: string[]; heading?: boolean }) {
+function Line({ label, value }: { label: string; value: string }) {
   return (
     <Inline align="flex-start">
       <Column grow>
@@ -15,18 +15,11 @@ function Line({ label, values, heading }: { label: string; values: string[]; hea
           {label}
         </Text>
       </Column>
-      {values.map((value, index) => (
-        <Column key={index} style={{ flex: 2 / values.length }}>
-          <Text
-            variant={heading ? 'captionStrong' : 'label'}
-            color={heading ? 'textSecondary' : 'text'}
-            align="right"
-            tabular
-          >
-            {value}
-          </Text>
-        </Column>
-      ))}
+      <Column style={{ flex: 2 }}>
+        <Text variant="label" align="right" tabular>
+          {value}
+        </Text>
+      </Column>
     </Inline>
   );
 }
@@ -34,7 +27,7 @@ function Line({ label, values, heading }: { label: string; values: string[]; hea
 interface EditDetailsProps {
   kind: Kind;
   mine: object;
-  /** The other device's version. The fields that differ are then shown side by side. */
+  /** The other device's version. The fields that differ are then shown for both. */
   theirs?: object;
 }
 
@@ -53,14 +46,17 @@ export function EditDetails({ kind, mine, theirs }: EditDetailsProps) {
         ({ name, own, other }) =>
           own !== undefined &&
           own === other &&
-          !MINOR_FIELDS.includes(name) && <Line key={name} label={t(`sync.field.${name}`)} values={[own]} />,
+          !MINOR_FIELDS.includes(name) && <Line key={name} label={t(`sync.field.${name}`)} value={own} />,
       )}
       {differing.length > 0 && (
         <Column gap="xs" testID="differences">
-          <Divider />
-          <Line heading label="" values={[t('sync.mine'), t('sync.theirs')]} />
           {differing.map(({ name, own = NO_VALUE, other = NO_VALUE }) => (
-            <Line key={name} label={t(`sync.field.${name}`)} values={[own, other]} />
+            <Column key={name} gap="xs">
+              <Divider />
+              <Text variant="label">{t(`sync.field.${name}`)}</Text>
+              <Line label={t('sync.mine')} value={own} />
+              <Line label={t('sync.theirs')} value={other} />
+            </Column>
           ))}
         </Column>
       )}

@@ -18,7 +18,7 @@ export function StatusLine({ prices = true }: { prices?: boolean }) {
   const offline = prices ? market.offline : !online;
   if (!asOf && !offline && unsentCount === 0 && needsAttention.length === 0) return null;
   return (
-    <Inline wrap testID="status-line">
+    <Inline wrap testID="status-line" style={{ flexShrink: 1, maxWidth: '100%' }}>
       {asOf && (
         <Text variant="caption" color="textSecondary">
           {t('sync.asOf', { time: format.time(asOf) })}
