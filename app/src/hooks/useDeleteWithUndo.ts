@@ -1,8 +1,8 @@
-import type { Kind, Problem, RecordTypes } from '@fire/core';
+import type { Kind, RecordTypes } from '@fire/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../contexts/ToastContext';
-import { useProblemText } from './useProblemText';
+import { useReportRefusal } from './useReportRefusal';
 import { useSave } from './useSave';
 
 /** Deletes a record and offers to bring it back. Gives the refusal, if there is one, for the caller to show. */
@@ -10,19 +10,13 @@ export function useDeleteWithUndo<K extends Kind>(kind: K, deletedMessage: strin
   const { t } = useTranslation();
   const { put, remove } = useSave();
   const toast = useToast();
-  const textOf = useProblemText();
+  const report = useReportRefusal();
   return useCallback(
     async (record: RecordTypes[K]) => {
-      const undo = async () => {
-        const restored = await put(kind, record);
-        if (!restored.ok) toast(textOf(causeOf(restored.problem)));
-      };
       const result = await remove(kind, record.id);
-      if (result.ok) toast(deletedMessage, { label: t('common.undo'), onPress: undo });
+      if (result.ok) toast(deletedMessage, { label: t('common.undo'), onPress: () => put(kind, record).then(report) });
       return result;
     },
-    [kind, deletedMessage, put, remove, t, textOf, toast],
+    [kind, deletedMessage, put, remove, t, report, toast],
   );
 }
-
-const causeOf = (refusal: Problem) => Object.values(refusal.fields ?? {})[0] ?? refusal;

@@ -2,7 +2,7 @@ import { compareText } from '../collections';
 import { fieldProblem, type Problem } from '../problems';
 import { nameKey, type Account } from '../records/account';
 import type { RecordSet } from '../records/recordSet';
-import { isTrade, type Transaction } from '../records/transaction';
+import { isCashMove, isTrade, type Trade, type Transaction } from '../records/transaction';
 
 /** In the user's own order. */
 export function accountsInOrder(accounts: ReadonlyMap<string, Account>): Account[] {
@@ -47,17 +47,30 @@ function lastEntered(records: RecordSet, counts: (transaction: Transaction) => b
   return last;
 }
 
-/** Where a new transaction belongs: the account asked for, else the last used for the symbol, else the last used. */
-export function likelyAccount(
-  records: RecordSet,
-  asked: { accountId?: string; symbol?: string } = {},
-): Account | undefined {
-  const { accountId = '', symbol } = asked;
-  if (records.accounts.get(accountId)?.archived === false) return records.accounts.get(accountId);
-  const accountOf = (transaction?: Transaction) => records.accounts.get(transaction?.accountId ?? '');
-  const isUsable = (transaction: Transaction) => accountOf(transaction)?.archived === false;
-  const ofSymbol = symbol ? lastEntered(records, (row) => row.symbol === symbol && isUsable(row)) : undefined;
-  return accountOf(ofSymbol ?? lastEntered(records, isUsable)) ?? activeAccounts(records.accounts)[0];
+interface Hints extends Partial<Pick<Trade, 'accountId' | 'symbol' | 'assetClass' | 'currency'>> {
+  movesCashOnly?: boolean;
+}
+
+/**
+ * Where a new transaction belongs: the account asked for, else the one last used for the symbol, for its like (a coin
+ * or not, in its currency, or a cash move), or at all.
+ */
+export function likelyAccount(records: RecordSet, hints: Hints = {}): Account | undefined {
+  const { accountId, symbol, assetClass, currency, movesCashOnly } = hints;
+  const usable = (id = '') => (records.accounts.get(id)?.archived === false ? records.accounts.get(id) : undefined);
+  const lastUsed = (counts: (row: Transaction) => boolean) =>
+    usable(lastEntered(records, (row) => counts(row) && !!usable(row.accountId))?.accountId);
+  const isAlike = (row: Transaction) =>
+    movesCashOnly
+      ? isCashMove(row)
+      : isTrade(row) && row.currency === currency && (row.assetClass === 'crypto') === (assetClass === 'crypto');
+  return (
+    usable(accountId) ??
+    lastUsed((row) => !!symbol && row.symbol === symbol) ??
+    lastUsed(isAlike) ??
+    lastUsed(() => true) ??
+    activeAccounts(records.accounts)[0]
+  );
 }
 
 /** How the account's cash switch was last left. Opening positions never show it, so they say nothing. */

@@ -122,6 +122,18 @@ describe('accounts', () => {
     expect(likelyAccount(recordSetOf({ accounts })).id).toBe('a');
   });
 
+  test('a new symbol goes where its like went, and a cash balance where cash went', () => {
+    const transactions = [
+      deposit('2026-01-05', 1, { accountId: 'a' }),
+      buy('2026-01-05', 1, 1, { accountId: 'a' }),
+      buy('2026-01-05', 1, 1, { accountId: 'b', symbol: 'BTC-USD', assetClass: 'crypto' }),
+    ];
+    const idFor = (hints) => likelyAccount(recordSetOf({ accounts, transactions }), hints).id;
+    expect(idFor({ symbol: 'QQQ', assetClass: 'etf', currency: 'USD' })).toBe('a');
+    expect(idFor({ symbol: 'ETH-USD', assetClass: 'crypto', currency: 'USD' })).toBe('b');
+    expect(idFor({ movesCashOnly: true })).toBe('a');
+  });
+
   test('the cash switch starts off, and is remembered per account', () => {
     const transactions = [
       buy('2026-01-05', 1, 1, { accountId: 'a', settlesCash: true }),

@@ -1,5 +1,7 @@
 export const assets = {
   netWorth: 'Net worth',
+  gainOn: 'Unrealised P/L on a cost of {{cost}}',
+  heldIn: 'Held in {{currency}}',
   everything: 'All assets',
   breakdown: 'Breakdown',
   details: 'Details',
@@ -7,7 +9,7 @@ export const assets = {
   gains: 'What it has gained',
   returns: 'Returns',
   byYear: 'By year',
-  byCurrency: 'By currency',
+
   year: 'Year',
   inCurrency: '{{figure}} in {{currency}}',
   importFile: 'Import a file',

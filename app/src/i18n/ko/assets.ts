@@ -3,6 +3,8 @@ import type { Translation } from '../translation';
 
 export const assets: Translation<typeof english> = {
   netWorth: '순자산',
+  gainOn: '매입 금액 {{cost}} 대비 평가 손익',
+  heldIn: '{{currency}} 자산',
   everything: '전체 자산',
   breakdown: '손익 상세',
   details: '자세히',
@@ -10,7 +12,7 @@ export const assets: Translation<typeof english> = {
   gains: '누적 손익',
   returns: '수익률',
   byYear: '연도별',
-  byCurrency: '통화별',
+
   year: '연도',
   inCurrency: '{{currency}} 기준 {{figure}}',
   importFile: '파일 가져오기',

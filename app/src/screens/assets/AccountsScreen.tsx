@@ -2,8 +2,7 @@ import { movedAccounts, type Account } from '@fire/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, IconButton, Inline, Row, RowGroup, Screen, SectionTitle } from '../../components/common';
-import { useToast } from '../../contexts/ToastContext';
-import { useProblemText } from '../../hooks/useProblemText';
+import { useReportRefusal } from '../../hooks/useReportRefusal';
 import { useAccounts } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -17,16 +16,12 @@ export function AccountsScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const { save } = useSave();
-  const toast = useToast();
-  const textOf = useProblemText();
+  const report = useReportRefusal();
   const accounts = useAccounts();
   const active = accounts.filter(({ archived }) => !archived);
   const archived = accounts.filter(({ archived }) => archived);
 
-  const store = async (changed: Account[]) => {
-    const result = await save(changed.map((input) => ({ kind: 'accounts', input })));
-    if (!result.ok) toast(textOf(result.problem));
-  };
+  const store = (changed: Account[]) => save(changed.map((input) => ({ kind: 'accounts', input }))).then(report);
   const rowOf = ({ id, name, type, currency }: Account, trailing: ReactNode) => (
     <Row
       key={id}

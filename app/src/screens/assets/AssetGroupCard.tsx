@@ -2,7 +2,18 @@ import { classOf, type AssetGroup } from '@fire/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Column, Inline, Percent, Row, Text } from '../../components/common';
+import {
+  Amount,
+  Badge,
+  Button,
+  Column,
+  Icon,
+  Inline,
+  Percent,
+  RoundIcon,
+  Text,
+  Touchable,
+} from '../../components/common';
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
@@ -22,12 +33,12 @@ interface GroupHeadProps {
 
 export const GroupHead = memo(function GroupHead({ group, open, onOpen }: GroupHeadProps) {
   const { t } = useTranslation();
-  const format = useFormat();
   const { titleOf } = useScopeNames();
   const namesOf = useSymbolNames();
   const { scope, shares, assets, rows } = group;
   const account = useRecords('accounts').get(scope.accountId ?? '');
   const { value, currency, returnPct } = headlineOf(group);
+  const title = titleOf(scope);
   const held = rows.filter(({ isClosed }) => !isClosed).length;
   const subtitle = account
     ? t(`common.accountType.${account.type}`)
@@ -36,19 +47,29 @@ export const GroupHead = memo(function GroupHead({ group, open, onOpen }: GroupH
       : t(scope.currency ? 'assets.accountCount' : 'assets.holdingCount', { count: held });
   return (
     <CardSlice first last={!open}>
-      <Row
-        icon={account ? ACCOUNT_ICONS[account.type] : CLASS_ICONS[classOf(assets.holdings[0] ?? assets.cash[0]!)]}
-        title={titleOf(scope)}
-        subtitle={subtitle}
-        value={format.money(value, currency)}
-        subvalue={<Percent signed value={returnPct} />}
-        expanded={open}
-        onPress={() => onOpen(group.key, !open)}
-      >
-        {account?.archived && <Badge label={t('assets.account.archived')} />}
-        {account?.countsTowardGoal === false && <Badge label={t('assets.badge.notInGoal')} />}
-        <PartBadges part={group} />
-      </Row>
+      <Touchable aria-expanded={open} onPress={() => onOpen(group.key, !open)} style={styles.head} testID="asset-group">
+        <RoundIcon
+          name={account ? ACCOUNT_ICONS[account.type] : CLASS_ICONS[classOf(assets.holdings[0] ?? assets.cash[0]!)]}
+        />
+        <Column grow gap="xs">
+          <Inline>
+            <Text variant="label" numberOfLines={2} style={styles.name}>
+              {title}
+              {!!subtitle && subtitle !== title && (
+                <Text variant="caption" color="textSecondary">{`  ${subtitle}`}</Text>
+              )}
+            </Text>
+            <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
+          </Inline>
+          <Inline wrap justify="space-between" gap="xs">
+            <Amount variant="section" value={value} currency={currency} />
+            {assets.holdings.length > 0 && <Percent signed value={returnPct} />}
+          </Inline>
+          {account?.archived && <Badge label={t('assets.account.archived')} />}
+          {account?.countsTowardGoal === false && <Badge label={t('assets.badge.notInGoal')} />}
+          {!open && <PartBadges part={group} />}
+        </Column>
+      </Touchable>
     </CardSlice>
   );
 });
@@ -102,4 +123,8 @@ export const GroupFoot = memo(function GroupFoot({ group: { scope, rows, shares,
   );
 });
 
-const styles = StyleSheet.create({ note: { paddingTop: 12, paddingHorizontal: space.md } });
+const styles = StyleSheet.create({
+  head: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 12, paddingHorizontal: space.md },
+  name: { flex: 1 },
+  note: { paddingTop: 12, paddingHorizontal: space.md },
+});

@@ -2,6 +2,7 @@ import type { Figures, Part } from '@fire/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Card, Divider, FigureRow, Percent } from '../../components/common';
+import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { ReturnRows } from './ReturnRows';
 import { Working, type Term } from './Working';
@@ -9,6 +10,8 @@ import { Working, type Term } from './Working';
 type MoneyFigure = Exclude<keyof Figures, 'currency' | 'returnPct'>;
 
 const SIGNED: readonly MoneyFigure[] = ['unrealisedPL', 'realisedPL', 'dividends', 'totalGain'];
+
+const TWO_LINE_ROWS = { gap: space.md };
 
 /** The part's own currency where it has just one, with the base currency beneath. */
 export const leadingFigures = ({ own, base }: Part) => own ?? base;
@@ -44,14 +47,14 @@ function useFigureRows(part: Part) {
       }
     />
   );
-  return { figures, row, term };
+  return { figures, row, term, spacing: converted && TWO_LINE_ROWS };
 }
 
 /** Every figure of a part of the portfolio, laid out as two sums. `children` go on top of the first. */
 export function FigureCards({ part, title, children }: { part: Part; title: string; children?: ReactNode }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { figures, row, term } = useFigureRows(part);
+  const { figures, row, term, spacing } = useFigureRows(part);
   const { shares, assets } = part;
   const { currency, returnPct } = figures;
   const cash = assets.cash.length > 0 ? [term('cash', '+')] : [];
@@ -65,7 +68,7 @@ export function FigureCards({ part, title, children }: { part: Part; title: stri
 
   return (
     <>
-      <Card title={title}>
+      <Card title={title} style={spacing}>
         {children}
         {hasHoldings && row('cost', { terms: times('avgCost') })}
         {hasHoldings && unrealised}
@@ -75,7 +78,7 @@ export function FigureCards({ part, title, children }: { part: Part; title: stri
       </Card>
       {hasHoldings && (
         <>
-          <Card title={t('assets.gains')}>
+          <Card title={t('assets.gains')} style={spacing}>
             {unrealised}
             {row('realisedPL')}
             {row('dividends')}
@@ -85,7 +88,7 @@ export function FigureCards({ part, title, children }: { part: Part; title: stri
               terms: [term('unrealisedPL'), term('realisedPL', '+'), term('dividends', '+')],
             })}
           </Card>
-          <Card title={t('assets.returns')}>
+          <Card title={t('assets.returns')} style={spacing}>
             <FigureRow
               testID="figure-returnPct"
               label={t('assets.figure.returnPct')}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Amount, Button, Card, Column, Inline, Text, Touchable } from '../../components/common';
+import { useFormat } from '../../hooks/useFormat';
 import { usePart } from '../../hooks/useStatement';
 import { useAppNavigation } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
@@ -7,6 +8,7 @@ import { usePriceGaps } from './ValuationNotices';
 
 export function TotalsCard() {
   const { t } = useTranslation();
+  const format = useFormat();
   const { navigate } = useAppNavigation();
   const { base } = usePart({});
   const { stale } = usePriceGaps();
@@ -19,20 +21,20 @@ export function TotalsCard() {
             {t('assets.netWorth')}
           </Text>
           <Amount variant="display" value={base.value} currency={currency} testID="assets-total" />
-          <Column gap="none">
-            <Amount signed value={base.unrealisedPL} currency={currency} withPercent={base.returnPct} />
-            <Text variant="caption" color="textSecondary">
-              {t('assets.figure.unrealisedPL')}
-            </Text>
-          </Column>
+          <Amount signed value={base.unrealisedPL} currency={currency} withPercent={base.returnPct} />
+          <Text variant="caption" color="textSecondary">
+            {t('assets.gainOn', { cost: format.money(base.cost, currency) })}
+          </Text>
         </Column>
       </Touchable>
-      <StatusLine />
-      {stale.length > 0 && (
-        <Text variant="caption" color="warning">
-          {t('assets.notice.stale', { count: stale.length })}
-        </Text>
-      )}
+      <Column gap="xs">
+        <StatusLine />
+        {stale.length > 0 && (
+          <Text variant="caption" color="warning">
+            {t('assets.notice.stale', { count: stale.length })}
+          </Text>
+        )}
+      </Column>
       <Inline wrap>
         <Button
           compact

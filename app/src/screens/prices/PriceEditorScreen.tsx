@@ -51,7 +51,8 @@ export function PriceEditorScreen() {
       <Card title={words.titleOf(symbol)}>
         {!initial && (
           <Text variant="small" color="textSecondary">
-            {words.latestOf(need)}
+            {need.latest && `${words.figureOf(need, need.latest.price)} · `}
+            {words.originOf(need)}
           </Text>
         )}
         <Column gap="xs">

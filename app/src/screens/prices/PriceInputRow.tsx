@@ -36,8 +36,13 @@ export const PriceInputRow = memo(function PriceInputRow({
       <Inline>
         <Column grow gap="none">
           <Text variant="strong">{title}</Text>
-          <Text variant="caption" color={words.isOld(need) ? 'warning' : 'textSecondary'} tabular>
-            {words.latestOf(need)}
+          {need.latest && (
+            <Text variant="small" color="textSecondary" tabular>
+              {words.figureOf(need, need.latest.price)}
+            </Text>
+          )}
+          <Text variant="caption" color={words.isOld(need) ? 'warning' : 'textSecondary'}>
+            {words.originOf(need)}
           </Text>
         </Column>
         <AmountInput

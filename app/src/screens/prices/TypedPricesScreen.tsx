@@ -3,10 +3,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { EmptyState, Screen, SwipeRow, useListProps } from '../../components/common';
-import { useToast } from '../../contexts/ToastContext';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useFormat } from '../../hooks/useFormat';
-import { useProblemText } from '../../hooks/useProblemText';
+import { useReportRefusal } from '../../hooks/useReportRefusal';
 import { useRecords } from '../../hooks/useRecords';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { CardSlice } from '../assets/CardSlice';
@@ -17,8 +16,7 @@ export function TypedPricesScreen() {
   const { t } = useTranslation();
   const format = useFormat();
   const words = usePriceWords();
-  const toast = useToast();
-  const textOf = useProblemText();
+  const report = useReportRefusal();
   const { navigate } = useAppNavigation();
   const { symbol } = useParams<'TypedPrices'>();
   const all = useRecords('typed-prices');
@@ -41,10 +39,7 @@ export function TypedPricesScreen() {
           value={words.figureOf(item, item.price)}
           onPress={() => navigate('PriceEditor', { id: item.id })}
           deleteLabel={t('transactions.deleteRow', { title, date })}
-          onDelete={async () => {
-            const result = await remove(item);
-            if (!result.ok) toast(textOf(result.problem));
-          }}
+          onDelete={() => remove(item).then(report)}
         />
       </CardSlice>
     );

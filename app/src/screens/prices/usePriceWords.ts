@@ -23,10 +23,10 @@ export function usePriceWords() {
   return {
     figureOf,
     titleOf: (symbol: string) => (ratePairOf(symbol) ? symbol : namesOf(symbol).title),
-    latestOf: (need: PriceNeed) =>
-      need.latest
-        ? `${figureOf(need, need.latest.price)} · ${format.day(need.latest.date)} · ${t(`common.priceSource.${need.latest.source}`)}`
-        : t(need.assetClass ? 'assets.badge.noPrice' : 'assets.badge.noRate'),
+    originOf: ({ latest, assetClass }: PriceNeed) =>
+      latest
+        ? `${format.day(latest.date)} · ${t(`common.priceSource.${latest.source}`)}`
+        : t(assetClass ? 'assets.badge.noPrice' : 'assets.badge.noRate'),
     isOld: ({ latest }: PriceNeed) => !latest || isStale(latest.date, today),
     /** What to tell someone who is typing a price for `date`. */
     remarkOn(need: PriceNeed, typed: string, date: Day): { text: string; isWarning: boolean } | undefined {

@@ -16,7 +16,7 @@ import { AccountField } from './AccountField';
 
 export function CashBalanceEditorScreen() {
   const params = useParams<'CashBalanceEditor'>();
-  const account = likelyAccount(useRecordSet(), params);
+  const account = likelyAccount(useRecordSet(), { accountId: params.accountId, movesCashOnly: true });
   return account ? <CashBalanceFields account={account} currency={params.currency} /> : <AccountNeeded />;
 }
 

@@ -1,4 +1,4 @@
-import { isCashType, TRANSACTION_TYPES, transactionInputOf, type TransactionForm } from '@fire/core';
+import { isCashType, transactionInputOf, type TransactionForm } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Card, useHeaderTitle } from '../../components/common';
 import { DateField, Editor, SegmentedField, TextField } from '../../components/forms';
@@ -19,6 +19,8 @@ import { TransactionSummary } from './TransactionSummary';
 import { BLANK_AMOUNTS, useTransactionForm } from './useTransactionForm';
 
 type TransactionEditor = ReturnType<typeof useEditor<'transactions'>>;
+
+const TYPES_BY_USE = ['buy', 'sell', 'dividend', 'deposit', 'withdraw', 'split'] as const;
 
 export function TransactionEditorScreen() {
   const { t } = useTranslation();
@@ -65,19 +67,19 @@ function TransactionFields({ editor }: { editor: TransactionEditor }) {
         control={control}
         name="type"
         label={t('transactions.filter.type')}
-        options={TRANSACTION_TYPES.map((value) => ({ value, label: t(`common.transactionType.${value}`) }))}
+        options={TYPES_BY_USE.map((value) => ({ value, label: t(`common.transactionType.${value}`) }))}
         onChanged={(chosen) => chosen && editing.typeChanged(chosen)}
       />
       <Card>
         {!isCashType(type) && (
           <SymbolField control={control} accountId={values.accountId} onPicked={editing.symbolChanged} />
         )}
+        {type !== 'split' && <AccountField control={control} onChanged={editing.accountChanged} />}
         {isTrade && <TradeFields editing={editing} />}
         {isCashType(type) && <CashFields editing={editing} />}
         {type === 'split' && <SplitFields editing={editing} />}
       </Card>
       <Card>
-        {type !== 'split' && <AccountField control={control} onChanged={editing.accountChanged} />}
         <DateField
           control={control}
           name="date"

@@ -1,4 +1,4 @@
-import { cashBalanceOf, decimalText, heldBefore, isDay, priceOn, SECURITY_CLASSES } from '@fire/core';
+import { cashBalanceOf, decimalText, heldBefore, isDay, isStale, priceOn, SECURITY_CLASSES } from '@fire/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Column, Inline } from '../../components/common';
@@ -27,7 +27,7 @@ export function TradeFields({ editing: { form, values, history, stamp, fill } }:
   const { prices } = useMarket();
   const splits = useLedger().splits.get(symbol);
   const quote = type !== 'dividend' && !isOpening && isDay(date) ? prices.quoteOn(symbol, currency, date) : undefined;
-  const known = quote && priceOn(date, quote, splits).toDecimalPlaces(PRICE_PLACES);
+  const known = quote && !isStale(quote.date, date) && priceOn(date, quote, splits).toDecimalPlaces(PRICE_PLACES);
 
   return (
     <>

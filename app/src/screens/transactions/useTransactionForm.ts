@@ -96,7 +96,7 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
     },
     symbolChanged({ symbol, assetClass, currency }: Instrument) {
       setChosenTraits({ currency });
-      const usual = accountIsChosen ? undefined : likelyAccount(records, { symbol });
+      const usual = accountIsChosen ? undefined : likelyAccount(records, { symbol, assetClass, currency });
       const moves = usual && usual.id !== values.accountId;
       fill({ assetClass, currency, ...(moves && { accountId: usual.id, ...cashSwitchOf(usual) }) });
     },
