@@ -114,6 +114,12 @@ export const SCOPE_OF = {
     isHolding(asset) ? { symbol: asset.symbol } : { assetClass: 'cash', currency: asset.currency },
 };
 
+const ROW_SCOPE_OF: Record<Grouping, (asset: Asset) => Scope> = {
+  account: SCOPE_OF.symbol,
+  class: (asset) => ({ ...SCOPE_OF.symbol(asset), ...(!isHolding(asset) && SCOPE_OF.account(asset)) }),
+  symbol: SCOPE_OF.account,
+};
+
 /**
  * The portfolio's groups and their rows, unsorted. Each of `accounts` is a group even while it is empty.
  * Closed positions are among them: a group's realised P/L includes theirs whether or not they are listed.
@@ -123,8 +129,8 @@ export function groupAssets(statement: Statement, grouping: Grouping, accounts: 
     grouping === 'account'
       ? accounts.map(({ id }) => partOf(statement, { accountId: id }))
       : partsOf(statement, { scope: {}, assets: statement.portfolio }, SCOPE_OF[grouping]);
-  const rowScope = grouping === 'symbol' ? SCOPE_OF.account : SCOPE_OF.symbol;
-  return groups.map((group) => ({ ...group, rows: partsOf(statement, group, rowScope) }));
+
+  return groups.map((group) => ({ ...group, rows: partsOf(statement, group, ROW_SCOPE_OF[grouping]) }));
 }
 
 export interface Arrangement {

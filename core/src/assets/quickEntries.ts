@@ -4,7 +4,10 @@ import { LIMITS } from '../limits';
 import { normaliseSymbol } from '../market/symbols';
 import { dec, decimalText } from '../money';
 import { currencyField, dayField, decimalField, idField, REQUIRED, shape, textField } from '../records/fields';
+import type { Kind } from '../records/kinds';
 import type { RecordSet } from '../records/recordSet';
+import { isOpening } from '../valuation/performance';
+import type { Holding } from '../valuation/portfolio';
 import { cashBalanceOf } from './preview';
 
 export const cashBalanceSchema = shape({
@@ -56,13 +59,26 @@ export function privateSymbolFor(name: string, records: RecordSet): string {
   }
 }
 
-/** One unit of a symbol of the user's own, opened at its value and priced at it. */
-export function privateAssetRecords({ accountId, name, currency, value }: PrivateAsset, symbol: string, today: Day) {
-  const named = { symbol, currency };
+/**
+ * The records to save for a private asset: one unit of a symbol of the user's own, opened at its value and priced at
+ * it. For one that is `held`, a new value is a new price; on the day it was opened it is a correction, and no gain.
+ */
+export function privateAssetRecords(asset: PrivateAsset, records: RecordSet, today: Day, held?: Holding) {
+  const { accountId, name, currency, value } = asset;
+  const named = { symbol: held?.symbol ?? privateSymbolFor(name, records), currency };
   const priced = { ...named, date: today, price: value };
-  return {
-    instrument: { ...named, name, assetClass: 'private' },
-    price: priced,
-    opening: { ...priced, accountId, type: 'buy', opening: true, assetClass: 'private', quantity: '1' },
-  } as const;
+  const saved: { kind: Kind; input: object }[] = [
+    { kind: 'own-instruments', input: { ...named, name, assetClass: 'private' } },
+  ];
+  if (held?.quote && held.price.eq(value)) return saved;
+
+  const [first, second] = held?.position.steps ?? [];
+  if (!first) {
+    const opening = { ...priced, accountId, type: 'buy', opening: true, assetClass: 'private', quantity: '1' };
+    saved.push({ kind: 'transactions', input: opening });
+  } else if (!second && isOpening(first) && first.date === today) {
+    saved.push({ kind: 'transactions', input: { ...first.transaction, price: value } });
+  }
+  saved.push({ kind: 'typed-prices', input: priced });
+  return saved;
 }

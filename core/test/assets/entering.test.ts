@@ -3,7 +3,7 @@ import { accountNameRefusal, buildLedger, cashAfter, cashMoveToReach, CREATED_LA
 import { filterTransactions, heldBefore, lastSettledCash, likelyAccount, movedAccounts, newestFirst } from '../../src';
 import { parseRecord, previewSplit, previewTrade, privateAssetRecords, privateSymbolFor } from '../../src';
 import { symbolHistoryOf } from '../../src';
-import { account, buy, deposit, dividend, recordSetOf, sell, split } from '../support';
+import { account, buy, deposit, dividend, portfolioOf, quote, recordSetOf, sell, split } from '../support';
 
 const historyOf = (transactions, editedId?: string) => symbolHistoryOf(recordSetOf({ transactions }), 'ACME', editedId);
 const stake = ({ quantity, avgCost }) => `${quantity} at ${avgCost}`;
@@ -87,25 +87,34 @@ describe('a private asset', () => {
     expect(privateSymbolFor('car', records)).toBe('~CAR-2');
   });
 
+  const today = '2026-12-31';
+  const savedFor = (name: string, value: string, held?) =>
+    privateAssetRecords({ accountId: 'main', name, currency: 'USD', value }, recordSetOf({}), today, held);
+
   test.each(['전세 보증금', 'Flat 3/4, Mapo @ Seoul', 'ß'.repeat(40), '🏠'.repeat(40), '///'])(
     '%s is valid',
     (name) => {
-      const asset = { accountId: 'main', name, currency: 'KRW', value: '300000000' };
-      const { instrument, price, opening } = privateAssetRecords(
-        asset,
-        privateSymbolFor(name, recordSetOf({})),
-        '2026-12-31',
-      );
-      const context = { latestDay: '2026-12-31' };
       const stamp = { id: 'x', createdAt: '2026-12-31T00:00:00Z' };
-      expect(parseRecord('own-instruments', instrument, context)).toMatchObject({ name, symbol: opening.symbol });
-      expect(parseRecord('typed-prices', price, context).price).toBe('300000000');
-      expect(parseRecord('transactions', { ...opening, ...stamp }, context)).toMatchObject({
-        quantity: '1',
-        opening: true,
-      });
+      const saved = savedFor(name, '300').map(({ kind, input }) =>
+        parseRecord(kind, { ...input, ...stamp }, { latestDay: today }),
+      );
+      const symbol = privateSymbolFor(name, recordSetOf({}));
+      expect(saved).toMatchObject([
+        { symbol, name },
+        { symbol, quantity: '1', price: '300', opening: true },
+        { symbol, price: '300' },
+      ]);
     },
   );
+
+  test.each([
+    ['2026-01-05', '300', ['own-instruments']],
+    ['2026-01-05', '350', ['own-instruments', 'typed-prices']],
+    [today, '350', ['own-instruments', 'transactions', 'typed-prices']],
+  ])('opened on %s at 300 and saved at %s, changes %j', (date, value, kinds) => {
+    const [held] = portfolioOf([buy(date, 1, 300, { opening: true })], [quote('ACME', date, 300)]).holdings;
+    expect(savedFor('Flat', value, held).map(({ kind }) => kind)).toEqual(kinds);
+  });
 });
 
 describe('accounts', () => {

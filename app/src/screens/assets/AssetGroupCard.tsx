@@ -40,11 +40,14 @@ export const GroupHead = memo(function GroupHead({ group, open, onOpen }: GroupH
   const { value, currency, returnPct } = headlineOf(group);
   const title = titleOf(scope);
   const held = rows.filter(({ isClosed }) => !isClosed).length;
+  const cashAccounts = new Set(assets.cash.map(({ accountId }) => accountId)).size;
   const subtitle = account
     ? t(`common.accountType.${account.type}`)
     : shares
       ? namesOf(shares.symbol).subtitle
-      : t(scope.currency ? 'assets.accountCount' : 'assets.holdingCount', { count: held });
+      : cashAccounts > 0
+        ? t('assets.accountCount', { count: cashAccounts })
+        : t('assets.holdingCount', { count: held });
   return (
     <CardSlice first last={!open}>
       <Touchable aria-expanded={open} onPress={() => onOpen(group.key, !open)} style={styles.head} testID="asset-group">

@@ -28,7 +28,7 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
 
   const open = () => {
     if (shares) navigate('HoldingDetail', { symbol: shares.symbol, ...(accountId && { accountId }) });
-    else navigate('CashBalanceEditor', { accountId: part.assets.cash[0]?.accountId, currency: own.currency });
+    else navigate('CashBalanceEditor', { accountId, currency: own.currency });
   };
   const subtitle = isPrivate ? t('common.assetClass.private') : shares && namesOf(shares.symbol).subtitle;
 

@@ -1,4 +1,5 @@
-import { arrangeGroups, groupAssets, GROUPINGS, type Arrangement, type AssetGroup, type Part } from '@fire/core';
+import { arrangeGroups, groupAssets, GROUPINGS, isAccountEmpty } from '@fire/core';
+import type { Arrangement, AssetGroup, Grouping, Part } from '@fire/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { Button, Chips, Column, EmptyState, IconButton, Inline, Screen } from '.
 import { useHeaderActions, useListProps } from '../../components/common';
 import { space } from '../../constants/theme';
 import { useMarketStatus } from '../../hooks/useMarket';
+import { useLedger } from '../../hooks/usePortfolio';
 import { useAccounts } from '../../hooks/useRecords';
 import { useStatement } from '../../hooks/useStatement';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -32,24 +34,24 @@ function linesOf(group: AssetGroup, open: boolean): Line[] {
   return [head, ...rows, { key: `foot ${group.key}`, is: 'foot', group }];
 }
 
+/** A row leaves out what its group already says. */
+const isNamedByAccount = (grouping: Grouping, row: Part) => grouping !== 'account' && !!row.scope.accountId;
+
 function useGroups({ grouping, order, showsClosed }: AssetsView) {
   const statement = useStatement();
   const accounts = useAccounts();
-  const { whatOf, whereOf } = useScopeNames();
-  const groups = useMemo(
-    () =>
-      groupAssets(
-        statement,
-        grouping,
-        accounts.filter(({ archived }) => showsClosed || !archived),
-      ),
-    [statement, grouping, accounts, showsClosed],
-  );
+  const ledger = useLedger();
+  const { titleOf, whatOf, whereOf } = useScopeNames();
+  const groups = useMemo(() => {
+    // Deleting a split can bring shares back to an archived account, and no value may be hidden.
+    const listed = accounts.filter(({ id, archived }) => showsClosed || !archived || !isAccountEmpty(ledger, id));
+    return groupAssets(statement, grouping, listed);
+  }, [statement, grouping, accounts, ledger, showsClosed]);
   return useMemo(() => {
-    const nameOf: Arrangement['nameOf'] = ({ scope }, level) =>
-      grouping === (level === 'group' ? 'account' : 'symbol') ? whereOf(scope) : whatOf(scope);
+    const nameOf: Arrangement['nameOf'] = (part, level) =>
+      (level === 'group' ? titleOf : isNamedByAccount(grouping, part) ? whereOf : whatOf)(part.scope);
     return arrangeGroups(groups, { grouping, order, showsClosed, nameOf });
-  }, [groups, grouping, order, showsClosed, whatOf, whereOf]);
+  }, [groups, grouping, order, showsClosed, titleOf, whatOf, whereOf]);
 }
 
 export function AssetsScreen() {
@@ -97,7 +99,7 @@ function AssetList({ onRefresh }: { onRefresh: () => Promise<void> }) {
       if (item.is === 'foot') return <GroupFoot group={item.group} onAdd={setAdding} />;
       return (
         <CardSlice>
-          <AssetRow part={item.row} namedByAccount={grouping === 'symbol'} />
+          <AssetRow part={item.row} namedByAccount={isNamedByAccount(grouping, item.row)} />
         </CardSlice>
       );
     },

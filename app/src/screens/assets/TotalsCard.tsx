@@ -14,7 +14,7 @@ export function TotalsCard() {
   const { stale } = usePriceGaps();
   const { currency } = base;
   return (
-    <Card>
+    <Card testID="totals">
       <Touchable accessibilityHint={t('common.explainHint')} onPress={() => navigate('Breakdown')}>
         <Column gap="xs">
           <Text variant="label" color="textSecondary">

@@ -1,4 +1,4 @@
-import { priceNeedsOf, ratePairOf, typedPriceSchema, type PriceNeed } from '@fire/core';
+import { priceNeedsOf, rateNeedOf, ratePairOf, typedPriceSchema, type PriceNeed } from '@fire/core';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,9 @@ export function PriceEditorScreen() {
   const symbol = initial?.symbol ?? params.symbol ?? '';
   const need = useMemo(
     (): PriceNeed | undefined =>
-      priceNeedsOf(portfolio, rates, symbol).find((each) => each.symbol === symbol) ?? initial,
+      rateNeedOf(symbol, rates, portfolio.day) ??
+      priceNeedsOf(portfolio, rates, symbol).find((each) => each.symbol === symbol) ??
+      initial,
     [portfolio, rates, symbol, initial],
   );
   const form = useSchemaForm(priceFormSchema, initial ?? { symbol, currency: need?.currency, date: today, price: '' });

@@ -1,4 +1,4 @@
-import type { Day, PriceNeed } from '@fire/core';
+import { ratePairOf, type Day, type PriceNeed } from '@fire/core';
 import { memo, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput } from 'react-native';
@@ -30,12 +30,18 @@ export const PriceInputRow = memo(function PriceInputRow({
   const { t } = useTranslation();
   const words = usePriceWords();
   const title = words.titleOf(need.symbol);
+  const pair = ratePairOf(need.symbol);
   const remark = error ? undefined : words.remarkOn(need, value, date);
   return (
     <Column gap="xs" style={styles.row} testID="price-row">
       <Inline>
         <Column grow gap="none">
           <Text variant="strong">{title}</Text>
+          {pair && !need.latest && (
+            <Text variant="small" color="textSecondary">
+              {t('prices.rateOf', pair)}
+            </Text>
+          )}
           {need.latest && (
             <Text variant="small" color="textSecondary" tabular>
               {words.figureOf(need, need.latest.price)}

@@ -1,5 +1,5 @@
-import { decimalText, likelyAccount, privateAssetRecords, privateAssetSchema, privateSymbolFor } from '@fire/core';
-import type { Account, Holding, PrivateAsset } from '@fire/core';
+import { decimalText, likelyAccount, privateAssetRecords, privateAssetSchema } from '@fire/core';
+import type { Account, Holding } from '@fire/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common';
@@ -37,22 +37,8 @@ function PrivateAssetFields({ account, held }: { account: Account; held?: Holdin
   const { control } = form;
   const currency = useWatch({ control, name: 'currency' });
 
-  const store = (asset: PrivateAsset) => {
-    const { instrument, price, opening } = privateAssetRecords(
-      asset,
-      held?.symbol ?? privateSymbolFor(asset.name, records),
-      today,
-    );
-    const isRevalued = !held?.price.eq(asset.value);
-    return save([
-      { kind: 'own-instruments', input: instrument },
-      ...(held ? [] : [{ kind: 'transactions', input: opening } as const]),
-      ...(isRevalued ? [{ kind: 'typed-prices', input: price } as const] : []),
-    ]);
-  };
-
   return (
-    <Editor form={form} onSave={store}>
+    <Editor form={form} onSave={(asset) => save(privateAssetRecords(asset, records, today, held))}>
       <Card>
         <TextField
           control={control}

@@ -35,7 +35,7 @@ export const TransactionRow = memo(function TransactionRow({ transaction, onDele
     isTrade(transaction) && transaction.opening ? t('transactions.opening') : t(`common.transactionType.${type}`);
   const title = symbol ? t('transactions.rowTitle', { kind, name: namesOf(symbol).title }) : kind;
 
-  const figuresOf = () => {
+  const figuresOf = (): { value: string; shares?: string } => {
     if (isSplit(transaction)) {
       const { newShares, oldShares } = parseRatio(transaction.ratio)!;
       return { value: t('transactions.ratio', { new: format.quantity(newShares), old: format.quantity(oldShares) }) };
@@ -45,19 +45,24 @@ export const TransactionRow = memo(function TransactionRow({ transaction, onDele
     if (!isTrade(transaction)) return { value: format.money(net, currency, { signed: true }) };
     return {
       value: format.money(type === 'buy' ? net.neg() : net, currency),
-      subvalue: `${format.quantity(quantity)} × ${format.price(price, currency)}`,
+      shares: `${format.quantity(quantity)} × ${format.price(price, currency)}`,
     };
   };
 
+  const { value, shares } = figuresOf();
+  const details = [shares, [format.day(date), account?.name].filter(Boolean).join(' · '), note];
   const row = {
-    ...figuresOf(),
     title,
+    value,
     onPress: () => navigate('TransactionEditor', { id }),
     testID: 'transaction',
-    children: (
-      <Text variant="caption" color="textSecondary" numberOfLines={3}>
-        {[`${format.day(date)}`, account?.name, note].filter(Boolean).join(' · ')}
-      </Text>
+    footer: details.map(
+      (line, index) =>
+        !!line && (
+          <Text key={index} variant="caption" color="textSecondary" numberOfLines={2}>
+            {line}
+          </Text>
+        ),
     ),
   };
   if (!onDelete) return <Row {...row} {...LOOKS[type]} />;
