@@ -1,4 +1,4 @@
-import type { Day } from '../dates';
+import { isDay, type Day } from '../dates';
 import { nameKey } from '../records/account';
 import { inLedgerOrder, type Transaction, type TransactionType } from '../records/transaction';
 
@@ -28,6 +28,8 @@ export function filterTransactions(
   nameOf: (symbol: string) => string = () => '',
 ): Transaction[] {
   const accountSymbols = new Set(accountId ? transactions.map((row) => row.accountId === accountId && row.symbol) : []);
+  // A date that is still being typed narrows nothing.
+  const [first, last] = [from, to].map((day) => (day && isDay(day) ? day : undefined));
   const wanted = nameKey(text);
   const mentions = (words?: string) => words !== undefined && nameKey(words).includes(wanted);
   const symbols = wanted ? [...new Set(transactions.map((row) => row.symbol))] : [];
@@ -37,8 +39,8 @@ export function filterTransactions(
       (!accountId || (row.accountId ? row.accountId === accountId : accountSymbols.has(row.symbol))) &&
       (!symbol || row.symbol === symbol) &&
       (!type || row.type === type) &&
-      (!from || row.date >= from) &&
-      (!to || row.date <= to) &&
+      (!first || row.date >= first) &&
+      (!last || row.date <= last) &&
       (!wanted || mentioned.has(row.symbol) || mentions(row.note)),
   );
 }

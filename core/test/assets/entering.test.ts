@@ -180,6 +180,7 @@ describe('the transaction list', () => {
     [{ accountId: 'bank' }, ['deposit']],
     [{ type: 'buy' }, ['buy']],
     [{ from: '2026-02-05', to: '2026-03-04' }, ['deposit']],
+    [{ to: '0000-00-00' }, ['dividend', 'split', 'deposit', 'buy']],
     [{ text: 'bonus' }, ['buy']],
     [{ text: 'anvil', to: '2026-01-05' }, ['buy']],
   ])('filtered by %j', (filter, types) => {

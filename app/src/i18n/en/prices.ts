@@ -2,7 +2,7 @@ export const prices = {
   type: 'Type a price',
   typeRate: 'Type a rate',
   rateOf: '1 {{base}} in {{quote}}',
-  importHistory: 'Import history',
+  importHistory: 'Import',
   stale: 'Over 7 days old',
   replaces: 'It replaces any price that you typed for the same day.',
   newerKnown: 'A newer price is known, and stays in use.',

@@ -5,7 +5,7 @@ export const prices: Translation<typeof english> = {
   type: '시세 입력',
   typeRate: '환율 입력',
   rateOf: '1 {{base}}당 {{quote}}',
-  importHistory: '과거 시세 가져오기',
+  importHistory: '가져오기',
   stale: '7일 넘음',
   replaces: '같은 날짜에 입력한 값이 있으면 대체합니다.',
   newerKnown: '더 최근 시세가 있어 그 값이 계속 쓰입니다.',

@@ -34,8 +34,8 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
 
   return (
     <Touchable onPress={open} style={styles.row} testID={`asset-${scope.symbol ?? own.currency}`}>
-      <Inline align="flex-start">
-        <Column grow gap="none">
+      <Inline wrap align="flex-start" gap="xs">
+        <Column gap="none" style={styles.names}>
           <Text variant="strong" numberOfLines={2}>
             {namedByAccount ? whereOf(scope) : whatOf(scope)}
           </Text>
@@ -102,5 +102,6 @@ function Fact({ label, value, last }: { label: string; value: string; last?: boo
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingVertical: 12, paddingHorizontal: space.md },
   subtitle: { marginTop: 2 },
-  values: { alignItems: 'flex-end', maxWidth: '68%' },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  values: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
 });

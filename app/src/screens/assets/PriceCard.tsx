@@ -14,6 +14,8 @@ import { useColors } from '../../hooks/useTheme';
 import { useAppNavigation } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
 
+const FEW_CLOSES = 30;
+
 interface PriceCardProps {
   part: Part;
   shares: Shares;
@@ -31,7 +33,7 @@ export function PriceCard({ part, shares: { symbol, quote, price }, quotes, hist
   const splits = useLedger().splits.get(symbol);
   const { holdings } = part.assets;
   const { currency, assetClass } = holdings[0]!;
-  const [range, setRange] = useState<PriceRange>('1Y');
+  const [chosenRange, setRange] = useState<PriceRange>();
   const whole = useMemo(
     () =>
       holdingChartOf(
@@ -42,6 +44,8 @@ export function PriceCard({ part, shares: { symbol, quote, price }, quotes, hist
       ),
     [holdings, quotes, splits, day],
   );
+  // With only a few typed prices, a year would leave out the trades that give them meaning.
+  const range = chosenRange ?? (whole.closes.length > FEW_CLOSES ? '1Y' : 'all');
   const chart = useMemo(() => chartWithin(whole, range), [whole, range]);
   const change = priceChangePct(chart);
   const about = [useSymbolNames()(symbol).subtitle, t(`common.assetClass.${assetClass}`)];

@@ -1,11 +1,13 @@
 import { ratePairOf, type Day, type PriceNeed } from '@fire/core';
 import { memo, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
 import { Column, Inline, Text } from '../../components/common';
 import { AmountInput } from '../../components/forms';
 import { space } from '../../constants/theme';
 import { usePriceWords } from './usePriceWords';
+
+const STACKED_FROM_TEXT_SCALE = 1.3;
 
 interface PriceInputRowProps {
   need: PriceNeed;
@@ -30,12 +32,14 @@ export const PriceInputRow = memo(function PriceInputRow({
   const { t } = useTranslation();
   const words = usePriceWords();
   const title = words.titleOf(need.symbol);
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FROM_TEXT_SCALE;
+  const Pair = isStacked ? Column : Inline;
   const pair = ratePairOf(need.symbol);
   const remark = error ? undefined : words.remarkOn(need, value, date);
   return (
     <Column gap="xs" style={styles.row} testID="price-row">
-      <Inline>
-        <Column grow gap="none">
+      <Pair>
+        <Column grow={!isStacked} gap="none">
           <Text variant="strong">{title}</Text>
           {pair && !need.latest && (
             <Text variant="small" color="textSecondary">
@@ -52,7 +56,7 @@ export const PriceInputRow = memo(function PriceInputRow({
           </Text>
         </Column>
         <AmountInput
-          grow
+          grow={!isStacked}
           hideLabel
           ref={(input) => void (inputs.current[index] = input)}
           label={t('prices.update.priceOf', { name: title })}
@@ -64,7 +68,7 @@ export const PriceInputRow = memo(function PriceInputRow({
           error={error}
           onChange={(price) => onType({ [need.symbol]: price })}
         />
-      </Inline>
+      </Pair>
       {remark && (
         <Text variant="caption" align="right" color={remark.isWarning ? 'warning' : 'textSecondary'}>
           {remark.text}

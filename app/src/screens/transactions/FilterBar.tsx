@@ -1,4 +1,4 @@
-import { addDays, addMonths, TRANSACTION_TYPES, yearOf, type TransactionFilter } from '@fire/core';
+import { addDays, addMonths, isDay, TRANSACTION_TYPES, yearOf, type TransactionFilter } from '@fire/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, Column, Inline, Sheet, Text } from '../../components/common';
@@ -24,7 +24,8 @@ export function FilterBar({ filter, onChange, count }: FilterBarProps) {
   const [choosing, setChoosing] = useState<'account' | 'type' | 'dates'>();
   const change = (part: TransactionFilter) => onChange({ ...filter, ...part });
   const close = () => setChoosing(undefined);
-  const { accountId, type, symbol, from, to } = filter;
+  const { accountId, type, symbol } = filter;
+  const [from, to] = [filter.from, filter.to].map((day) => (day && isDay(day) ? day : undefined));
 
   const chosen = {
     account: accounts.find(({ id }) => id === accountId)?.name,
@@ -139,7 +140,7 @@ function DatesSheet({
         optional
         label={t('transactions.filter.to')}
         value={to}
-        error={from && to && to < from ? t('transactions.filter.reversed') : undefined}
+        error={from && to && isDay(to) && to < from ? t('transactions.filter.reversed') : undefined}
         onChange={(day) => onChange({ to: day || undefined })}
       />
     </Sheet>
