@@ -10,6 +10,9 @@ export const webApp: FastifyPluginAsync<{ root: string }> = async (app, { root }
   await app.register(staticFiles, {
     root,
     cacheControl: false,
+    // Both come from a file's size and time, which a packaged index.html can keep from one version to the next.
+    etag: false,
+    lastModified: false,
     setHeaders: (response, path) =>
       response.setHeader('cache-control', NAMED_BY_CONTENT.test(path) ? 'max-age=31536000, immutable' : 'no-cache'),
   });
