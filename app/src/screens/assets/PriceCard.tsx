@@ -145,7 +145,7 @@ function PriceChart({ chart, currency }: { chart: HoldingChart; currency: string
       label: t(`common.transactionType.${type}`),
       ...(type === 'buy'
         ? { color: colors.gain, shape: 'up' as const }
-        : { color: colors.loss, shape: 'down' as const }),
+        : { color: colors.text, shape: 'down' as const }),
     }));
     return { series: series.filter(({ points }) => points.length > 0), markers };
   }, [chart, colors, t]);
