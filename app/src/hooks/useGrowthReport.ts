@@ -1,6 +1,6 @@
 import { growthReport, lastDays, lastMonths, PriceBook, withLeadSlot } from '@fire/core';
 import type { GrowthPeriod, GrowthView, Ledger } from '@fire/core';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useHistory } from './useHistory';
 import { useMarket } from './useMarket';
 import { useLedger } from './usePortfolio';
@@ -27,6 +27,22 @@ function usePriceHistory(ledger: Ledger, period: GrowthPeriod, wanted: boolean) 
   return { history, status };
 }
 
+const PATIENCE_MS = 500;
+
+/** True for the first moments of a wait. */
+function useBriefWait(waiting: boolean): boolean {
+  const [overdue, setOverdue] = useState(false);
+  useEffect(() => {
+    if (!waiting) return;
+    const timer = setTimeout(() => setOverdue(true), PATIENCE_MS);
+    return () => {
+      clearTimeout(timer);
+      setOverdue(false);
+    };
+  }, [waiting]);
+  return waiting && !overdue;
+}
+
 export function useGrowthReport({ view, estimating, sinceFirstTrade }: GrowthOptions) {
   const today = useToday();
   const ledger = useLedger();
@@ -43,8 +59,13 @@ export function useGrowthReport({ view, estimating, sinceFirstTrade }: GrowthOpt
     () => growthReport(period, { ledger, baseCurrency, recorded, history }),
     [period, ledger, baseCurrency, recorded, history],
   );
+  // The device may hold only the period's end. That is drawn if the server is slow, but not flashed before its answer.
+  const mayBePartial = snapshots.loading && !recorded.some(({ date }) => date < period.from);
+  const awaited = useBriefWait(mayBePartial) || (snapshots.loading && recorded.length < 2);
   return {
     report,
+    // Turning the estimate on widens the period, and must not take its own switch off the screen.
+    loading: awaited && !estimating,
     snapshots,
     historyStatus,
     hasTransactions: ledger.firstDate !== undefined,

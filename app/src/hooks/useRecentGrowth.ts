@@ -6,7 +6,9 @@ import { useToday } from './useToday';
 
 const TREND_DAYS = 30;
 
-/** Today's change, and a point or a gap for each of the last days. */
+const fromFirstPoint = <T>(days: T[]) => days.slice(Math.max(0, days.findIndex(Boolean)));
+
+/** Today's change, and a point or a gap for each recent day since the first that has one. */
 export function useRecentGrowth() {
   const today = useToday();
   const ledger = useLedger();
@@ -16,7 +18,7 @@ export function useRecentGrowth() {
     () => ({
       change: live && todaysChange(ledger, points, live),
       isFirstDay: points[0] === live && !!live && !loading && !problem,
-      trend: pointsOver(period, points),
+      trend: fromFirstPoint(pointsOver(period, points)),
     }),
     [ledger, points, live, loading, problem, period],
   );

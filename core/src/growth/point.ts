@@ -52,7 +52,17 @@ export function pointOfSnapshot(snapshot: Valuation, baseCurrency: string, rates
   };
 }
 
+// A point keeps its identity while nothing that it depends on changes, and so its step is not worked out again.
+const converted = new WeakMap<Valuation, { rates: RateBook; point: GrowthPoint }>();
+
 /** Recorded net worth in the base currency, oldest first, without snapshots that no rate converts. */
 export function recordedPoints(snapshots: Iterable<Valuation>, baseCurrency: string, rates: RateBook): GrowthPoint[] {
-  return [...snapshots].sort(byDate).flatMap((snapshot) => pointOfSnapshot(snapshot, baseCurrency, rates) ?? []);
+  return [...snapshots].sort(byDate).flatMap((snapshot) => {
+    const known = converted.get(snapshot);
+    const sameRate = snapshot.currency === baseCurrency || known?.rates === rates;
+    if (known?.point.currency === baseCurrency && sameRate) return known.point;
+    const point = pointOfSnapshot(snapshot, baseCurrency, rates);
+    if (point) converted.set(snapshot, { rates, point });
+    return point ?? [];
+  });
 }

@@ -50,7 +50,7 @@ export function changeBetween(from: GrowthPoint, to: GrowthPoint, market: Dec, c
   };
 }
 
-export function stepBetween(ledger: Ledger, from: GrowthPoint, to: GrowthPoint): GrowthStep {
+function workOutStep(ledger: Ledger, from: GrowthPoint, to: GrowthPoint): GrowthStep {
   const movesByCurrency = groupBy(symbolMoves(ledger, from, to), ({ currency }) => currency);
   const movers: Mover[] = [];
   const unpriced: string[] = [];
@@ -78,6 +78,17 @@ export function stepBetween(ledger: Ledger, from: GrowthPoint, to: GrowthPoint):
   const market = sumOf(movers, ({ amount }) => amount);
   const returnPct = percentOf(market.plus(currencyPart), putIn.gt(0) ? startValue.plus(putIn) : startValue);
   return { ...changeBetween(from, to, market, currencyPart), returnPct, movers, unpriced };
+}
+
+const stepsTo = new WeakMap<GrowthPoint, { ledger: Ledger; step: GrowthStep }>();
+
+/** Remembered, so that a new price costs a report only its last step. */
+export function stepBetween(ledger: Ledger, from: GrowthPoint, to: GrowthPoint): GrowthStep {
+  const known = stepsTo.get(to);
+  if (known?.ledger === ledger && known.step.from === from) return known.step;
+  const step = workOutStep(ledger, from, to);
+  stepsTo.set(to, { ledger, step });
+  return step;
 }
 
 /** From the last recorded point before `now`'s day. `recorded` is oldest first. */

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { buildLedger, growthReport, growthRows, lastDays, lastMonths, pointsOver } from '../../src';
+import { buildLedger, growthReport, growthRows, lastDays, lastMonths, pointsOver, recordedPoints } from '../../src';
 import { buy, deposit, marketOf, quote, split } from '../support';
-import { figures, MON, pointOn, THU, TUE, WED } from './support';
+import { figures, MON, pointOn, snapshotOn, THU, TUE, WED } from './support';
 
 function reportOf(period, transactions, quotes, days: string[], { estimate = false, base = 'USD' } = {}) {
   return growthReport(period, {
@@ -69,6 +69,20 @@ test('the summary chains returns, so that a deposit is no gain, and ranks steps 
   expect(figures(summary!.rounded)).toEqual({ change: 809, market: -91, currency: 0, added: 900 });
   expect(summary!.returnPct).toBeCloseTo(-1, 10);
   expect([summary!.from.date, summary!.best!.to.date, summary!.worst!.to.date]).toEqual([MON, TUE, THU]);
+});
+
+test('a report drawn again follows an edit, a new rate and a new base currency', () => {
+  const snapshots = [MON, WED].map((day) => snapshotOn(day, one, closes({ [MON]: 100, [WED]: 106 })));
+  const ledger = buildLedger(one);
+  const stepOf = (today, baseCurrency: string, usdKrw: number) => {
+    const recorded = recordedPoints(snapshots, baseCurrency, marketOf([quote('USD/KRW', MON, usdKrw)]).rates);
+    return growthReport(lastDays(WED, 1), { ledger: today, baseCurrency, recorded }).slots[0].step!;
+  };
+  expect(stepOf(ledger, 'USD', 1400)).toBe(stepOf(ledger, 'USD', 1500));
+  expect(stepOf(buildLedger([...one, buy(MON, 1, 100)]), 'USD', 1400).rounded.market.toNumber()).toBe(12);
+  expect(stepOf(ledger, 'KRW', 1400).rounded.market.toNumber()).toBe(8400);
+  expect(stepOf(ledger, 'KRW', 1500).rounded.market.toNumber()).toBe(9000);
+  expect(stepOf(ledger, 'USD', 1500).rounded.market.toNumber()).toBe(6);
 });
 
 describe('the estimate from trades', () => {

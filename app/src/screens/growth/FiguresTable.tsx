@@ -70,9 +70,6 @@ export const FiguresTable = memo(function FiguresTable({ report, onSelect }: Fig
         title={t('growth.table.title')}
         action={{ label: t('growth.table.export'), onPress: () => exportReport(report) }}
       />
-      <Text variant="caption" color="textSecondary">
-        {t('growth.table.hint')}
-      </Text>
       <Card flush testID="growth-table">
         <Table
           label={t('growth.table.title')}
@@ -85,6 +82,9 @@ export const FiguresTable = memo(function FiguresTable({ report, onSelect }: Fig
           <Button variant="plain" label={t('growth.table.showMore')} onPress={() => setShown(shown + MORE_ROWS)} />
         )}
       </Card>
+      <Text variant="caption" color="textSecondary" align="center">
+        {t('growth.table.hint')}
+      </Text>
     </>
   );
 });

@@ -42,8 +42,9 @@ export function GrowthScreen() {
 
   const [selectedKey, select] = useState<string>();
   const selected = report.slots.find(({ key, point }) => key === selectedKey && point);
-  // The cursor keeps up with the finger, and the card below follows when it can.
+  // The cursor keeps up with the finger, and the cards below follow when they can.
   const detailed = useDeferredValue(selected);
+  const tabled = useDeferredValue(growth.loading ? null : report, null);
   const scroll = useRef<ScrollView>(null);
   const clear = useCallback(() => select(undefined), []);
   const selectAndShow = useCallback((key: string) => {
@@ -64,7 +65,7 @@ export function GrowthScreen() {
         onChange={(chosen) => change({ view: chosen })}
         options={GROWTH_VIEWS.map((value) => ({ value, label: t(`growth.view.${value}`) }))}
       />
-      {snapshots.loading && isStarting ? (
+      {growth.loading ? (
         <LoadingState />
       ) : (
         <>
@@ -89,7 +90,7 @@ export function GrowthScreen() {
           {selected && detailed && <StepCard view={view} slot={detailed} onClose={clear} />}
           {!isStarting && estimateCard}
           {report.summary && <SummaryCard view={view} summary={report.summary} onSelect={selectAndShow} />}
-          {hasPoints && <FiguresTable report={report} onSelect={selectAndShow} />}
+          {hasPoints && tabled && <FiguresTable report={tabled} onSelect={selectAndShow} />}
         </>
       )}
     </Screen>
