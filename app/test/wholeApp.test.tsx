@@ -6,11 +6,14 @@ import { resetStandIns } from './standIns/platformModule';
 
 const PATIENT = { timeout: 60_000 };
 
-const press = async (name: string | RegExp, role = 'button') => userEvent.press(await screen.findByRole(role, { name }, PATIENT));
-const fill = async (label: string, text: string) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
+const press = async (name: string | RegExp, role = 'button') =>
+  userEvent.press(await screen.findByRole(role, { name }, PATIENT));
+const fill = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
 const see = (text: string | RegExp) => screen.findAllByText(text, {}, PATIENT);
 const openTab = async (name: string) => userEvent.press(await screen.findByLabelText(name, {}, PATIENT));
-const expectNetWorth = (text: string) => waitFor(() => expect(screen.getByTestId('net-worth')).toHaveTextContent(text), PATIENT);
+const expectNetWorth = (text: string) =>
+  waitFor(() => expect(screen.getByTestId('net-worth')).toHaveTextContent(text), PATIENT);
 
 async function signUpWithAccount() {
   await press('New here? Sign up');
@@ -53,7 +56,12 @@ test('a new user signs up, adds an account, buys, and sees their net worth, also
 
   // 10 shares at the stand-in's $512.30, and 1,400 won to the dollar.
   await expectNetWorth('₩7,172,200');
-  for (const [tab, text] of [['Assets', 'Main brokerage'], ['Budget', 'Income'], ['Tools', 'Backtest'], ['Settings', 'Everything is on the server']]) {
+  for (const [tab, text] of [
+    ['Assets', 'Main brokerage'],
+    ['Budget', 'Income'],
+    ['Tools', 'Backtest'],
+    ['Settings', 'Everything is on the server'],
+  ]) {
     await openTab(tab);
     await see(text);
   }
