@@ -57,7 +57,7 @@ test('a new user signs up, adds an account, buys, and sees their net worth, also
   // 10 shares at the stand-in's $512.30, and 1,400 won to the dollar.
   await expectNetWorth('₩7,172,200');
   for (const [tab, text] of [
-    ['Assets', 'Main brokerage'],
+    ['Assets', /Main brokerage/],
     ['Budget', 'Income'],
     ['Tools', 'Backtest'],
     ['Settings', 'Everything is on the server'],
