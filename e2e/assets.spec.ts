@@ -1,16 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, importHousehold, REFERENCE_DIR, signIn, test, utcToday, type ApiUser } from './support';
-import {
-  button,
-  choose,
-  expectFigures,
-  field,
-  fillFields,
-  pickSymbol,
-  radio,
-  saveAndClose,
-  shown,
-} from './support/assets';
+import { button, expect, importHousehold, radio, REFERENCE_DIR, signIn, test, utcToday, type ApiUser } from './support';
+import { choose, expectFigures, field, fillFields, pickSymbol, saveAndClose, shown } from './support/assets';
 
 async function openAssets(page: Page, user: ApiUser) {
   await signIn(page, user);

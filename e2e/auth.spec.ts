@@ -1,6 +1,4 @@
-import { expect, fillLogin, newLogin, onboard, signIn, signUp, test } from './support';
-
-const button = (page, name: string) => page.getByRole('button', { name, exact: true });
+import { button, expect, fillLogin, newLogin, onboard, signIn, signUp, test } from './support';
 
 test('a new user signs up, is onboarded once, and stays signed in after a reload', async ({
   page,

@@ -2,10 +2,8 @@ import { readFileSync } from 'node:fs';
 import { daysIn } from '@fire/core';
 import { REFERENCE_DIR, referenceJson, referencePath } from '@fire/core/testing';
 import type { Page } from '@playwright/test';
-import { expect, signIn, test, type ApiUser } from './support';
+import { button, expect, signIn, test, type ApiUser } from './support';
 import { expectNothingBroken, pickMonth } from './support/screens';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 async function fillIn(page: Page, user: ApiUser, symbols: string[], from: string, to: string, amount = '1000') {
   await signIn(page, user);

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, test, utcToday, type ApiUser } from './support';
+import { button, expect, signIn, test, utcToday, type ApiUser } from './support';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const alert = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });

@@ -1,8 +1,7 @@
 import type { Page } from '@playwright/test';
 import { addDays, monthOf, shiftMonth } from '../core/src';
-import { expect, signIn, test, utcToday, type ApiUser } from './support';
+import { button, expect, signIn, test, utcToday, type ApiUser } from './support';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const rows = (page: Page) => page.getByTestId('listed-dividends').getByTestId('dividend');
 const marks = (page: Page, day: string, kind: string) => page.getByTestId(`day-${day}`).getByTestId(`mark-${kind}`);

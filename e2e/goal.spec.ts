@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, test, utcToday, type ApiUser } from './support';
+import { button, expect, signIn, test, utcToday, type ApiUser } from './support';
 import { expectNothingBroken, pickMonth } from './support/screens';
 
 const LARGE = { targetAmount: 1_500_000_000, monthlyContribution: 3_000_000, annualReturnPct: 7 };
@@ -25,7 +25,6 @@ async function open(page: Page, user: ApiUser, path: string) {
 }
 
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('acceptance 2: the editor shows 70 months as it is typed, and saving returns to Home', async ({ page, user }) => {
   await signIn(page, user);

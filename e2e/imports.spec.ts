@@ -1,9 +1,18 @@
 import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import type { Page } from '@playwright/test';
-import { createUser, expect, REFERENCE_DIR, referenceJson, referencePath, signIn, signUp, test } from './support';
+import {
+  button,
+  createUser,
+  expect,
+  REFERENCE_DIR,
+  referenceJson,
+  referencePath,
+  signIn,
+  signUp,
+  test,
+} from './support';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const csv = (name: string, ...lines: string[]) => ({
   name,

@@ -1,6 +1,4 @@
-import { expect, signIn, test } from './support';
-
-const button = (page, name: string) => page.getByRole('button', { name, exact: true });
+import { button, expect, signIn, test } from './support';
 
 test.beforeEach(({ page, user }) => signIn(page, user));
 

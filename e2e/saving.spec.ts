@@ -1,11 +1,10 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, test, type ApiUser } from './support';
+import { button, expect, signIn, test, type ApiUser } from './support';
 import { cutOffApi, fillStore, storedKeys } from './support/device';
 import { expectNothingBroken } from './support/screens';
 
 test.use({ baseCurrency: 'USD' });
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
 const status = (page: Page) => page.getByTestId('status-line').filter({ visible: true });
 const netWorth = (page: Page) => page.getByTestId('net-worth');

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, fillLogin, onboard, signIn, test } from './support';
+import { button, expect, fillLogin, onboard, signIn, test } from './support';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(`^${name}`) });
 
 async function openSettings(page: Page, user) {

@@ -1,16 +1,6 @@
 import type { Page } from '@playwright/test';
-import { expect, signIn, test, utcToday, type ApiUser } from './support';
-import {
-  button,
-  choose,
-  expectFigures,
-  field,
-  fillFields,
-  pickSymbol,
-  radio,
-  saveAndClose,
-  shown,
-} from './support/assets';
+import { button, expect, radio, signIn, test, utcToday, type ApiUser } from './support';
+import { choose, expectFigures, field, fillFields, pickSymbol, saveAndClose, shown } from './support/assets';
 
 test.use({ baseCurrency: 'USD' });
 

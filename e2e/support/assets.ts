@@ -1,9 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
-
-export const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+import { button } from './controls';
 
 export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 

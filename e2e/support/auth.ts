@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { button } from './controls';
 
 interface Login {
   email: string;
@@ -7,7 +8,6 @@ interface Login {
 }
 
 /** These helpers work in English and in Korean. */
-const button = (page: Page, name: RegExp) => page.getByRole('button', { name });
 const tabs = (page: Page) => page.getByRole('tablist');
 
 export const newLogin = (): Login => ({ email: `${randomUUID()}@example.com`, password: 'correct horse' });

@@ -3,6 +3,7 @@ import { startServer, type RunningServer } from './server';
 import { createUser, type ApiUser } from './user';
 
 export * from './auth';
+export * from './controls';
 export * from './household';
 export * from './server';
 export * from './user';

@@ -19,10 +19,12 @@ export async function expectNothingBroken(page: Page) {
     page.evaluate(() => {
       const root = document.getElementById('root')!;
       const notNumbers = root.innerHTML.match(/.{0,40}(NaN|Infinity|undefined).{0,20}/g) ?? [];
+      const scrollsSideways = (element: Element | null) =>
+        !!element && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+      const isOffScreen = (text: Element) =>
+        text.getBoundingClientRect().right > window.innerWidth && !scrollsSideways(text);
       const spilling = [...root.querySelectorAll<HTMLElement>('[dir=auto]:not(input)')].filter(
-        (text) =>
-          text.checkVisibility() &&
-          (text.scrollWidth > text.clientWidth + 1 || text.getBoundingClientRect().right > window.innerWidth),
+        (text) => text.checkVisibility() && (text.scrollWidth > text.clientWidth + 1 || isOffScreen(text)),
       );
       return [...notNumbers, ...spilling.map((text) => text.textContent)];
     });
