@@ -20,8 +20,11 @@ export interface ExpectedDividend {
 export type DividendPayer = Pick<Position, 'symbol' | 'currency'>;
 
 function payingPositions({ positions }: Ledger): Position[] {
-  return positions.filter(({ assetClass }) => assetClass !== 'crypto' && assetClass !== 'private');
+  return positions.filter(paysDividends);
 }
+
+export const paysDividends = ({ assetClass }: Pick<Position, 'assetClass'>) =>
+  assetClass !== 'crypto' && assetClass !== 'private';
 
 /** A split takes effect before the day opens; that day's trades come after. */
 function sharesAtOpen({ steps }: Position, day: Day): Dec {

@@ -1,3 +1,4 @@
+import { isDay } from '@fire/core';
 import { useState, type SyntheticEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -16,7 +17,9 @@ export function DateInput({ value, onChange, min, max = LAST_DAY, ...frame }: Da
   const { t } = useTranslation();
   const styles = useFieldStyles();
   const [focused, setFocused] = useState(false);
-  const error = frame.error ?? (value === NOT_A_DAY && !focused ? t('problems.notADate') : undefined);
+  // The schema's own words name the YYYY-MM-DD of files and scripts, which is not how a browser writes the field.
+  const isFaulty = !!value && !isDay(value) && (!focused || !!frame.error);
+  const error = isFaulty ? t('common.notADay') : frame.error;
   const report = ({ currentTarget: input }: SyntheticEvent<HTMLInputElement>) => {
     const typed = input.validity.badInput ? NOT_A_DAY : input.value;
     if (typed !== (value ?? '')) onChange(typed);

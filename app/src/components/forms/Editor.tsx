@@ -1,14 +1,18 @@
+import type { Problem } from '@fire/core';
 import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useProblemText } from '../../hooks/useProblemText';
 import { useAppNavigation } from '../../navigation/hooks';
 import { Button, type ButtonProps } from '../common/Button';
 import { Inline } from '../common/Layout';
+import { Notice } from '../common/Notice';
 import { Screen } from '../common/Screen';
 import { Text } from '../common/Text';
 import { FormError } from './fields';
 import { KeyboardSafe } from './KeyboardSafe';
+import { RecordGone } from './RecordGone';
 import { useLeaveGuard } from './useLeaveGuard';
 import { runAction, useSubmit, type Form, type FormResult } from './useSchemaForm';
 
@@ -16,6 +20,8 @@ type Save<Output> = (values: Output) => FormResult;
 
 interface EditorProps<Output> {
   form: Form<Output>;
+  /** From `useEditor`: whether the record is gone, and why the server refused the edit that is being fixed. */
+  record?: { missing: boolean; refusal: Problem | undefined };
   children: ReactNode;
   onSave: Save<Output>;
   saveLabel?: string;
@@ -32,13 +38,15 @@ interface EditorProps<Output> {
 
 /** A screen of fields with Save in a fixed footer. It asks before typed text is discarded. */
 export function Editor<Output>(props: EditorProps<Output>) {
-  const { form, children, onSave, saveLabel, saveVariant, secondAction, remove, summary } = props;
+  const { form, record, children, onSave, saveLabel, saveVariant, secondAction, remove, summary } = props;
   const { t } = useTranslation();
+  const textOf = useProblemText();
   const { goBack } = useAppNavigation();
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const allowLeaving = useLeaveGuard(isDirty);
   const submit = useSubmit(form);
   const [removing, setRemoving] = useState(false);
+  if (record?.missing) return <RecordGone />;
 
   const leaveIf = (done: boolean) => {
     if (!done) return;
@@ -85,6 +93,7 @@ export function Editor<Output>(props: EditorProps<Output>) {
   return (
     <KeyboardSafe>
       <Screen footer={footer}>
+        {record?.refusal && <Notice tone="warning" title={t('common.refused')} message={textOf(record.refusal)} />}
         {children}
         {remove && (
           <Button

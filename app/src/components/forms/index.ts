@@ -17,6 +17,7 @@ export {
 export { showProblem } from './formErrors';
 export { KeyboardSafe } from './KeyboardSafe';
 export { MonthInput } from './MonthInput';
+export { RecordGone } from './RecordGone';
 export { OptionSheet, SegmentedInput, SelectInput } from './SelectInput';
 export { PasswordInput, TextInput } from './TextInput';
 export { useLeaveGuard } from './useLeaveGuard';

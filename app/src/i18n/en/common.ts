@@ -33,6 +33,9 @@ export const common = {
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   switchSign: 'Switch between plus and minus',
+  notADay: 'Enter a real date, with its day, month and year.',
+  refused: 'This edit was not accepted',
+  gone: { title: 'Nothing here', message: 'It was deleted, here or on another device.' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you typed has not been saved.',

@@ -12,12 +12,10 @@ export const assets: Translation<typeof english> = {
   gains: '누적 손익',
   returns: '수익률',
   byYear: '연도별',
-
   year: '연도',
   inCurrency: '{{currency}} 기준 {{figure}}',
   importFile: '파일 가져오기',
   importRates: '과거 환율 가져오기',
-  refused: '이 변경은 반영되지 않았습니다',
   holdingCount_other: '{{count}}개 종목',
   accountCount_other: '{{count}}개 계좌',
   empty: {
@@ -26,7 +24,6 @@ export const assets: Translation<typeof english> = {
     import: '파일에서 가져오기',
     account: '아직 비어 있습니다. 거래나 이미 가진 종목, 현금 잔액을 추가하세요.',
   },
-  gone: { title: '찾을 수 없습니다', message: '이 기기나 다른 기기에서 삭제되었습니다.' },
   accountNeeded: { title: '먼저 계좌가 필요합니다', message: '종목과 현금은 모두 계좌에 기록됩니다.' },
   grouping: { account: '계좌별', class: '자산군별', symbol: '종목별' },
   order: { own: '내 순서', value: '평가액', gain: '손익', return: '수익률', name: '이름' },

@@ -36,6 +36,9 @@ export const common: Translation<typeof english> = {
   showPassword: '비밀번호 보기',
   hidePassword: '비밀번호 숨기기',
   switchSign: '부호 바꾸기',
+  notADay: '연, 월, 일을 모두 올바르게 입력해 주세요.',
+  refused: '이 변경은 반영되지 않았습니다',
+  gone: { title: '찾을 수 없습니다', message: '이 기기나 다른 기기에서 삭제되었습니다.' },
   discard: {
     title: '변경 내용을 버릴까요?',
     message: '입력한 내용이 아직 저장되지 않았습니다.',

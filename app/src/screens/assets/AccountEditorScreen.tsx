@@ -9,8 +9,6 @@ import { useLedger } from '../../hooks/usePortfolio';
 import { useBaseCurrency, useRecordSet } from '../../hooks/useRecords';
 import { useParams } from '../../navigation/hooks';
 import { CurrencyField } from './CurrencyField';
-import { RecordGone } from './deadEnds';
-import { RefusalNotice } from './RefusalNotice';
 
 export function AccountEditorScreen() {
   const { t } = useTranslation();
@@ -33,7 +31,6 @@ export function AccountEditorScreen() {
     },
   );
   useHeaderTitle(t(isNew ? 'assets.account.add' : 'assets.account.edit'));
-  if (editor.missing) return <RecordGone />;
 
   const save = (account: Account) => {
     const problem = accountNameRefusal(records.accounts, account);
@@ -66,11 +63,11 @@ export function AccountEditorScreen() {
   const { control } = form;
   return (
     <Editor
+      record={editor}
       form={form}
       onSave={save}
       remove={stored && !isNew ? { label: t('assets.account.delete'), onPress: () => remove(stored) } : undefined}
     >
-      <RefusalNotice refusal={editor.refusal} />
       <Card>
         <TextField
           control={control}

@@ -8,8 +8,6 @@ import { useCategoryName } from '../../hooks/useBudget';
 import { useEditor } from '../../hooks/useEditor';
 import { useRecordSet } from '../../hooks/useRecords';
 import { useParams } from '../../navigation/hooks';
-import { RecordGone } from '../assets/deadEnds';
-import { RefusalNotice } from '../assets/RefusalNotice';
 import { MoveEntries } from './MoveEntries';
 
 const schema = budgetCategorySchema.omit(['id']);
@@ -53,15 +51,14 @@ export function CategoryEditorScreen() {
     return sure && editor.remove();
   };
 
-  if (editor.missing) return <RecordGone />;
   if (initial && countToMove) return <MoveEntries category={initial} count={countToMove} onRemove={editor.remove} />;
   return (
     <Editor
+      record={editor}
       form={form}
       onSave={save}
       remove={isNew ? undefined : { label: t('budget.categories.remove'), onPress: remove }}
     >
-      <RefusalNotice refusal={editor.refusal} />
       {isNew && (
         <SegmentedField
           hideLabel

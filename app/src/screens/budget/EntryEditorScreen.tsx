@@ -10,8 +10,6 @@ import { useEditor } from '../../hooks/useEditor';
 import { useAccounts, useBaseCurrency, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
-import { RecordGone } from '../assets/deadEnds';
-import { RefusalNotice } from '../assets/RefusalNotice';
 
 const schema = budgetEntrySchema.omit(['id']);
 
@@ -44,16 +42,15 @@ export function EntryEditorScreen() {
   const [type = 'expense', currency = base] = useWatch({ control, name: ['type', 'currency'] });
   const category = useField({ control, name: 'categoryId' });
 
-  if (editor.missing) return <RecordGone />;
   return (
     <Editor
+      record={editor}
       form={form}
       onSave={(values) => editor.save(values)}
       remove={
         stored && !editor.isNew ? { label: t('budget.entry.remove'), onPress: () => deleteWithUndo(stored) } : undefined
       }
     >
-      <RefusalNotice refusal={editor.refusal} />
       <SegmentedField
         hideLabel
         control={control}

@@ -1,4 +1,4 @@
-import { isDay, typedDividendSchema, type TypedDividend } from '@fire/core';
+import { isDay, paysDividends, typedDividendSchema, type TypedDividend } from '@fire/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,8 +10,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useBaseCurrency, useRecords } from '../../hooks/useRecords';
 import { useParams } from '../../navigation/hooks';
-import { RecordGone } from '../assets/deadEnds';
-import { RefusalNotice } from '../assets/RefusalNotice';
 import { SymbolField } from '../prices/SymbolField';
 
 const schema = typedDividendSchema.omit(['id']);
@@ -59,16 +57,19 @@ export function DividendEditorScreen() {
     return editor.save(values);
   };
 
-  if (editor.missing) return <RecordGone />;
   return (
     <Editor
+      record={editor}
       form={form}
       onSave={save}
       remove={stored && { label: t('dividends.editor.remove'), onPress: () => deleteWithUndo(stored) }}
     >
-      <RefusalNotice refusal={editor.refusal} />
       <Card>
-        <SymbolField control={control} onPicked={(instrument) => form.setValue('currency', instrument.currency)} />
+        <SymbolField
+          control={control}
+          accepts={paysDividends}
+          onPicked={(instrument) => form.setValue('currency', instrument.currency)}
+        />
         <AmountField
           control={control}
           name="amountPerShare"

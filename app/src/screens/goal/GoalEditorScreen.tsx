@@ -8,8 +8,6 @@ import { AmountField, AmountInput, Editor, useField, useSchemaForm, type Form } 
 import { useEditor } from '../../hooks/useEditor';
 import { useGoalSetting } from '../../hooks/useGoalStanding';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
-import { RecordGone } from '../assets/deadEnds';
-import { RefusalNotice } from '../assets/RefusalNotice';
 import { ExcludedNotice } from './GoalNotices';
 import { GoalDate } from './GoalSummary';
 import { TargetHelper } from './TargetHelper';
@@ -19,7 +17,8 @@ const USUAL_RETURN_PCT = '7';
 export function GoalEditorScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const { initial, missing, refusal, save } = useEditor('goal', useParams<'GoalEditor'>());
+  const editor = useEditor('goal', useParams<'GoalEditor'>());
+  const { initial, save } = editor;
   const setting = useGoalSetting();
   // Fixed at opening, so that a rate that arrives meanwhile cannot change what the typed figures mean.
   const [view] = useState(() =>
@@ -30,15 +29,14 @@ export function GoalEditorScreen() {
   const { control } = form;
   const toStore = (edited: GoalTerms) => (initial ? reviseGoal(initial, view, edited) : edited);
 
-  if (missing) return <RecordGone />;
   return (
     <Editor
+      record={editor}
       form={form}
       onSave={(edited) => save(toStore(edited))}
       onDone={() => navigate('Home')}
       summary={<Preview form={form} toStore={toStore} />}
     >
-      <RefusalNotice refusal={refusal} />
       <Card>
         <Column gap="none">
           <AmountField

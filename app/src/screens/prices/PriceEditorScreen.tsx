@@ -3,15 +3,13 @@ import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Text, useHeaderTitle } from '../../components/common';
-import { AmountField, DateField, Editor, useSchemaForm } from '../../components/forms';
+import { AmountField, DateField, Editor, RecordGone, useSchemaForm } from '../../components/forms';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useEditor } from '../../hooks/useEditor';
 import { useMarket } from '../../hooks/useMarket';
 import { usePortfolio } from '../../hooks/usePortfolio';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
-import { RecordGone } from '../assets/deadEnds';
-import { RefusalNotice } from '../assets/RefusalNotice';
 import { usePriceWords } from './usePriceWords';
 
 const priceFormSchema = typedPriceSchema.omit(['id']);
@@ -45,11 +43,11 @@ export function PriceEditorScreen() {
   const remark = initial ? undefined : words.remarkOn(need, price, date);
   return (
     <Editor
+      record={editor}
       form={form}
       onSave={(typed) => editor.save(typed)}
       remove={initial && !editor.isNew ? { label: t('common.delete'), onPress: () => remove(initial) } : undefined}
     >
-      <RefusalNotice refusal={editor.refusal} />
       <Card title={words.titleOf(symbol)}>
         {!initial && (
           <Text variant="small" color="textSecondary">

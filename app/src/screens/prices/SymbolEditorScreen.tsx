@@ -1,13 +1,11 @@
 import { ownInstrumentSchema, SECURITY_CLASSES, type OwnInstrument } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Card, Inline } from '../../components/common';
-import { Editor, SelectField, TextField, useSchemaForm, type Form } from '../../components/forms';
+import { Editor, RecordGone, SelectField, TextField, useSchemaForm, type Form } from '../../components/forms';
 import { useEditor } from '../../hooks/useEditor';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useParams } from '../../navigation/hooks';
 import { CurrencyField } from '../assets/CurrencyField';
-import { RecordGone } from '../assets/deadEnds';
-import { RefusalNotice } from '../assets/RefusalNotice';
 
 export const instrumentFormSchema = ownInstrumentSchema.omit(['id']);
 
@@ -46,8 +44,7 @@ export function SymbolEditorScreen() {
   const isTraded = useLedger().positions.some(({ symbol }) => symbol === initial?.symbol);
   if (!initial) return <RecordGone />;
   return (
-    <Editor form={form} onSave={(instrument) => editor.save(instrument)}>
-      <RefusalNotice refusal={editor.refusal} />
+    <Editor record={editor} form={form} onSave={(instrument) => editor.save(instrument)}>
       <Card title={initial.symbol}>
         <InstrumentFields form={form} isTraded={isTraded} />
       </Card>

@@ -4,20 +4,18 @@ import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { PickerButton, useField } from '../../components/forms';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
-import { SymbolSheet } from './SymbolSheet';
+import { SymbolSheet, type SymbolSearch } from './SymbolSheet';
 
-interface SymbolFieldProps<Values extends FieldValues, Output> {
+interface SymbolFieldProps<Values extends FieldValues, Output> extends SymbolSearch {
   control: Control<Values, object, Output>;
-  /** This account's holdings are listed first. */
-  accountId?: string;
   onPicked?: (instrument: Instrument) => void;
 }
 
 /** The form's `symbol`, chosen by search. */
 export function SymbolField<Values extends FieldValues, Output>({
   control,
-  accountId,
   onPicked,
+  ...search
 }: SymbolFieldProps<Values, Output>) {
   const { t } = useTranslation();
   const namesOf = useSymbolNames();
@@ -33,9 +31,10 @@ export function SymbolField<Values extends FieldValues, Output>({
         error={error}
         onPress={() => setOpen(true)}
       />
+
       <SymbolSheet
+        {...search}
         open={open}
-        accountId={accountId}
         onClose={() => setOpen(false)}
         onPick={(instrument) => {
           onChange(instrument.symbol);

@@ -11,10 +11,15 @@ import { useSave } from '../../hooks/useSave';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { InstrumentFields, instrumentFormSchema } from './SymbolEditorScreen';
 
-interface SymbolSheetProps {
-  open: boolean;
+export interface SymbolSearch {
   /** This account's holdings are listed first. */
   accountId?: string;
+  /** Narrows what is listed. */
+  accepts?: (instrument: Instrument) => boolean;
+}
+
+interface SymbolSheetProps extends SymbolSearch {
+  open: boolean;
   /** Picking also closes the sheet. */
   onPick: (instrument: Instrument) => void;
   onClose: () => void;
@@ -25,7 +30,7 @@ export function SymbolSheet({ open, ...props }: SymbolSheetProps) {
   return open ? <OpenSymbolSheet {...props} /> : null;
 }
 
-function OpenSymbolSheet({ accountId, onPick, onClose }: Omit<SymbolSheetProps, 'open'>) {
+function OpenSymbolSheet({ onPick, onClose, ...search }: Omit<SymbolSheetProps, 'open'>) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
@@ -41,33 +46,37 @@ function OpenSymbolSheet({ accountId, onPick, onClose }: Omit<SymbolSheetProps, 
       onClose={adding ? () => setAdding(false) : onClose}
     >
       {adding ? (
-        <NewSymbol query={query} accountId={accountId} onAdded={pick} />
+        <NewSymbol query={query} accountId={search.accountId} onAdded={pick} />
       ) : (
-        <Search query={query} accountId={accountId} onQuery={setQuery} onPick={pick} onAdd={() => setAdding(true)} />
+        <Search {...search} query={query} onQuery={setQuery} onPick={pick} onAdd={() => setAdding(true)} />
       )}
     </Sheet>
   );
 }
 
-interface SearchProps extends Pick<SymbolSheetProps, 'accountId' | 'onPick'> {
+interface SearchProps extends Omit<SymbolSheetProps, 'open' | 'onClose'> {
   query: string;
   onQuery: (query: string) => void;
   onAdd: () => void;
 }
 
-function Search({ query, accountId, onQuery, onPick, onAdd }: SearchProps) {
+function Search({ query, accountId, accepts, onQuery, onPick, onAdd }: SearchProps) {
   const { t } = useTranslation();
   const namesOf = useSymbolNames();
   const instrumentOf = useInstrumentLookup();
   const { holdings } = usePortfolio();
   const found = useInstrumentSearch(query);
-  const choices = useMemo(
+  const matches = useMemo(
     () => symbolChoices(query, found.data, holdings, instrumentOf, accountId),
     [query, found.data, holdings, instrumentOf, accountId],
   );
+  const choices = accepts ? matches.filter(accepts) : matches;
   const typed = normaliseSymbol(query);
+  const isUnknown = !!typed && !matches.some(({ symbol }) => symbol === typed);
   const exact = choices.find(({ symbol }) => symbol === typed);
-  const status = found.problem ? t('prices.symbol.offline') : !typed && choices.length === 0 && t('prices.symbol.hint');
+  const status = found.problem
+    ? t('prices.symbol.offline')
+    : choices.length === 0 && !isUnknown && t('prices.symbol.hint');
   return (
     <>
       <TextInput
@@ -107,7 +116,7 @@ function Search({ query, accountId, onQuery, onPick, onAdd }: SearchProps) {
           );
         }}
         ListFooterComponent={
-          typed && !exact ? (
+          isUnknown ? (
             <Row
               bare
               icon="add"

@@ -11,8 +11,8 @@ import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { CurrencyField } from '../assets/CurrencyField';
-import { AccountNeeded } from '../assets/deadEnds';
 import { AccountField } from './AccountField';
+import { AccountNeeded } from './AccountNeeded';
 
 export function CashBalanceEditorScreen() {
   const params = useParams<'CashBalanceEditor'>();

@@ -3,7 +3,7 @@ import type { Account, Holding } from '@fire/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common';
-import { AmountField, Editor, TextField, useSchemaForm } from '../../components/forms';
+import { AmountField, Editor, RecordGone, TextField, useSchemaForm } from '../../components/forms';
 import { usePortfolio } from '../../hooks/usePortfolio';
 import { useRecordSet } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
@@ -11,8 +11,8 @@ import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useToday } from '../../hooks/useToday';
 import { useParams } from '../../navigation/hooks';
 import { CurrencyField } from '../assets/CurrencyField';
-import { AccountNeeded, RecordGone } from '../assets/deadEnds';
 import { AccountField } from './AccountField';
+import { AccountNeeded } from './AccountNeeded';
 
 export function PrivateAssetEditorScreen() {
   const params = useParams<'PrivateAssetEditor'>();

@@ -1,7 +1,7 @@
 import { isCashType, transactionInputOf, type TransactionForm } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Card, useHeaderTitle } from '../../components/common';
-import { DateField, Editor, SegmentedField, TextField } from '../../components/forms';
+import { DateField, Editor, RecordGone, SegmentedField, TextField } from '../../components/forms';
 import { useToast } from '../../contexts/ToastContext';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useEditor } from '../../hooks/useEditor';
@@ -9,10 +9,9 @@ import { useAccounts } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useParams } from '../../navigation/hooks';
-import { AccountNeeded, RecordGone } from '../assets/deadEnds';
-import { RefusalNotice } from '../assets/RefusalNotice';
 import { SymbolField } from '../prices/SymbolField';
 import { AccountField } from './AccountField';
+import { AccountNeeded } from './AccountNeeded';
 import { CashFields, SplitFields } from './otherFields';
 import { SymbolTraits, TradeFields, TradeSwitches } from './tradeFields';
 import { TransactionSummary } from './TransactionSummary';
@@ -55,13 +54,13 @@ function TransactionFields({ editor }: { editor: TransactionEditor }) {
 
   return (
     <Editor
+      record={editor}
       form={form}
       onSave={(checked) => editor.save(transactionInputOf(checked))}
       secondAction={editor.initial ? undefined : { label: t('transactions.saveAndAdd'), onSave: saveAndStay }}
       remove={stored && !editor.isNew ? { label: t('transactions.delete'), onPress: () => remove(stored) } : undefined}
       summary={<TransactionSummary editing={editing} />}
     >
-      <RefusalNotice refusal={editor.refusal} />
       <SegmentedField
         hideLabel
         control={control}
