@@ -18,9 +18,21 @@ export function dec(value: Numeric): Dec {
 }
 
 export function sumOf<T>(items: Iterable<T>, amountOf: (item: T) => Numeric): Dec {
-  let total = ZERO;
-  for (const item of items) total = total.plus(amountOf(item));
-  return total;
+  let total: Dec | undefined;
+  for (const item of items) total = total ? total.plus(amountOf(item)) : dec(amountOf(item));
+  return total ?? ZERO;
+}
+
+const DIGITS_PER_WORD = 7;
+const WORDS_IN_A_FLOAT = 4;
+
+/** For series of thousands of amounts. `toNumber` is nearer by a bit or two, but goes through text. */
+export function floatOf({ d: words, e: exponent, s: sign }: Dec): number {
+  const used = Math.min(words.length, WORDS_IN_A_FLOAT);
+  let digits = 0;
+  for (let index = 0; index < used; index++) digits = digits * 10 ** DIGITS_PER_WORD + words[index]!;
+  const places = DIGITS_PER_WORD * (used - 1 - Math.floor(exponent / DIGITS_PER_WORD));
+  return sign * (places > 0 ? digits / 10 ** places : digits * 10 ** -places);
 }
 
 /** Plain digits with no exponent: the form in which decimals are stored and sent. */

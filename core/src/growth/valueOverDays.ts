@@ -4,6 +4,7 @@ import type { Ledger } from '../ledger/ledger';
 import type { Position } from '../ledger/position';
 import type { Quote } from '../market/prices';
 import { perShareOn, type SplitHistory } from '../ledger/splits';
+import { floatOf } from '../money';
 import type { Market } from '../valuation/portfolio';
 import { currenciesInLedger } from './snapshot';
 
@@ -19,7 +20,17 @@ export interface ValueSeries {
   atCost: string[];
 }
 
-const AFTER_EVERY_DAY = '9999';
+/** How many of the rising `days` come before `day`. */
+function countBefore(days: readonly Day[], day: Day): number {
+  let low = 0;
+  let high = days.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (days[middle]! < day) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
 
 /** Calls `visit` with each date-sorted item that is the latest on some days, and those days' indexes. */
 function sweep<T extends { date: Day }>(
@@ -27,15 +38,10 @@ function sweep<T extends { date: Day }>(
   days: readonly Day[],
   visit: (item: T, start: number, end: number) => void,
 ) {
-  let next = countThrough(items, days[0] ?? '');
-  let start = 0;
-  while (start < days.length) {
-    const until = items[next]?.date ?? AFTER_EVERY_DAY;
-    let end = start;
-    while (end < days.length && days[end]! < until) end++;
-    if (next > 0 && end > start) visit(items[next - 1]!, start, end);
-    start = end;
-    next++;
+  for (let index = items.length - 1, end = days.length; index >= 0 && end > 0; index--) {
+    const start = countBefore(days, items[index]!.date);
+    if (start < end) visit(items[index]!, start, end);
+    end = start;
   }
 }
 
@@ -43,9 +49,13 @@ function addOver(series: Float64Array, start: number, end: number, amount: numbe
   for (let index = start; index < end; index++) series[index]! += amount;
 }
 
-/** Each day's price in that day's shares, or NaN before the first quote. */
+function addPricedOver(series: Float64Array, start: number, end: number, quantity: number, prices: Float64Array) {
+  for (let index = start; index < end; index++) series[index]! += quantity * prices[index]!;
+}
+
+/** Each day's price in that day's shares, from the first quote on. */
 function pricesOver(quotes: readonly Quote[], splits: SplitHistory | undefined, days: readonly Day[]): Float64Array {
-  const prices = new Float64Array(days.length).fill(NaN);
+  const prices = new Float64Array(days.length);
   const factors = new Map<number, number>();
   const splitFactor = (history: SplitHistory, day: Day, givenAsOf: Day) => {
     const eras = countThrough(history, day) * (history.length + 1) + countThrough(history, givenAsOf);
@@ -80,25 +90,25 @@ class Holdings {
   addCash({ steps }: Ledger['cash'][number]) {
     sweep(steps, this.days, ({ balance }, start, end) => {
       if (balance.isZero()) return;
-      addOver(this.value, start, end, balance.toNumber());
-      addOver(this.invested, start, end, balance.toNumber());
+      const amount = floatOf(balance);
+      addOver(this.value, start, end, amount);
+      addOver(this.invested, start, end, amount);
       this.held.fill(1, start, end);
     });
   }
 
   /** Returns whether it was ever valued at cost. */
-  addPosition({ steps }: Position, prices: Float64Array): boolean {
-    const { value, invested, held } = this;
+  addPosition({ steps }: Position, prices: Float64Array, firstPriced: number): boolean {
     let atCost = false;
     sweep(steps, this.days, (step, start, end) => {
       if (step.quantity.isZero()) return;
-      const [quantity, cost] = [step.quantity.toNumber(), step.cost.toNumber()];
-      atCost ||= Number.isNaN(prices[start]);
-      for (let index = start; index < end; index++) {
-        value[index]! += Number.isNaN(prices[index]) ? cost : quantity * prices[index]!;
-        invested[index]! += cost;
-        held[index] = 1;
-      }
+      const cost = floatOf(step.cost);
+      const priced = Math.min(Math.max(start, firstPriced), end);
+      atCost ||= start < priced;
+      addOver(this.value, start, priced, cost);
+      addPricedOver(this.value, priced, end, floatOf(step.quantity), prices);
+      addOver(this.invested, start, end, cost);
+      this.held.fill(1, start, end);
     });
     return atCost;
   }
@@ -114,8 +124,12 @@ export function valueOverDays(ledger: Ledger, market: Market, baseCurrency: stri
   for (const cash of ledger.cash) byCurrency.get(cash.currency)!.addCash(cash);
   for (const [symbol, positions] of groupBy(ledger.positions, (position) => position.symbol)) {
     const { currency } = positions[0]!;
-    const prices = pricesOver(market.prices.series(symbol, currency), ledger.splits.get(symbol), days);
-    for (const position of positions) if (byCurrency.get(currency)!.addPosition(position, prices)) atCost.add(symbol);
+    const quotes = market.prices.series(symbol, currency);
+    const prices = pricesOver(quotes, ledger.splits.get(symbol), days);
+    const firstPriced = quotes[0] ? countBefore(days, quotes[0].date) : days.length;
+    for (const position of positions) {
+      if (byCurrency.get(currency)!.addPosition(position, prices, firstPriced)) atCost.add(symbol);
+    }
   }
 
   const total = new Float64Array(days.length);

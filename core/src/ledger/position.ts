@@ -34,9 +34,10 @@ export interface Position {
 export const NOTHING_HELD: PositionState = { quantity: ZERO, cost: ZERO, realisedPL: ZERO, dividends: ZERO };
 
 function netAmount(transaction: Trade | CashMove, quantity: Dec): Dec {
-  const gross = quantity.times(transaction.price);
-  const signed = transaction.type === 'buy' || transaction.type === 'withdraw' ? gross.neg() : gross;
-  return transaction.fee === '0' ? signed : signed.minus(transaction.fee);
+  const { type, price, fee } = transaction;
+  const gross = quantity.times(price);
+  if (type === 'buy' || type === 'withdraw') return (fee === '0' ? gross : gross.plus(fee)).neg();
+  return fee === '0' ? gross : gross.minus(fee);
 }
 
 /** The money that a transaction brings to cash, after its fee: negative for a buy or a withdrawal. */

@@ -22,7 +22,7 @@ export interface Quote {
 export const STALE_AFTER_DAYS = 7;
 
 export function isStale(date: Day, today: Day): boolean {
-  return daysBetween(date, today) > STALE_AFTER_DAYS;
+  return date !== today && daysBetween(date, today) > STALE_AFTER_DAYS;
 }
 
 export function quoteOfTyped({ symbol, currency, date, price }: TypedPrice): Quote {

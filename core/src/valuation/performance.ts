@@ -2,7 +2,7 @@ import { dayNumber, type Day } from '../dates';
 import type { Position, PositionStep } from '../ledger/position';
 import { isStale } from '../market/prices';
 import type { RateBook } from '../market/rates';
-import { sumOf, ZERO, type Dec } from '../money';
+import { floatOf, sumOf, ZERO, type Dec } from '../money';
 import type { Holding } from './portfolio';
 import { DAYS_PER_YEAR, xirr, type CashFlow } from './xirr';
 
@@ -51,9 +51,9 @@ const flowsIn = perPosition((position, rates, into, day): CashFlow[] | undefined
   for (const step of stepsThrough(position, day)) {
     if (isOpening(step)) return undefined;
     if (step.transaction.type === 'split') continue;
-    const rate = position.currency === into ? 1 : tradeDateRate(rates, position.currency, into, step.date)?.toNumber();
-    if (rate === undefined) return undefined;
-    flows.push({ day: dayNumber(step.date), amount: step.amount.toNumber() * rate });
+    const rate = tradeDateRate(rates, position.currency, into, step.date);
+    if (!rate) return undefined;
+    flows.push({ day: dayNumber(step.date), amount: floatOf(step.amount) * floatOf(rate) });
   }
   return flows;
 });
