@@ -55,7 +55,7 @@ export async function buildServer(services: Services, options: ServerOptions): P
   });
   if (options.onRoute) app.addHook('onRoute', options.onRoute);
   app.addHook('preValidation', requirePlainInput);
-  app.addHook('onResponse', logAnswer);
+  if (settings.logLevel === 'info') app.addHook('onResponse', logAnswer);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => Promise.reject(refuse('notFound')));
   acceptEmptyJson(app);

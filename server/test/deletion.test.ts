@@ -78,7 +78,7 @@ test("it ends every sign-in, and another device's queue cannot bring the data ba
 
 test('a write whose token was checked just before the deletion is refused', async () => {
   await succeeded(user.delete('/me'));
-  const late = withUserLock(server.db, { id: user.userId, epoch: user.epoch }, (locked) => locked.write([]));
+  const late = withUserLock(server.db, { id: user.userId, epoch: user.epoch }, async () => {});
   await expect(late).rejects.toMatchObject({ problem: { code: 'dataDeleted' } });
 });
 

@@ -11,7 +11,7 @@ export async function deleteUserData(db: Database, user: User, { closeLogin }: {
     for (const table of ['records', 'receipts', 'imports', 'sessions'] as const) {
       await trx.deleteFrom(table).where('userId', '=', user.id).execute();
     }
-    for (const table of ['series', 'closes', 'dividends', 'instruments'] as const) {
+    for (const table of ['editions', 'series', 'closes', 'dividends', 'instruments'] as const) {
       await trx.deleteFrom(table).where('ownerId', '=', user.id).execute();
     }
     await forgetAttempts(trx, user.email);

@@ -1,7 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import type { FastifyInstance } from 'fastify';
+import { selectInBatches } from '../db/batches';
 import { compiledOnce } from '../db/compiledOnce';
-import type { Database } from '../db/schema';
+import { isPostgres } from '../db/dialect';
+import { inOneGo } from '../db/inOneGo';
+import { OPERATOR, type Database } from '../db/schema';
 import { refuse } from '../http/errors';
 import type { Services } from '../services';
 import { digestOf } from './digest';
@@ -13,6 +16,9 @@ export interface User {
   epoch: number;
   revision: number;
   tokenHash: string;
+  /** Of the market files that they imported, and of the operator's. */
+  ownEdition: string | null;
+  sharedEdition: string | null;
 }
 
 declare module 'fastify' {
@@ -37,33 +43,56 @@ export async function endSession(db: Database, { tokenHash }: User): Promise<voi
   await db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
 }
 
-const liveSession = compiledOnce((db, tokenHash: string, instant: string) =>
+const liveSessions = compiledOnce((db, tokenHashes: string[], instant: string) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
     .select(['id', 'email', 'epoch', 'revision', 'tokenHash', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
+    .select((eb) => {
+      const editions = eb.selectFrom('editions').select('edition');
+      return [
+        editions.whereRef('ownerId', '=', 'users.id').as('ownEdition'),
+        editions.where('ownerId', '=', OPERATOR).as('sharedEdition'),
+      ];
+    })
+    .where('tokenHash', 'in', tokenHashes)
     .where('expiresAt', '>', instant),
 );
 
-async function userOf({ db, now }: Services, authorization = ''): Promise<User> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  if (!token) throw refuse('notSignedIn');
-  const [session] = await liveSession(db, digestOf(token), now().toISOString());
-  if (!session) throw refuse('notSignedIn');
+/**
+ * On PostgreSQL each query of a request takes a turn of the event loop, and a write has a dozen. Letting few requests
+ * in at a turn keeps the turns short, so that under load a write waits hardly longer than a read.
+ */
+const LET_IN_EACH_TURN = 6;
 
-  const { expiresAt, ...user } = session;
-  if (expiresAt < daysAfter(now(), SESSION_DAYS - 1)) {
-    const renewed = { expiresAt: daysAfter(now(), SESSION_DAYS) };
-    await db.updateTable('sessions').set(renewed).where('tokenHash', '=', user.tokenHash).execute();
-  }
-  return user;
+/** Every request is checked against the database, so an ended token stops at once, on every server. */
+function tokenChecker({ db, now }: Services) {
+  const pace = { later: setImmediate, most: isPostgres(db) ? LET_IN_EACH_TURN : Infinity };
+  const sessionOf = inOneGo(pace, async (tokenHashes: string[]) => {
+    const sessions = await selectInBatches(tokenHashes, (batch) => liveSessions(db, batch, now().toISOString()));
+    const byHash = new Map(sessions.map((session) => [session.tokenHash, session]));
+    return tokenHashes.map((tokenHash) => byHash.get(tokenHash));
+  });
+
+  return async (authorization = ''): Promise<User> => {
+    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    const session = token && (await sessionOf(digestOf(token)));
+    if (!session) throw refuse('notSignedIn');
+
+    const { expiresAt, ...user } = session;
+    if (expiresAt < daysAfter(now(), SESSION_DAYS - 1)) {
+      const renewed = { expiresAt: daysAfter(now(), SESSION_DAYS) };
+      await db.updateTable('sessions').set(renewed).where('tokenHash', '=', user.tokenHash).execute();
+    }
+    return user;
+  };
 }
 
 export function requireSignIn(app: FastifyInstance, services: Services): void {
+  const userOf = tokenChecker(services);
   app.decorateRequest('user');
   app.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
-    request.user = await userOf(services, request.headers.authorization);
+    request.user = await userOf(request.headers.authorization);
   });
 }

@@ -49,11 +49,26 @@ export function sqliteDialect(file: string): Dialect {
   });
 }
 
+const statementNames = new Map<string, string>();
+
+/** Has PostgreSQL parse and plan this statement once a connection, and not at every call. */
+export function keepPrepared(text: string): void {
+  if (!statementNames.has(text)) statementNames.set(text, `fire_${statementNames.size}`);
+}
+
+function namingStatements(client: pg.PoolClient): void {
+  const query = client.query.bind(client);
+  Object.assign(client, {
+    query: (text: string, values: unknown[]) => query({ name: statementNames.get(text), text, values }),
+  });
+}
+
 export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({ connectionString, max: POSTGRES_CONNECTIONS, connectionTimeoutMillis: 30_000 });
   // A lost connection fails its query and leaves the pool. Unheard, its error event would also end the process.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
+  pool.on('connect', namingStatements);
   return new PostgresDialect({ pool });
 }
 

@@ -4,6 +4,10 @@ import type { Kysely } from 'kysely';
 /** The `ownerId` of market data that every user sees. Any other is a user's id, and the data is theirs alone. */
 export const OPERATOR = 'operator';
 
+/** The ends of a range that is left open. Dates are text, and compare as text. */
+export const FIRST_DAY = '0000-01-01';
+export const LAST_DAY = '9999-12-31';
+
 interface UserRow {
   id: string;
   email: string;
@@ -84,6 +88,12 @@ interface InstrumentRow extends Series {
   searchText: string;
 }
 
+/** Made anew, at random, with each change to an owner's closes or dividends. A count could repeat after a restore. */
+interface EditionRow {
+  ownerId: string;
+  edition: string;
+}
+
 export interface Tables {
   users: UserRow;
   sessions: SessionRow;
@@ -91,6 +101,7 @@ export interface Tables {
   records: RecordRow;
   receipts: ReceiptRow;
   imports: ImportRow;
+  editions: EditionRow;
   series: Series;
   closes: CloseRow;
   dividends: DividendRow;

@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { isLoopback, type Settings } from '../settings';
 import { refuse } from './errors';
 
@@ -24,11 +24,13 @@ const LOOPBACK_ORIGIN = /^https?:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
 export async function addProtections(app: FastifyInstance, settings: Settings): Promise<void> {
   const behindProxy = settings.tlsProxies.length > 0;
-  await app.register(helmet, {
+  // Fastify's plugin for helmet would parse these options again for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
     strictTransportSecurity: (behindProxy || settings.tls !== undefined) && { includeSubDomains: false },
     xFrameOptions: { action: 'deny' },
   });
+  app.addHook('onRequest', (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
   await app.register(cors, {
     origin: [LOOPBACK_ORIGIN, ...settings.allowedOrigins],
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'DELETE'],

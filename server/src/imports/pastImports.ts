@@ -53,7 +53,7 @@ export function undoImport(db: Database, user: User, id: string): Promise<number
       KINDS_UNDONE.map((kind) => ({ kind })),
     );
     const changes = undoChanges(records, JSON.parse(row.made) as MadeRecords);
-    await locked.write(changes);
+    await locked.write(changes, records);
     await locked.trx.deleteFrom('imports').where('userId', '=', user.id).where('id', '=', id).execute();
     return changes.filter(({ kind }) => kind === 'transactions').length;
   });

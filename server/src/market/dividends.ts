@@ -1,8 +1,8 @@
 import { addDays, eventOfTyped, mergeDividendEvents, type Day, type DayRange, type DividendEvent } from '@fire/core';
 import { selectInBatches } from '../db/batches';
 import { compiledOnce } from '../db/compiledOnce';
+import { FIRST_DAY, LAST_DAY } from '../db/schema';
 import { readRecords } from '../records/read';
-import { FIRST_DAY, LAST_DAY } from './quotes';
 import { ownersSeenBy, sourceOf, type Viewer } from './viewer';
 
 const LONGEST_WAIT_FOR_PAY_DAYS = 366;
@@ -24,9 +24,12 @@ export async function readDividends(viewer: Viewer, symbols: string[], range: Pa
   // Earlier ex-dates are read too: the source that wins may not be the one that knows the pay date.
   const earliest = range.from ? addDays(from, -LONGEST_WAIT_FOR_PAY_DAYS) : FIRST_DAY;
   const rows = await selectInBatches(symbols, (batch) => exDatesBetween(db, userId, batch, earliest, to));
-  const stored = rows.map(({ ownerId, payDate, ...row }): DividendEvent => {
-    return { ...row, payDate: payDate ?? undefined, source: sourceOf(ownerId) };
-  });
+  const stored = rows.map(
+    ({ ownerId, symbol, currency, exDate, payDate, amountPerShare, adjustedThrough }): DividendEvent => {
+      const source = sourceOf(ownerId);
+      return { symbol, currency, exDate, payDate: payDate ?? undefined, amountPerShare, adjustedThrough, source };
+    },
+  );
   const typed = viewer.typed
     ? await readRecords(db, userId, { kind: 'typed-dividends', where: { field: 'symbol', values: symbols } })
     : [];

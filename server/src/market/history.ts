@@ -1,6 +1,7 @@
 import { byDate, bySource, monthOf, RateBook, ratePairOf, rateSymbol, rateSymbolsFor } from '@fire/core';
 import type { Day, HistoryRow, Quote, RangeQuery } from '@fire/core';
-import { FIRST_DAY, quotesAround, seriesOf } from './quotes';
+import { FIRST_DAY } from '../db/schema';
+import { quotesAround, quotesWithin, seriesOf } from './quotes';
 import type { Viewer } from './viewer';
 
 export interface HistoryQuery extends RangeQuery {
@@ -33,7 +34,8 @@ function narrowed(series: readonly Quote[], { from = FIRST_DAY, lastOf, lead }: 
 export async function readHistory(viewer: Viewer, query: HistoryQuery): Promise<HistoryRow[]> {
   const pair = ratePairOf(query.symbol);
   const symbols = pair ? rateSymbolsFor([pair.base, pair.quote]) : [query.symbol];
-  const quotes = await quotesAround(viewer, symbols, query.from, query.to);
+  // A crossed rate can rest on a leg from before the range.
+  const quotes = await (pair || query.lead ? quotesAround : quotesWithin)(viewer, symbols, query.from, query.to);
   return (pair ? [rateSeries(pair.base, pair.quote, quotes)] : seriesOf(quotes))
     .flatMap((series) => narrowed(series, query))
     .filter(({ currency }) => currency === (query.currency ?? currency))

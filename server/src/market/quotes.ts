@@ -2,17 +2,15 @@ import { addDays, groupBy, quoteOfTyped, winningQuotes, type Day, type Quote } f
 import { sql } from 'kysely';
 import { selectInBatches } from '../db/batches';
 import { compiledOnce } from '../db/compiledOnce';
-import type { CloseRow, Database } from '../db/schema';
+import { FIRST_DAY, LAST_DAY, type CloseRow, type Database, type Series } from '../db/schema';
 import { readRecords } from '../records/read';
+import type { Close } from './store';
 import { ownersSeenBy, sourceOf, type Viewer } from './viewer';
-
-export const FIRST_DAY = '0000-01-01';
-export const LAST_DAY = '9999-12-31';
 
 /** Written into the SQL as it is, which lets the index of rates serve it. */
 const RATE_PATTERN = '___/___';
 
-function quoteOf({ ownerId, symbol, currency, date, close, adjustedThrough }: CloseRow): Quote {
+function quoteOf({ date, close, adjustedThrough }: Close, { ownerId, symbol, currency }: Series): Quote {
   return { symbol, currency, date, price: close, adjustedThrough, source: sourceOf(ownerId) };
 }
 
@@ -28,16 +26,16 @@ export function seriesOf(quotes: Quote[]): (readonly Quote[])[] {
 }
 
 const seriesSeenBy = (db: Database, userId: string) =>
-  db.selectFrom('series').where('series.ownerId', 'in', ownersSeenBy(userId));
+  db.selectFrom('series').where('series.ownerId', 'in', ownersSeenBy(userId)).selectAll('series');
 
 const seriesNamed = (db: Database, userId: string, symbols: string[]) =>
-  seriesSeenBy(db, userId).where('series.symbol', 'in', symbols).selectAll('series');
+  seriesSeenBy(db, userId).where('series.symbol', 'in', symbols);
 
 const storedSeries = compiledOnce(seriesNamed);
 
 /** By index lookups, however long a series is. A series that starts after `through` gives a row of nulls. */
-const newestCloses = compiledOnce((db, userId: string, symbols: string[], through: Day) =>
-  seriesNamed(db, userId, symbols).select((eb) => {
+const withNewestClose = (series: ReturnType<typeof seriesNamed>, through: Day) =>
+  series.select((eb) => {
     const newest = eb
       .selectFrom('closes')
       .whereRef('closes.ownerId', '=', 'series.ownerId')
@@ -51,7 +49,14 @@ const newestCloses = compiledOnce((db, userId: string, symbols: string[], throug
       newest.select('close').as('close'),
       newest.select('adjustedThrough').as('adjustedThrough'),
     ];
-  }),
+  });
+
+const newestCloses = compiledOnce((db, userId: string, symbols: string[], through: Day) =>
+  withNewestClose(seriesNamed(db, userId, symbols), through),
+);
+
+const newestRateCloses = compiledOnce((db, userId: string, through: Day) =>
+  withNewestClose(seriesSeenBy(db, userId).where('series.symbol', 'like', sql.lit(RATE_PATTERN)), through),
 );
 
 const closesBetween = compiledOnce((db, ownerId: string, symbol: string, currency: string, from: Day, to: Day) =>
@@ -66,39 +71,49 @@ const closesBetween = compiledOnce((db, ownerId: string, symbol: string, currenc
     .orderBy('date'),
 );
 
-const rateSymbols = compiledOnce((db, userId: string) => {
-  const typed = db
+const typedRateSymbols = compiledOnce((db, userId: string) =>
+  db
     .selectFrom('records')
     .select('symbol')
+    .distinct()
     .where('userId', '=', userId)
     .where('kind', '=', 'typed-prices')
     .where('symbol', 'like', sql.lit(RATE_PATTERN))
-    .$castTo<{ symbol: string }>();
-  return seriesSeenBy(db, userId).select('symbol').where('symbol', 'like', sql.lit(RATE_PATTERN)).union(typed);
-});
+    .$castTo<{ symbol: string }>(),
+);
+
+function newestOf(closes: Awaited<ReturnType<typeof newestCloses>>, typed: Quote[], through: Day): Quote[] {
+  const stored = closes.filter((close): close is CloseRow => close.date !== null).map((row) => quoteOf(row, row));
+  return seriesOf([...stored, ...typed.filter(({ date }) => date <= through)]).map((series) => series.at(-1)!);
+}
 
 /** The newest quote of each symbol and currency. */
 export async function newestQuotes(viewer: Viewer, symbols: string[], through: Day): Promise<Quote[]> {
   const closes = await selectInBatches(symbols, (batch) => newestCloses(viewer.db, viewer.userId, batch, through));
-  const stored = closes.filter((close): close is CloseRow => close.date !== null).map(quoteOf);
-  const typed = (await typedQuotes(viewer, symbols)).filter(({ date }) => date <= through);
-  return seriesOf([...stored, ...typed]).map((series) => series.at(-1)!);
+  return newestOf(closes, await typedQuotes(viewer, symbols), through);
 }
 
-/** Every source's quotes from `from` to `to`, and the newest before them, in no order. */
-export async function quotesAround(viewer: Viewer, symbols: string[], from?: Day, to: Day = LAST_DAY) {
+/** The newest quote of each pair that has a rate. */
+export async function newestRates(viewer: Viewer, through: Day): Promise<Quote[]> {
   const { db, userId } = viewer;
-  const first = from ?? FIRST_DAY;
-  const lists = from ? [await newestQuotes(viewer, symbols, addDays(from, -1))] : [];
-  lists.push((await typedQuotes(viewer, symbols)).filter(({ date }) => date >= first && date <= to));
+  const typedPairs = viewer.typed ? (await typedRateSymbols(db, userId)).map(({ symbol }) => symbol) : [];
+  return newestOf(await newestRateCloses(db, userId, through), await typedQuotes(viewer, typedPairs), through);
+}
+
+/** Every source's quotes from `from` to `to`, in no order. */
+export async function quotesWithin(viewer: Viewer, symbols: string[], from: Day = FIRST_DAY, to: Day = LAST_DAY) {
+  const { db, userId } = viewer;
+  const lists = [(await typedQuotes(viewer, symbols)).filter(({ date }) => date >= from && date <= to)];
   for (const series of await selectInBatches(symbols, (batch) => storedSeries(db, userId, batch))) {
-    const closes = await closesBetween(db, series.ownerId, series.symbol, series.currency, first, to);
-    lists.push(closes.map((close) => quoteOf(Object.assign(close, series))));
+    const { ownerId, symbol, currency } = series;
+    const closes = await closesBetween(db, ownerId, symbol, currency, from, to);
+    lists.push(closes.map((close) => quoteOf(close, series)));
   }
   return lists.flat();
 }
 
-/** The symbols of all pairs that have a rate. */
-export async function knownRateSymbols({ db, userId }: Viewer): Promise<string[]> {
-  return (await rateSymbols(db, userId)).map(({ symbol }) => symbol);
+/** Those, and the newest before them. */
+export async function quotesAround(viewer: Viewer, symbols: string[], from?: Day, to?: Day) {
+  const before = from ? await newestQuotes(viewer, symbols, addDays(from, -1)) : [];
+  return before.concat(await quotesWithin(viewer, symbols, from, to));
 }

@@ -5,11 +5,12 @@ import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
 import { refuse } from '../http/errors';
 import { dayRangeSchema, rangeQuerySchema } from '../http/input';
 import type { Services } from '../services';
+import { answerCache } from './answerCache';
 import { readDividends } from './dividends';
 import { readHistory } from './history';
 import { searchDirectory } from './instruments';
 import { readPortfolio } from './portfolio';
-import { knownRateSymbols, newestQuotes } from './quotes';
+import { newestQuotes, newestRates } from './quotes';
 import type { Viewer } from './viewer';
 
 const SYMBOLS_PER_CALL = 1000;
@@ -32,8 +33,8 @@ const dividendsSchema = dayRangeSchema.shape({ symbols });
 const searchSchema = shape({ q: textField(100).default(''), limit: wholeNumberField(1, 100).default(20) });
 
 /** A close has a date and no time, so `asOf` is the start of that date. */
-function priceAnswerOf(quote: Quote): PriceAnswer {
-  return { ...quote, price: Number(quote.price), asOf: `${quote.date}T00:00:00Z` };
+function priceAnswerOf({ symbol, currency, date, price, adjustedThrough, source }: Quote): PriceAnswer {
+  return { symbol, currency, date, price: Number(price), adjustedThrough, source, asOf: `${date}T00:00:00Z` };
 }
 
 export const marketRoutes: FastifyPluginAsync<Services> = async (app, { db, now }) => {
@@ -44,15 +45,20 @@ export const marketRoutes: FastifyPluginAsync<Services> = async (app, { db, now 
     ...validate(viewerSchema, query),
   });
 
-  app.get('/prices', async (request) => {
-    const { symbols } = validate(pricesSchema, request.query);
-    return (await newestQuotes(viewerOf(request), symbols, latestDay())).map(priceAnswerOf);
-  });
+  const cached = answerCache(latestDay);
 
-  app.get('/rates', async (request) => {
-    const viewer = viewerOf(request);
-    return (await newestQuotes(viewer, await knownRateSymbols(viewer), latestDay())).map(priceAnswerOf);
-  });
+  app.get(
+    '/prices',
+    cached(async (request) => {
+      const { symbols } = validate(pricesSchema, request.query);
+      return (await newestQuotes(viewerOf(request), symbols, latestDay())).map(priceAnswerOf);
+    }),
+  );
+
+  app.get(
+    '/rates',
+    cached(async (request) => (await newestRates(viewerOf(request), latestDay())).map(priceAnswerOf)),
+  );
 
   app.get('/fx', async (request): Promise<FxAnswer> => {
     const { base, quote, date = latestDay() } = validate(fxSchema, request.query);
@@ -64,10 +70,13 @@ export const marketRoutes: FastifyPluginAsync<Services> = async (app, { db, now 
 
   app.get('/history', (request) => readHistory(viewerOf(request), validate(historySchema, request.query)));
 
-  app.get('/dividends', (request) => {
-    const { symbols, ...range } = validate(dividendsSchema, request.query);
-    return readDividends(viewerOf(request), symbols, range);
-  });
+  app.get(
+    '/dividends',
+    cached((request) => {
+      const { symbols, ...range } = validate(dividendsSchema, request.query);
+      return readDividends(viewerOf(request), symbols, range);
+    }),
+  );
 
   app.get('/instruments', (request) => {
     const { q, limit } = validate(searchSchema, request.query);

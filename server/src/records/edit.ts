@@ -37,12 +37,13 @@ function recordGatherer({ trx, userId }: LockedUser) {
 
 type Gather = ReturnType<typeof recordGatherer>;
 
-function queriesForDefaults(kind: Kind, symbols: string[]): RecordQuery[] {
-  const ofSymbol: RecordQuery[] = [
-    { kind: 'transactions', where: { field: 'symbol', values: symbols } },
-    { kind: 'own-instruments', where: { field: 'id', values: symbols } },
-  ];
-  return [{ kind: kind === 'transactions' ? 'accounts' : 'profile' }, ...ofSymbol];
+const needsDirectory = (input: Record<string, unknown>) => !input.currency || !input.assetClass;
+
+function queriesForDefaults(kind: Kind, input: Record<string, unknown>, symbols: string[]): RecordQuery[] {
+  const queries: RecordQuery[] = [{ kind: 'transactions', where: { field: 'symbol', values: symbols } }];
+  if (!input.currency) queries.push({ kind: kind === 'transactions' ? 'accounts' : 'profile' });
+  if (needsDirectory(input)) queries.push({ kind: 'own-instruments', where: { field: 'id', values: symbols } });
+  return queries;
 }
 
 const isUuid = (id: string) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(id);
@@ -54,9 +55,8 @@ async function parseEdit({ trx, userId }: LockedUser, request: EditInput, gather
   // PostgreSQL cannot even look for a NUL. Parsing refuses it below.
   const symbols =
     typeof input.symbol === 'string' && !input.symbol.includes('\0') ? [normaliseSymbol(input.symbol)] : [];
-  const records = await gather(queriesForDefaults(kind, symbols));
-  const needsDirectory = !input.currency || !input.assetClass;
-  const [instrument] = needsDirectory ? (await findInstruments(trx, userId, symbols)).values() : [];
+  const records = await gather(queriesForDefaults(kind, input, symbols));
+  const [instrument] = needsDirectory(input) ? (await findInstruments(trx, userId, symbols)).values() : [];
   const filled = withDefaults(kind, { ...input, id }, { records, now, instrument });
   const record = parseRecord(kind, filled, { latestDay: latestDayOnEarth(now) });
 
@@ -82,7 +82,7 @@ async function checkAndWrite(locked: LockedUser, request: EditInput, now: Date):
   const refusal = refusalOf(records, edit);
   if (refusal) throw new ProblemError(refusal);
   const effects = effectsOf(records, edit);
-  return effects.length > 0 ? { changes: await locked.write(effects) } : unchanged;
+  return effects.length > 0 ? { changes: await locked.write(effects, records) } : unchanged;
 }
 
 async function outcomeOf(locked: LockedUser, request: EditInput, now: Date): Promise<Outcome> {
@@ -99,18 +99,26 @@ const findReceipt = compiledOnce((db, userId: string, editId: string) =>
 );
 
 const keepReceipt = compiledOnce((db, userId: string, editId: string, outcome: string, createdAt: string) =>
-  db.insertInto('receipts').values({ userId, editId, outcome, createdAt }),
+  db
+    .insertInto('receipts')
+    .values({ userId, editId, outcome, createdAt })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('editId'),
 );
+
+/** Thrown to undo whatever an edit did the second time. Repeats are rare, so no edit pays for looking first. */
+class Repeated {
+  constructor(readonly first: Outcome) {}
+}
 
 /** A refusal gets a receipt too: a delayed copy of an edit that the user has seen refused must not apply later. */
 async function outcomeOnce(locked: LockedUser, editId: string, request: EditInput, now: Date): Promise<Outcome> {
   const { trx, userId } = locked;
-  const [receipt] = await findReceipt(trx, userId, editId);
-  if (receipt) return JSON.parse(receipt.outcome) as Outcome;
-
   const outcome = await outcomeOf(locked, request, now);
-  await keepReceipt(trx, userId, editId, JSON.stringify(outcome), now.toISOString());
-  return outcome;
+  const [kept] = await keepReceipt(trx, userId, editId, JSON.stringify(outcome), now.toISOString());
+  if (kept) return outcome;
+  const [receipt] = await findReceipt(trx, userId, editId);
+  throw new Repeated(JSON.parse(receipt!.outcome) as Outcome);
 }
 
 /** The one path by which a single record of any kind is written or deleted. */
@@ -119,7 +127,7 @@ export async function applyEdit({ db, now }: Services, user: User, request: Edit
   if (epoch !== user.epoch) throw refuse('dataDeleted');
   const outcome = await withUserLock(db, user, (locked) =>
     editId ? outcomeOnce(locked, editId, request, now()) : outcomeOf(locked, request, now()),
-  );
+  ).catch((error: unknown) => (error instanceof Repeated ? error.first : Promise.reject(error)));
   if ('refusal' in outcome) throw new ProblemError(outcome.refusal);
   return outcome.answer;
 }

@@ -1,10 +1,10 @@
 import { applyChanges, KIND_NAMES, KINDS, NO_RECORDS, putChange } from '@fire/core';
-import type { ChangesPage, Kind, RangeQuery, RecordQuery, RecordSet, RecordTypes, StoredChange } from '@fire/core';
+import type { ChangesPage, Day, Kind, RangeQuery, RecordQuery, RecordSet, RecordTypes, StoredChange } from '@fire/core';
 import { sql } from 'kysely';
 import type { User } from '../auth/sessions';
 import { selectInBatches } from '../db/batches';
 import { compiledOnce } from '../db/compiledOnce';
-import type { Database, RecordRow } from '../db/schema';
+import { FIRST_DAY, LAST_DAY, type Database, type RecordRow } from '../db/schema';
 
 export const PAGE_SIZE = 2000;
 
@@ -91,27 +91,39 @@ export interface PageQuery extends RangeQuery {
   limit: number;
 }
 
+const liveChangesOf = (db: Database, userId: string, kind: Kind) =>
+  liveRowsOf(db, userId, kind).select(['kind', 'id', 'revision', 'data']);
+
+const pageOfKind = compiledOnce((db, userId: string, kind: Kind, after: string, limit: number) =>
+  liveChangesOf(db, userId, kind).where('id', '>', after).orderBy('id').limit(limit),
+);
+
+const pageOfRange = (onlyMonthEnds: boolean) =>
+  compiledOnce((db, userId: string, kind: Kind, from: Day, to: Day, after: string, limit: number) => {
+    const inRange = liveRowsOf(db, userId, kind).where('id', '>=', from).where('id', '<=', to);
+    const monthEnds = inRange.select(sql<string>`max(id)`.as('id')).groupBy(sql`substr(id, 1, 7)`);
+    return (onlyMonthEnds ? liveRowsOf(db, userId, kind).where('id', 'in', monthEnds) : inRange)
+      .select(['kind', 'id', 'revision', 'data'])
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(limit);
+  });
+
+const [pageOfDays, pageOfMonthEnds] = [pageOfRange(false), pageOfRange(true)];
+
+const lastBefore = compiledOnce((db, userId: string, kind: Kind, from: Day) =>
+  liveChangesOf(db, userId, kind).where('id', '<', from).orderBy('id', 'desc').limit(sql.lit(1)),
+);
+
 /** In the order of ids. A range is a range of ids, which for snapshots are dates. */
 export async function readPage(db: Database, userId: string, kind: Kind, page: PageQuery) {
-  const { after, limit, from, to, lastOf, lead } = page;
-  const live = liveRowsOf(db, userId, kind);
-  const lastId = sql<string>`max(id)`.as('id');
-
-  let chosen = to ? live.where('id', '<=', to) : live;
-  if (from) chosen = chosen.where('id', '>=', from);
-  if (lastOf) chosen = live.where('id', 'in', chosen.select(lastId).groupBy(sql`substr(id, 1, 7)`));
-  if (after) chosen = chosen.where('id', '>', after);
-
-  const columns = ['kind', 'id', 'revision', 'data'] as const;
-  const rows = await chosen
-    .select(columns)
-    .orderBy('id')
-    .limit(limit + 1)
-    .execute();
-  const leading =
-    lead && from && !after
-      ? await live.select(columns).where('id', '<', from).orderBy('id', 'desc').limit(1).execute()
-      : [];
+  const { after = '', limit, from, to, lastOf, lead } = page;
+  const [rows, leading] = await Promise.all([
+    from || to || lastOf
+      ? (lastOf ? pageOfMonthEnds : pageOfDays)(db, userId, kind, from ?? FIRST_DAY, to ?? LAST_DAY, after, limit + 1)
+      : pageOfKind(db, userId, kind, after, limit + 1),
+    lead && from && !after ? lastBefore(db, userId, kind, from) : [],
+  ]);
   return {
     changes: [...leading, ...rows.slice(0, limit)].map(changeOf),
     next: rows.length > limit ? rows[limit - 1]!.id : undefined,

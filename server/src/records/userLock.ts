@@ -1,16 +1,30 @@
-import { ProblemError, transactionCountRefusal, type RecordChange, type StoredChange } from '@fire/core';
-import { selectInBatches } from '../db/batches';
+import {
+  ProblemError,
+  transactionCountRefusal,
+  type RecordChange,
+  type RecordSet,
+  type StoredChange,
+} from '@fire/core';
 import { compiledOnce } from '../db/compiledOnce';
 import type { Database, RecordRow } from '../db/schema';
-import { upsert } from '../db/upsert';
+import { committed } from '../db/sharedCommit';
+import { upsertInto } from '../db/upsert';
 import { refuse } from '../http/errors';
 
-function rowOf(userId: string, { kind, id, revision, record }: StoredChange): RecordRow {
-  const indexed: { id?: string; symbol?: string; accountId?: string; categoryId?: string; type?: string } =
-    record ?? {};
-  const { symbol = null, accountId = null, categoryId = null, type = null } = indexed;
-  return { userId, kind, id, revision, data: record && JSON.stringify(record), symbol, accountId, categoryId, type };
+function* rowsOf(userId: string, changes: StoredChange[]): Generator<RecordRow> {
+  for (const { kind, id, revision, record } of changes) {
+    const indexed: { id?: string; symbol?: string; accountId?: string; categoryId?: string; type?: string } =
+      record ?? {};
+    const { symbol = null, accountId = null, categoryId = null, type = null } = indexed;
+    yield { userId, kind, id, revision, data: record && JSON.stringify(record), symbol, accountId, categoryId, type };
+  }
 }
+
+const storeRows = upsertInto(
+  'records',
+  ['userId', 'kind', 'id'],
+  ['revision', 'data', 'symbol', 'accountId', 'categoryId', 'type'],
+);
 
 /** An update that changes nothing is the row lock that both databases have. */
 const lockUser = compiledOnce((db, id: string, epoch: number) =>
@@ -26,15 +40,11 @@ const saveCounters = compiledOnce((db, id: string, revision: number, transaction
   db.updateTable('users').set({ revision, transactionCount }).where('id', '=', id),
 );
 
-const liveTransactions = compiledOnce((db, userId: string, ids: string[]) =>
-  db
-    .selectFrom('records')
-    .select('id')
-    .where('userId', '=', userId)
-    .where('kind', '=', 'transactions')
-    .where('id', 'in', ids)
-    .where('data', 'is not', null),
-);
+function transactionsGained(changes: readonly RecordChange[], before: RecordSet): number {
+  return changes
+    .filter(({ kind }) => kind === 'transactions')
+    .reduce((gained, { id, record }) => gained + Number(record !== null) - Number(before.transactions.has(id)), 0);
+}
 
 /** A transaction in which nobody else, on any server, can write this user's rows. */
 export class LockedUser {
@@ -45,29 +55,20 @@ export class LockedUser {
     private counters: { revision: number; transactionCount: number },
   ) {}
 
-  get transactionCount(): number {
-    return this.counters.transactionCount;
-  }
-
-  /** Stores checked changes, at most one to a row, each under the user's next revision. */
-  async write(changes: readonly RecordChange[]): Promise<StoredChange[]> {
-    const transactionCount = this.transactionCount + (await this.transactionsGainedBy(changes));
+  /**
+   * Stores checked changes, at most one to a row, each under the user's next revision. `before` holds every transaction
+   * that they replace or delete.
+   */
+  async write(changes: readonly RecordChange[], before: RecordSet): Promise<StoredChange[]> {
+    const transactionCount = this.counters.transactionCount + transactionsGained(changes, before);
     const overLimit = transactionCountRefusal(transactionCount);
     if (overLimit) throw new ProblemError(overLimit);
 
     const stored = changes.map((change, index) => ({ ...change, revision: this.counters.revision + index + 1 }));
-    const rows = stored.map((change) => rowOf(this.userId, change));
-    await upsert(this.trx, 'records', ['userId', 'kind', 'id'], rows);
+    await storeRows(this.trx, rowsOf(this.userId, stored));
     this.counters = { revision: this.counters.revision + stored.length, transactionCount };
     await saveCounters(this.trx, this.userId, this.counters.revision, transactionCount);
     return stored;
-  }
-
-  private async transactionsGainedBy(changes: readonly RecordChange[]): Promise<number> {
-    const transactions = changes.filter(({ kind }) => kind === 'transactions');
-    const ids = transactions.map(({ id }) => id);
-    const replaced = await selectInBatches(ids, (batch) => liveTransactions(this.trx, this.userId, batch));
-    return transactions.filter(({ record }) => record).length - replaced.length;
   }
 }
 
@@ -89,7 +90,7 @@ export function withUserLock<T>(
   work: (locked: LockedUser) => Promise<T>,
 ): Promise<T> {
   return inLine(id, () =>
-    db.transaction().execute(async (trx) => {
+    committed(db, async (trx) => {
       const [counters] = await lockUser(trx, id, epoch);
       if (!counters) throw refuse('dataDeleted');
       return work(new LockedUser(trx, id, counters));

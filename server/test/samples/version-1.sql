@@ -14,6 +14,7 @@ CREATE INDEX records_by_type on records ("userId", kind, type) where type is not
 CREATE TABLE receipts ( "userId" text not null references users (id), "editId" text not null, outcome text not null, "createdAt" text not null, primary key ("userId", "editId"));
 CREATE INDEX receipts_by_age on receipts ("createdAt");
 CREATE TABLE imports ( "userId" text not null references users (id), id text not null, "createdAt" text not null, summary text not null, made text not null, primary key ("userId", id));
+CREATE TABLE editions ("ownerId" text primary key, edition text not null) without rowid;
 CREATE TABLE series ("ownerId" text not null, symbol text not null, currency text not null, primary key ("ownerId", symbol, currency)) without rowid;
 CREATE INDEX series_of_rates on series ("ownerId", symbol) where symbol like '___/___';
 CREATE TABLE closes ( "ownerId" text not null, symbol text not null, currency text not null, date text not null, close text not null, "adjustedThrough" text not null, primary key ("ownerId", symbol, currency, date)) without rowid;
@@ -69,6 +70,8 @@ INSERT INTO receipts VALUES ('9cc266f5-5864-498a-b06d-9386e1f46ef1', 'first-type
 INSERT INTO receipts VALUES ('9cc266f5-5864-498a-b06d-9386e1f46ef1', 'first-own-instruments', '{"answer":{"changes":[{"kind":"own-instruments","id":"QUOKKA","record":{"currency":"USD","assetClass":"overseas_stock","exchange":"OTC","name":"QUOKKA","symbol":"QUOKKA","id":"QUOKKA"},"revision":23}]}}', '2026-12-31T12:00:00.000Z');
 INSERT INTO receipts VALUES ('9cc266f5-5864-498a-b06d-9386e1f46ef1', 'first-feedback', '{"answer":{"changes":[{"kind":"feedback","id":"feedback-1","record":{"createdAt":"2026-12-31T12:00:00.000Z","appVersion":"unknown","message":"A note about QUOKKA.","id":"feedback-1"},"revision":24}]}}', '2026-12-31T12:00:00.000Z');
 INSERT INTO imports VALUES ('9cc266f5-5864-498a-b06d-9386e1f46ef1', '8578bc3d-4f24-43ff-af89-8ad165acd04b', '2026-12-31T12:00:00.000Z', '{"report":{"added":1,"duplicates":0,"errors":[],"questions":[],"blocked":false,"ignored":[],"newAccounts":[],"columns":[{"name":"date","sample":"2026-01-05","field":"date"},{"name":"account","sample":"QUOKKA","field":"account"},{"name":"type","sample":"buy","field":"type"},{"name":"symbol","sample":"QUOKKA","field":"symbol"},{"name":"quantity","sample":"1","field":"quantity"},{"name":"price","sample":"7654321","field":"price"},{"name":"currency","sample":"USD","field":"currency"}],"words":[{"word":"buy","option":"type.buy","meaning":"buy","rows":1}],"order":"oldestFirst","encoding":"utf-8","importId":"8578bc3d-4f24-43ff-af89-8ad165acd04b"}}', '{"transactions":["4a627fb0-99b4-46a1-9efb-065a6ccd67ce"]}');
+INSERT INTO editions VALUES ('9cc266f5-5864-498a-b06d-9386e1f46ef1', '3f0c1d52-6c0e-4a57-9a43-51f1f1b0e7aa');
+INSERT INTO editions VALUES ('operator', 'b6e2a9a4-0d3b-4c1e-8f65-7d2c9e41c0b3');
 INSERT INTO series VALUES ('9cc266f5-5864-498a-b06d-9386e1f46ef1', 'QUOKKA', 'USD');
 INSERT INTO series VALUES ('9cc266f5-5864-498a-b06d-9386e1f46ef1', 'USD/KRW', 'KRW');
 INSERT INTO series VALUES ('operator', 'SPY', 'USD');

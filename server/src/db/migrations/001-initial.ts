@@ -38,6 +38,8 @@ export async function up(db: Kysely<unknown>): Promise<void> {
       ${userId}, id ${text} not null, "createdAt" ${text} not null, summary text not null, made text not null,
       primary key ("userId", id))`,
 
+    sql`create table editions ("ownerId" ${text} primary key, edition text not null) ${clustered}`,
+
     sql`create table series (${series}, primary key ("ownerId", symbol, currency)) ${clustered}`,
     sql`create index series_of_rates on series ("ownerId", symbol) where symbol like '___/___'`,
 
