@@ -5,7 +5,7 @@ import type { ApiUser } from '../e2e/support/user';
 
 /** Each account's id stands for its name. */
 export function transactionsCsv(transactions: Partial<Transaction>[]): string {
-  const columns = ['date', 'account', 'type', 'symbol', 'assetClass', 'quantity', 'price', 'fee', 'currency'];
+  const columns = 'date account type symbol assetClass quantity price fee currency settlesCash'.split(' ');
   return Papa.unparse(
     transactions.map((row) => ({ ...row, account: row.accountId })),
     { columns },

@@ -56,7 +56,7 @@ export async function furnishHousehold(user: ApiUser, today: Day) {
       const quantity = (sells ? held / 12 : monthly / price).toFixed(sharePlaces);
       held += sells ? -quantity : +quantity;
       const fee = (monthly / 1000).toFixed(moneyPlaces);
-      transactions.push({ ...trade, type: sells ? 'sell' : 'buy', date, quantity, price, fee });
+      transactions.push({ ...trade, type: sells ? 'sell' : 'buy', date, quantity, price, fee, settlesCash: sells });
       if (yieldPct === 0 || index % 3 !== 0) return;
       const amountPerShare = ((price * yieldPct) / 400).toFixed(moneyPlaces);
       const exDate = addDays(date, 9 + symbol.length);
