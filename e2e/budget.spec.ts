@@ -43,7 +43,7 @@ test('check 9: a 50,000 Food expense is in the list, 100% of the stats, and on t
 
   await choose(page, 'Calendar');
   const cell = page.getByTestId(`day-${utcToday()}`);
-  await expect(cell).toContainText('-50K');
+  await expect(cell).toContainText('-50,000');
   await expect(cell).toHaveAccessibleName(/Expense ₩50,000/);
   await cell.click();
   await expect(page.getByTestId('budget-entry')).toContainText('-₩50,000');

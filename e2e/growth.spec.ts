@@ -112,11 +112,11 @@ test.describe('in dollars', () => {
     const days = ['2022-06-01', '2023-03-31', '2024-06-10', '2024-06-20', '2024-11-01', '2025-01-15', WED];
     await reportOn(page, user, Object.fromEntries(days.map((day) => [day, 100])));
     await expect(tableRows(page)).toHaveCount(2);
-    expect([...fetched].sort()).toEqual(['2024-11-01', '2025-01-15']);
+    await expect.poll(() => [...fetched].sort()).toEqual(['2024-11-01', '2025-01-15']);
 
     await page.getByRole('radio', { name: 'Monthly' }).click();
     await expect(tableRows(page)).toHaveText([/^Mar 2025/, /^Jan 2025/, /^Nov 2024/, /^Jun 2024/]);
-    expect([...fetched].sort()).toEqual(['2023-03-31', '2024-06-20', '2024-11-01', '2025-01-15']);
+    await expect.poll(() => [...fetched].sort()).toEqual(['2023-03-31', '2024-06-20', '2024-11-01', '2025-01-15']);
   });
 });
 
@@ -145,6 +145,7 @@ test('six imported years show at once, and their month ends match to the won', a
   await page.getByRole('radio', { name: 'Monthly' }).click();
   await estimateSwitch(page).click();
   await expectFigures(page, 'summary', { start: '31 Jan 2020' });
+  await expect(tableRows(page).nth(1)).toContainText('Estimated');
 
   const rows = new Map((await exportedRows(page)).map((row) => [row.slice(0, 10), row.split(',').map(Number)]));
   for (const { date, ...expected } of monthEnds.slice(1)) {

@@ -36,15 +36,15 @@ async function deleteData(page: Page, { closeLogin = false } = {}) {
 
 test('check 11: deleting my data signs out, empties the device, and leaves an empty app', async ({ page, user }) => {
   const account = await user.addAccount({ name: 'Nest egg' });
-  await user.addTransaction({ accountId: account.id, type: 'buy', symbol: 'SCHD', quantity: 7, price: 4321 });
-  await user.typePrice('SCHD', 5432, undefined, 'USD');
+  await user.addTransaction({ accountId: account.id, type: 'buy', symbol: 'SCHD', quantity: 7, price: 4321.75 });
+  await user.typePrice('SCHD', 5432.25, undefined, 'USD');
   await openSettings(page, user);
-  const traces = new RegExp(['Nest egg', 'SCHD', '4321', '5432', 'Saver', user.email, account.userId].join('|'));
+  const traces = new RegExp(['Nest egg', 'SCHD', '4321.75', '5432.25', 'Saver', user.email, account.userId].join('|'));
   await expect.poll(() => deviceStorage(page)).toContain('Nest egg');
 
   await deleteData(page);
   await expect(button(page, 'Sign in')).toBeVisible();
-  expect(await deviceStorage(page)).not.toMatch(traces);
+  await expect.poll(() => deviceStorage(page)).not.toMatch(traces);
   await page.reload();
   await expect(page.getByLabel('E-mail')).toHaveValue('');
   expect(await deviceStorage(page)).not.toMatch(traces);

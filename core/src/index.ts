@@ -3,6 +3,7 @@ export * from './collections';
 export * from './dates';
 export * from './limits';
 export * from './money';
+export * from './steps';
 export * from './problems';
 
 export * from './ledger/cash';

@@ -59,6 +59,11 @@ export function currencyPlaces(currency: string): number {
 }
 
 /** Rounds to the currency's smallest unit. For display only. */
+/** The least amount that a currency is written in. */
+export function coinOf(currency: string): number {
+  return 10 ** -currencyPlaces(currency);
+}
+
 export function roundMoney(amount: Numeric, currency: string): Dec {
   return dec(amount).toDecimalPlaces(currencyPlaces(currency));
 }

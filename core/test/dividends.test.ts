@@ -78,6 +78,15 @@ describe('the calendar', () => {
   const linesOf = (transactions: Transaction[], events: DividendEvent[], month: string) =>
     [...dividendMonthOf(buildLedger(transactions), events, month).days.values()].flat().map(lineOf);
 
+  test("the month's list has each dividend once, though both of its dates are in it", () => {
+    const events = [
+      event('2026-03-10', 1, { payDate: '2026-03-20' }),
+      event('2026-02-27', 1, { payDate: '2026-03-01' }),
+    ];
+    const { dividends } = dividendMonthOf(buildLedger([buy('2025-01-05', 100, 10)]), events, '2026-03');
+    expect(dividends.map(({ date }) => date)).toEqual(['2026-03-01', '2026-03-10']);
+  });
+
   test('marks the ex-date and the pay date, each in its own month', () => {
     const history = [buy('2025-01-05', 100, 10)];
     const events = [

@@ -112,6 +112,8 @@ export const typography = {
   small: { fontSize: 14, lineHeight: 20, fontWeight: '400' },
   captionStrong: { fontSize: 12, lineHeight: 16, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '400' },
+  /** Only for amounts in a calendar's cells. */
+  cell: { fontSize: 10, lineHeight: 14, fontWeight: '500', letterSpacing: -0.3 },
 } as const;
 
 export type TextVariant = keyof typeof typography;

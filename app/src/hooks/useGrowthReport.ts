@@ -68,7 +68,6 @@ export function useGrowthReport({ view, estimating, sinceFirstTrade }: GrowthOpt
     loading: awaited && !estimating,
     snapshots,
     historyStatus,
-    hasTransactions: ledger.firstDate !== undefined,
     canReachBack: view === 'monthly' && lastMonths(today, ledger.firstDate).from < lastMonths(today).from,
   };
 }

@@ -1,8 +1,9 @@
-import { firstDayOf, isDay, localDateOf, type Day, type Month } from '@fire/core';
+import { firstDayOf, isDay, localDateOf, type Day, type Month, type Numeric } from '@fire/core';
 import { format as formatDate } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
 import { translators, type Language } from '../i18n';
+import { amountInWords } from './amountInWords';
 import * as numbers from './numberFormat';
 
 const CALENDARS = {
@@ -47,6 +48,8 @@ function formatFor(language: Language) {
     percent: numbers.percent,
     compact: (value: Parameters<typeof numbers.compact>[0], options?: numbers.CompactOptions) =>
       numbers.compact(value, language, options),
+    brief: (amount: Numeric, currency: string) => numbers.brief(amount, currency, language),
+    inWords: (amount: Numeric, currency: string) => amountInWords(amount, currency, language),
     day: dayAs(patterns.day),
     dayShort: dayAs(patterns.dayShort),
     dayLong: dayAs(patterns.dayLong),

@@ -79,13 +79,15 @@ const UNITS: Record<Language, { power: number; names: string[] }> = {
   ko: { power: 4, names: ['', '만', '억', '조', '경'] },
 };
 
+const timesTenTo = (exponent: number) => `×10${String(exponent).replace(/\d/g, (digit) => '⁰¹²³⁴⁵⁶⁷⁸⁹'[+digit]!)}`;
+
 export interface CompactOptions extends SignOption {
   currency?: string;
   /** The distance to the neighbouring figure, on an axis. Digits are kept until the two read differently. */
   step?: number;
 }
 
-/** "1.25M" or "125만": three significant digits, or as many as `step` needs. */
+/** "1.25M" or "125만": three significant digits, or as many as `step` needs. Past the last unit, "4×10³⁰". */
 export function compact(value: Figure, language: Language, { currency, step, signed }: CompactOptions = {}): string {
   if (!isKnown(value)) return NO_VALUE;
   const { power, names } = UNITS[language];
@@ -93,6 +95,16 @@ export function compact(value: Figure, language: Language, { currency, step, sig
   const unit = Math.max(0, Math.floor(rounded.e / power));
   const prefix = currency ? currencyPrefix(currency) : '';
   const suffix = names[unit];
-  if (suffix === undefined) return prefix + rounded.toSignificantDigits(3).toExponential();
-  return written(rounded.div(10 ** (unit * power)), { signed, maxPlaces: 12, prefix, suffix });
+  const exponent = suffix === undefined ? rounded.e : unit * power;
+  const digits = rounded.div(dec(10).pow(exponent));
+  return written(digits, { signed, maxPlaces: 12, prefix, suffix: suffix ?? timesTenTo(exponent) });
+}
+
+const BRIEF_LETTERS = 7;
+
+/** Money without its sign for a narrow cell: in full while that is short, and otherwise compact. */
+export function brief(amount: Figure, currency: string, language: Language): string {
+  const places = currencyPlaces(currency);
+  const full = written(amount, { minPlaces: places, maxPlaces: places });
+  return full.length <= BRIEF_LETTERS ? full : compact(amount, language);
 }

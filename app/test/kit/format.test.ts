@@ -46,10 +46,33 @@ describe('figures', () => {
     [-25_000_000, '-25M', '-2,500만'],
     [1_500_000_000, '1.5B', '15억'],
     [1e13, '10T', '10조'],
-    [4e30, '4e+30', '4e+30'],
+    [2.5e15, '2.5×10¹⁵', '2,500조'],
+    [-4e30, '-4×10³⁰', '-4×10³⁰'],
   ])('compact %d', (value, english, korean) =>
     expect([en.compact(value), ko.compact(value)]).toEqual([english, korean]),
   );
+
+  test('past the last unit, the sign still comes before the currency', () => {
+    expect(en.compact(-1.5e21, { currency: 'KRW' })).toBe('-₩1.5×10²¹');
+    expect(en.compact(1.5e21, { currency: 'USD', signed: true })).toBe('+$1.5×10²¹');
+  });
+
+  test.each([
+    [1_200_000_000, 'KRW', '1.2 billion', '12억 원'],
+    [1_234_500_000, 'KRW', '1.2345 billion', '12억 3,450만 원'],
+    [100_000_001, 'KRW', '100.000001 million', '1억 1원'],
+    [1e13, 'KRW', '10 trillion', '10조 원'],
+    ['1071428.57', 'USD', '1.071428 million', '107만 1,428달러'],
+    [9_999, 'KRW', undefined, undefined],
+    ['12x', 'KRW', undefined, undefined],
+  ])('%s %s is read out with its units', (value, currency, english, korean) =>
+    expect([en.inWords(value, currency), ko.inWords(value, currency)]).toEqual([english, korean]),
+  );
+
+  test('a calendar cell has the whole figure while it is short', () => {
+    expect([172_800, 6_200_000].map((won) => ko.brief(won, 'KRW'))).toEqual(['172,800', '620만']);
+    expect([12.5, 1234.5].map((dollars) => en.brief(dollars, 'USD'))).toEqual(['12.50', '1.23K']);
+  });
 
   test('compact labels keep the digits that tell neighbours apart', () => {
     expect(ko.compact(334_520_000, { step: 20_000, currency: 'KRW' })).toBe('₩3.3452억');

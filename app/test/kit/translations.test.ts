@@ -31,3 +31,7 @@ test('no Korean text is empty, or a sentence left in English', () => {
     text === '' || (/[a-z]+ [a-z]+ [a-z]+/.test(text) && text === english.get(key));
   expect([...korean].filter(untranslated)).toEqual([]);
 });
+
+test('Korean statements all end in the formal style', () => {
+  expect([...korean].filter(([, text]) => /[어해돼예에]요(\.|$)/.test(text))).toEqual([]);
+});

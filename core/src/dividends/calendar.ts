@@ -16,6 +16,8 @@ export interface DatedDividend extends ExpectedDividend {
 export interface DividendMonth {
   /** Oldest first. */
   days: ReadonlyMap<Day, readonly DatedDividend[]>;
+  /** Each dividend once, on the first of its dates in the month. */
+  dividends: DatedDividend[];
   /** Held in the month, with no dividend known in it or in the months on either side. */
   withoutData: DividendPayer[];
 }
@@ -58,12 +60,13 @@ const inCalendarOrder = (a: DatedDividend, b: DatedDividend) =>
 export function dividendMonthOf(ledger: Ledger, events: readonly DividendEvent[], month: Month): DividendMonth {
   const shown = monthRange(month, month);
   const nearby = eventsWithin(events, dividendRangeAround(month));
-  const dated = expectedDividendsOf(ledger, nearby).flatMap((dividend) =>
+  const datesOfEach = expectedDividendsOf(ledger, nearby).map((dividend) =>
     datesWithin(dividend.event, shown).map((when) => ({ ...dividend, ...when })),
   );
   const known = groupBy(nearby, ({ symbol }) => symbol);
   return {
-    days: groupBy(dated.sort(inCalendarOrder), ({ date }) => date),
+    days: groupBy(datesOfEach.flat().sort(inCalendarOrder), ({ date }) => date),
+    dividends: datesOfEach.flatMap((dates) => dates.slice(0, 1)).sort(inCalendarOrder),
     withoutData: dividendPayersIn(ledger, shown).filter(
       ({ symbol, currency }) => !known.get(symbol)?.some((event) => event.currency === currency),
     ),

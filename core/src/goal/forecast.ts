@@ -1,4 +1,5 @@
-import { MONTHS_PER_YEAR, monthsToGoal, projectValues, type GoalPlan } from './recurrence';
+import { roundMoney } from '../money';
+import { MONTHS_PER_YEAR, monthsToGoal, projectValues, type GoalPlan, type Wait } from './recurrence';
 
 export const FORECAST_YEARS = 40;
 
@@ -13,6 +14,7 @@ export interface ForecastRow {
 export interface Forecast {
   /** Years 0 to 40. Year 0 is today. */
   rows: ForecastRow[];
+  wait: Wait;
   /** The year in which the target is reached, which may be past the last row. */
   goalYear?: number;
 }
@@ -25,6 +27,20 @@ export function forecastOf(plan: GoalPlan): Forecast {
     const contributions = year === 0 ? 0 : plan.monthly * MONTHS_PER_YEAR;
     return { year, start, contributions, growth: end - start - contributions, end };
   });
-  const months = monthsToGoal(plan);
-  return { rows, goalYear: months === undefined ? undefined : Math.ceil(months / MONTHS_PER_YEAR) };
+  const wait = monthsToGoal(plan);
+  return { rows, wait, goalYear: wait === undefined ? undefined : Math.ceil(wait / MONTHS_PER_YEAR) };
+}
+
+/** In whole coins. Growth absorbs the rounding, so that the row adds up as it is shown. */
+export function roundedForecastRow({ year, ...exact }: ForecastRow, currency: string): ForecastRow {
+  const start = roundMoney(exact.start, currency);
+  const contributions = roundMoney(exact.contributions, currency);
+  const end = roundMoney(exact.end, currency);
+  return {
+    year,
+    start: start.toNumber(),
+    contributions: contributions.toNumber(),
+    growth: end.minus(start).minus(contributions).toNumber(),
+    end: end.toNumber(),
+  };
 }

@@ -8,10 +8,6 @@ export function goalProgressPct({ current, target }: GoalPlan): number {
   return Math.min(99.9, Math.max(0, Math.floor((current / target) * 1000 + 1e-9) / 10));
 }
 
-export function amountToGo({ current, target }: GoalPlan): number {
-  return Math.max(0, target - current);
-}
-
 export function monthAfter(today: Day, months: number): Month {
   return shiftMonth(monthOf(today), months);
 }
@@ -30,6 +26,7 @@ export function milestonesOf(plan: GoalPlan): Milestone[] {
 }
 
 export type CoastPoint =
+  /** `amount` is the least that does it in that month. */
   | { kind: 'found'; months: number; amount: number }
   /** Without growth there is nothing to coast on. */
   | { kind: 'noGrowth' }
@@ -44,17 +41,23 @@ export function coastPointOf(plan: GoalPlan, today: Day, year: number): CoastPoi
   const values = projectValues(plan, horizon);
   const line = finishLine(plan, horizon);
   const months = values.findIndex((value, month) => value * growth ** (horizon - month) >= line);
-  return months < 0 ? { kind: 'yearTooSoon' } : { kind: 'found', months, amount: values[months]! };
+  return months < 0
+    ? { kind: 'yearTooSoon' }
+    : { kind: 'found', months, amount: plan.target / growth ** (horizon - months) };
 }
 
 const USUAL_COAST_YEARS = 10;
 
-/** The years that one can coast to, and of those the picked one or else ten years after the goal's. */
+/**
+ * The picked year, or else ten years after the goal's, and the years to choose from. Those before the goal's leave no
+ * time to coast, and are not offered.
+ */
 export function coastYearsOf(plan: GoalPlan, today: Day, picked?: number): { years: number[]; year: number } {
-  const years = Array.from({ length: MAX_GOAL_MONTHS / MONTHS_PER_YEAR }, (_, ahead) => yearOf(today) + ahead);
-  const usual = yearOf(monthAfter(today, monthsToGoal(plan) ?? MAX_GOAL_MONTHS)) + USUAL_COAST_YEARS;
-  const year = picked !== undefined && years.includes(picked) ? picked : Math.min(usual, years[years.length - 1]!);
-  return { years, year };
+  const ahead = Array.from({ length: MAX_GOAL_MONTHS / MONTHS_PER_YEAR }, (_, index) => yearOf(today) + index);
+  const goalYear = yearOf(monthAfter(today, monthsToGoal(plan) ?? MAX_GOAL_MONTHS));
+  const usual = Math.min(goalYear + USUAL_COAST_YEARS, ahead[ahead.length - 1]!);
+  const year = picked !== undefined && ahead.includes(picked) ? picked : usual;
+  return { years: ahead.filter((other) => other >= goalYear || other === year), year };
 }
 
 export interface ProjectedPoint {

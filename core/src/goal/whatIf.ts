@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
-import { currencyPlaces, dec, roundDown, type Dec, type Numeric } from '../money';
+import { coinOf, currencyPlaces, dec, roundDown, type Dec, type Numeric } from '../money';
 import { RETURN_PCT_RANGE } from '../records/goal';
+import { roundStep } from '../steps';
 import { MONTHS_PER_YEAR, monthsToGoal, valueAfter, type GoalPlan, type Wait } from './recurrence';
 
 export type DateShift =
@@ -68,10 +69,8 @@ const SLIDER_STEPS = 60;
 /** From nothing to twice the saved amount or more, in round steps. With nothing saved, the target sets the scale. */
 export function monthlyScaleOf(plan: GoalPlan, currency: string, reaching = 0): SliderScale {
   const usual = plan.monthly > 0 ? plan.monthly : plan.target / (REMEDY_YEARS * MONTHS_PER_YEAR);
-  const coin = 10 ** -currencyPlaces(currency);
-  const rough = Math.max(coin, Math.max(usual * 2, reaching) / SLIDER_STEPS);
-  const magnitude = 10 ** Math.floor(Math.log10(rough));
-  const step = magnitude * ([1, 2, 5].find((factor) => magnitude * factor >= rough) ?? 10);
+  const rough = Math.max(coinOf(currency), Math.max(usual * 2, reaching) / SLIDER_STEPS);
+  const step = roundStep(rough);
   return { min: 0, max: Math.min(LIMITS.amount, step * SLIDER_STEPS), step };
 }
 
@@ -81,6 +80,13 @@ export function returnScaleOf(...reaching: number[]): SliderScale {
 }
 
 export const USUAL_WITHDRAWAL_PCT = 4;
+
+/** What the assets pay each month at the usual withdrawal rate. */
+export function spendingFor(assets: Numeric): Dec {
+  return dec(assets)
+    .times(USUAL_WITHDRAWAL_PCT)
+    .div(100 * MONTHS_PER_YEAR);
+}
 
 /** The assets from which a year's spending is the given share. */
 export function targetForSpending(monthlySpending: Numeric, withdrawalPct: Numeric): Dec {

@@ -1,7 +1,15 @@
 import { describe, expect, test } from 'vitest';
 import { chartHorizonOf, chartMonthsOf, coastPointOf, dateShiftOf, forecastOf, goalProgressPct } from '../../src';
 import { milestonesOf, monthlyNeeded, monthlyScaleOf, monthsToGoal, projectionAt, realReturnPct } from '../../src';
-import { coastYearsOf, pathToGoal, remediesOf, targetForSpending, valueAfter } from '../../src';
+import {
+  coastYearsOf,
+  pathToGoal,
+  remediesOf,
+  roundedForecastRow,
+  spendingFor,
+  targetForSpending,
+  valueAfter,
+} from '../../src';
 import { large, simulated, small } from './plans';
 
 describe('the timeline', () => {
@@ -72,7 +80,7 @@ describe('milestones', () => {
     const coast = coastPointOf(large, '2027-01-06', 2045) as any;
     const horizon = 18 * 12 + 11;
     const stoppingAfter = (months) => monthsToGoal({ ...large, current: valueAfter(large, months), monthly: 0 })!;
-    expect(coast.amount).toBe(valueAfter(large, coast.months));
+    expect(valueAfter({ ...large, current: coast.amount, monthly: 0 }, horizon - coast.months)).toBeCloseTo(1.5e9, 2);
     expect(coast.months + stoppingAfter(coast.months)).toBeLessThanOrEqual(horizon);
     expect(coast.months - 1 + stoppingAfter(coast.months - 1)).toBeGreaterThan(horizon);
   });
@@ -80,10 +88,15 @@ describe('milestones', () => {
   test("its year is the picked one while that is still ahead, or else ten after the goal's", () => {
     const years = [undefined, 2045, 2026].map((picked) => coastYearsOf(large, '2027-01-06', picked).year);
     expect(years).toEqual([2050, 2045, 2050]);
+    expect(coastYearsOf(large, '2027-01-06', 2035).years.slice(0, 3)).toEqual([2035, 2040, 2041]);
   });
 
   test('it may be passed already, too late for the year, or without growth to coast on', () => {
-    expect(coastPointOf(large, '2027-01-06', 2060)).toEqual({ kind: 'found', months: 0, amount: 3e8 });
+    expect(coastPointOf(large, '2027-01-06', 2060)).toEqual({
+      kind: 'found',
+      months: 0,
+      amount: expect.closeTo(1.5e9 / 1.07 ** (33 + 11 / 12), 2),
+    });
     expect(coastPointOf(large, '2027-01-06', 2035)).toEqual({ kind: 'yearTooSoon' });
     expect(coastPointOf({ ...large, inflationPct: 7 }, '2027-01-06', 2090)).toEqual({ kind: 'noGrowth' });
   });
@@ -128,6 +141,10 @@ describe('what would change it', () => {
   });
 });
 
+test('₩900,000,000 pays ₩3,000,000 a month at 4%', () => {
+  expect(spendingFor(9e8).toFixed()).toBe('3000000');
+});
+
 describe('the forecast', () => {
   test('year 0 is today, year 1 ends at 230,802.97, and the goal falls in year 6', () => {
     const { rows, goalYear } = forecastOf(small);
@@ -137,6 +154,13 @@ describe('the forecast', () => {
     expect(rows[1].growth).toBeCloseTo(10_802.97, 2);
     expect(rows[1].end).toBeCloseTo(230_802.97, 2);
     expect(goalYear).toBe(6);
+  });
+
+  test('every row adds up in whole won', () => {
+    for (const row of forecastOf(large).rows) {
+      const { start, contributions, growth, end } = roundedForecastRow(row, 'KRW');
+      expect([start + contributions + growth, end]).toEqual([Math.round(row.end), Math.round(row.end)]);
+    }
   });
 
   test('it uses the real return, and tells of a goal past its last year', () => {

@@ -1,22 +1,32 @@
-import { Circle, G, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { memo } from 'react';
+import { Circle, G, Line, Path, Text as SvgText } from 'react-native-svg';
 import { useColors } from '../../hooks/useTheme';
 import { AXIS_FONT } from './Axes';
 import { trianglePath } from './geometry/paths';
-import { labelWidth } from './geometry/xAxis';
 import type { Plot } from './types';
 
 export interface Reference {
   label: string;
   y: number;
-  color?: string;
 }
 
-const TAG_HEIGHT = 16;
+const LABEL_ROOM = 18;
+const LABEL_INSET = 5;
 
-export function ReferenceLine({ plot, label, y: value, color }: Reference & { plot: Plot }) {
-  const colors = useColors();
+interface ReferenceLineProps extends Reference {
+  plot: Plot;
+  /** The end of the line at which its label stands. */
+  labelAt?: 'start' | 'end';
+}
+
+export const ReferenceLine = memo(function ReferenceLine({
+  plot,
+  label,
+  y: value,
+  labelAt = 'start',
+}: ReferenceLineProps) {
+  const { textSecondary, textOnTint } = useColors();
   const y = plot.y(value);
-  const tagTop = y - TAG_HEIGHT - 2 < 0 ? y + 2 : y - TAG_HEIGHT - 2;
   return (
     <G>
       <Line
@@ -24,25 +34,23 @@ export function ReferenceLine({ plot, label, y: value, color }: Reference & { pl
         x2={plot.right}
         y1={y}
         y2={y}
-        stroke={color ?? colors.textSecondary}
+        stroke={textSecondary}
         strokeWidth={1.25}
         strokeDasharray="6 4"
       />
-      <Rect
-        x={plot.left}
-        y={tagTop}
-        width={labelWidth(label) + 4}
-        height={TAG_HEIGHT}
-        rx={4}
-        fill={colors.card}
-        opacity={0.85}
-      />
-      <SvgText {...AXIS_FONT} fontWeight="600" x={plot.left + 4} y={tagTop + 12} fill={colors.textOnTint}>
+      <SvgText
+        {...AXIS_FONT}
+        fontWeight="600"
+        textAnchor={labelAt}
+        x={labelAt === 'start' ? plot.left + LABEL_INSET : plot.right - LABEL_INSET}
+        y={y < LABEL_ROOM ? y + LABEL_ROOM - LABEL_INSET : y - LABEL_INSET}
+        fill={textOnTint}
+      >
         {label}
       </SvgText>
     </G>
   );
-}
+});
 
 export interface Marker<X> {
   x: X;

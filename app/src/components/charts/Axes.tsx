@@ -1,7 +1,9 @@
+import { memo } from 'react';
 import { G, Line, Text as SvgText } from 'react-native-svg';
 import { FONT_FAMILY } from '../../constants/theme';
+import { useFormat } from '../../hooks/useFormat';
 import { useColors } from '../../hooks/useTheme';
-import { LABEL_SIZE, type XLabel } from './geometry/xAxis';
+import { LABEL_SIZE, xLabels, type Axis } from './geometry/xAxis';
 import type { Plot } from './types';
 
 export const AXIS_FONT = { fontFamily: FONT_FAMILY, fontSize: LABEL_SIZE };
@@ -10,10 +12,15 @@ export const VALUE_LABEL_GAP = 6;
 interface AxesProps {
   plot: Plot;
   valueLabels: readonly { value: number; text: string }[];
-  xLabels: readonly XLabel[];
+  axis: Axis;
+  from: number;
+  to: number;
+  width: number;
 }
 
-export function Axes({ plot, valueLabels, xLabels }: AxesProps) {
+/** Drawn again only when the scales change, and not when the data moves within them. */
+export const Axes = memo(function Axes({ plot, valueLabels, axis, from, to, width }: AxesProps) {
+  const format = useFormat();
   const { border, controlBorder, textSecondary } = useColors();
   return (
     <>
@@ -35,11 +42,11 @@ export function Axes({ plot, valueLabels, xLabels }: AxesProps) {
           </G>
         );
       })}
-      {xLabels.map(({ text, centre }) => (
+      {xLabels(axis, [from, to], plot.x, width, format).map(({ text, centre }) => (
         <SvgText key={centre} {...AXIS_FONT} x={centre} y={plot.bottom + 18} textAnchor="middle" fill={textSecondary}>
           {text}
         </SvgText>
       ))}
     </>
   );
-}
+});

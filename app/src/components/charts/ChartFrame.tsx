@@ -1,3 +1,4 @@
+import { coinOf } from '@fire/core';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +9,7 @@ import { Text } from '../common/Text';
 import { Axes, VALUE_LABEL_GAP } from './Axes';
 import { useChartGroup, useSharedGutter } from './ChartGroup';
 import { linearScale, valueAxis, type Extent } from './geometry/scale';
-import { labelWidth, positionOf, xLabels, type Axis, type XOf } from './geometry/xAxis';
+import { labelWidth, positionOf, type Axis, type XOf } from './geometry/xAxis';
 import { Legend } from './Legend';
 import { Readout } from './Readout';
 import { Scrubber } from './Scrubber';
@@ -36,15 +37,7 @@ const INSET = 5;
 const PIXELS_PER_INTERVAL = 36;
 
 export function ChartFrame<A extends Axis>({ content, ...props }: ChartProps<A> & { content: ChartContent }) {
-  const {
-    axis,
-    currency,
-    formatTick = String,
-    height = 200,
-    readout = true,
-    legend = content.legend.length > 1,
-    testID,
-  } = props;
+  const { axis, currency, height = 200, readout = true, legend = content.legend.length > 1, testID } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const colors = useColors();
@@ -58,31 +51,34 @@ export function ChartFrame<A extends Axis>({ content, ...props }: ChartProps<A> 
   const from = (xDomain ? positionOf(axis, xDomain[0]) : (content.stops[0] ?? 0)) - halfSlot;
   const to = (xDomain ? positionOf(axis, xDomain[1]) : (content.stops.at(-1) ?? 0)) + halfSlot;
 
+  const [least, most] = content.values ?? [0, 0];
   const { domain, valueLabels } = useMemo(() => {
     const intervals = Math.max(2, Math.floor((height - MARGIN.top - MARGIN.bottom) / PIXELS_PER_INTERVAL));
-    const { domain, step, ticks } = valueAxis(content.values ?? [0, 0], intervals);
+    const { domain, step, ticks } = valueAxis([least, most], intervals, currency ? coinOf(currency) : 0);
     return { domain, valueLabels: ticks.map((value) => ({ value, text: format.compact(value, { currency, step }) })) };
-  }, [content, height, currency, format]);
+  }, [least, most, height, currency, format]);
   const left = useSharedGutter(
     Math.ceil(Math.max(...valueLabels.map(({ text }) => labelWidth(text)))) + VALUE_LABEL_GAP,
   );
 
-  const { plot, positionAt, picture } = useMemo(() => {
+  const { plot, positionAt } = useMemo(() => {
     const box = { left, right: width - MARGIN.right, top: MARGIN.top, bottom: height - MARGIN.bottom };
     const span: Extent = [box.left + INSET, box.right - INSET];
-    const plot = { ...box, x: linearScale([from, to], span), y: linearScale(domain, [box.bottom, box.top]) };
-    const picture = width > 0 && content.values && (
-      <Svg width={width} height={height}>
-        <Axes
-          plot={plot}
-          valueLabels={valueLabels}
-          xLabels={xLabels(axis, [from, to], plot.x, width, { ...format, tick: formatTick })}
-        />
-        {content.draw(plot)}
-      </Svg>
-    );
-    return { plot, positionAt: linearScale(span, [from, to]), picture };
-  }, [content, axis, from, to, domain, valueLabels, left, width, height, format, formatTick]);
+    return {
+      plot: { ...box, x: linearScale([from, to], span), y: linearScale(domain, [box.bottom, box.top]) },
+      positionAt: linearScale(span, [from, to]),
+    };
+  }, [from, to, domain, left, width, height]);
+  const picture = useMemo(
+    () =>
+      width > 0 && (
+        <Svg width={width} height={height}>
+          <Axes {...{ plot, valueLabels, axis, from, to, width }} />
+          {content.draw(plot)}
+        </Svg>
+      ),
+    [content, plot, valueLabels, axis, from, to, width, height],
+  );
 
   if (!content.values || content.stops.length === 0) {
     return (

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { Path } from 'react-native-svg';
 import { Markers, ReferenceLine, type Marker, type Reference } from './Annotations';
 import { ChartFrame, type ChartContent } from './ChartFrame';
-import { areaPath, runsOf, stackLayers, thinned, type Sample } from './geometry/paths';
+import { areaPath, clearEndOf, runsOf, stackLayers, thinned, type Sample } from './geometry/paths';
 import { extentOf } from './geometry/scale';
 import { positionOf, type Axis, type XOf } from './geometry/xAxis';
 import { Stroke } from './Stroke';
@@ -34,13 +34,11 @@ interface LineData<X> {
   band?: Band<X>;
   references?: readonly Reference[];
   markers?: readonly Marker<X>[];
-  /** Lines break where x jumps by more than this many days, months or units. */
-  maxGap?: number;
   fromZero?: boolean;
 }
 
-function pixelRuns(plot: Plot, samples: readonly Sample[], maxGap?: number) {
-  return runsOf(samples, maxGap).map((run) =>
+function pixelRuns(plot: Plot, samples: readonly Sample[]) {
+  return runsOf(samples).map((run) =>
     thinned(
       run.map(({ x, y, base, dashed }) => ({
         x: plot.x(x),
@@ -53,7 +51,7 @@ function pixelRuns(plot: Plot, samples: readonly Sample[], maxGap?: number) {
 }
 
 function lineContent(axis: Axis, data: LineData<string | number>): ChartContent {
-  const { series, band, references = [], maxGap, fromZero } = data;
+  const { series, band, references = [], fromZero } = data;
   const own = series.map(({ points, dashed }): Sample[] =>
     points.map((point) => ({ x: positionOf(axis, point.x), y: point.y, dashed: dashed || point.dashed })),
   );
@@ -87,7 +85,10 @@ function lineContent(axis: Axis, data: LineData<string | number>): ChartContent 
     outlines: lines.flatMap(({ label, own }) => outlineOf(label, own)),
     legend: [...new Map(legend.map((entry) => [entry.label, entry])).values()],
     draw: (plot) => {
-      const strokes = lines.map((line, index) => ({ ...line, index, runs: pixelRuns(plot, line.drawn, maxGap) }));
+      const strokes = lines.map((line, index) => ({ ...line, index, runs: pixelRuns(plot, line.drawn) }));
+      const leftToRight = strokes
+        .flatMap(({ runs, stacked }) => (stacked ? [] : runs.flat()))
+        .sort((a, b) => a.x - b.x);
       const within = { ...plot, y: (value: number) => Math.min(plot.bottom, Math.max(plot.top, plot.y(value))) };
       return (
         <>
@@ -101,7 +102,12 @@ function lineContent(axis: Axis, data: LineData<string | number>): ChartContent 
             <Stroke key={index} runs={runs} color={color} fadeTo={fill ? plot.bottom : undefined} />
           ))}
           {references.map((reference) => (
-            <ReferenceLine key={reference.label} plot={plot} {...reference} />
+            <ReferenceLine
+              key={reference.label}
+              plot={plot}
+              {...reference}
+              labelAt={clearEndOf(leftToRight, plot.y(reference.y))}
+            />
           ))}
           <Markers plot={plot} markers={markers} />
         </>
@@ -130,10 +136,10 @@ function lineContent(axis: Axis, data: LineData<string | number>): ChartContent 
 const MOST_MARKERS_READ = 4;
 
 export function LineChart<A extends Axis>(props: ChartProps<A> & LineData<XOf<A>>) {
-  const { series, band, references, markers, maxGap, fromZero, ...chart } = props;
+  const { series, band, references, markers, fromZero, ...chart } = props;
   const content = useMemo(
-    () => lineContent(chart.axis, { series, band, references, markers, maxGap, fromZero }),
-    [chart.axis, series, band, references, markers, maxGap, fromZero],
+    () => lineContent(chart.axis, { series, band, references, markers, fromZero }),
+    [chart.axis, series, band, references, markers, fromZero],
   );
   return <ChartFrame {...chart} content={content} />;
 }

@@ -8,14 +8,15 @@ interface StrokeProps {
   color: string;
   /** Draws a fill that fades from the line down to this height. */
   fadeTo?: number;
-  width?: number;
 }
 
+const WIDTH = 2;
+
 /** A line with its gaps, its dashed stretches, and a dot for each point that stands alone. */
-export function Stroke({ runs, color, fadeTo, width = 2 }: StrokeProps) {
+export function Stroke({ runs, color, fadeTo }: StrokeProps) {
   const gradient = `fade${useId().replace(/\W/g, '')}`;
   const { solid, dashed } = strokePaths(runs);
-  const pen = { stroke: color, strokeWidth: width, strokeLinejoin: 'round', fill: 'none' } as const;
+  const pen = { stroke: color, strokeWidth: WIDTH, strokeLinejoin: 'round', fill: 'none' } as const;
   return (
     <>
       {fadeTo !== undefined && (
@@ -33,7 +34,7 @@ export function Stroke({ runs, color, fadeTo, width = 2 }: StrokeProps) {
       {solid !== '' && <Path d={solid} {...pen} strokeLinecap="round" />}
       {runs.map(
         ([lone, next], index) =>
-          lone && !next && <Circle key={index} cx={lone.x} cy={lone.y} r={width + 1} fill={color} />,
+          lone && !next && <Circle key={index} cx={lone.x} cy={lone.y} r={WIDTH + 1} fill={color} />,
       )}
     </>
   );

@@ -19,8 +19,6 @@ export interface ChartProps<A extends Axis> extends CursorProps<XOf<A>> {
   formatValue?: (value: number) => string;
   /** The title of the read-out. */
   formatX?: (x: XOf<A>) => string;
-  /** The labels of a number axis. Keep its identity stable. */
-  formatTick?: (x: number) => string;
   height?: number;
   /** False for a screen that shows the values at the cursor by itself. */
   readout?: boolean;

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { FitText } from './FitText';
 import { Icon } from './Icon';
 import { Sheet } from './Sheet';
@@ -17,8 +18,6 @@ interface FigureRowProps {
   note?: string;
   /** How the figure is worked out. A tap shows it in a sheet. */
   explanation?: ReactNode;
-  /** For a screen that explains the figure in its own way. */
-  onExplain?: () => void;
   /** The colour of the figure's series in a chart. */
   swatch?: string;
   /** A total. */
@@ -26,20 +25,20 @@ interface FigureRowProps {
   testID?: string;
 }
 
-export function FigureRow({ label, value, note, explanation, onExplain, swatch, strong, testID }: FigureRowProps) {
+export function FigureRow({ label, value, note, explanation, swatch, strong, testID }: FigureRowProps) {
   const { t } = useTranslation();
   const [explaining, setExplaining] = useState(false);
-  const explain = explanation ? () => setExplaining(true) : onExplain;
+  const layout = useIsTextLarge() ? wrapping : sideBySide;
   const content = (
     <>
-      <View style={styles.label}>
+      <View style={[styles.label, layout.label]}>
         {swatch && <Swatch color={swatch} />}
         <Text variant={strong ? 'label' : 'small'} color={strong ? 'text' : 'textSecondary'} style={styles.words}>
           {label}
         </Text>
-        {explain && <Icon name="information-circle-outline" size={14} />}
+        {!!explanation && <Icon name="information-circle-outline" size={14} />}
       </View>
-      <View style={styles.value}>
+      <View style={[styles.value, layout.value]}>
         {typeof value === 'string' ? <FitText variant="strong">{value}</FitText> : value}
         {!!note && (
           <Text variant="caption" color="textSecondary" align="right" tabular>
@@ -49,9 +48,9 @@ export function FigureRow({ label, value, note, explanation, onExplain, swatch, 
       </View>
     </>
   );
-  if (!explain) {
+  if (!explanation) {
     return (
-      <View accessible style={styles.row} testID={testID}>
+      <View accessible style={[styles.row, layout.row]} testID={testID}>
         {content}
       </View>
     );
@@ -60,8 +59,8 @@ export function FigureRow({ label, value, note, explanation, onExplain, swatch, 
     <>
       <Touchable
         accessibilityHint={t('common.explainHint')}
-        onPress={() => explain()}
-        style={[styles.row, styles.tappable]}
+        onPress={() => setExplaining(true)}
+        style={[styles.row, layout.row, styles.tappable]}
         testID={testID}
       >
         {content}
@@ -74,10 +73,19 @@ export function FigureRow({ label, value, note, explanation, onExplain, swatch, 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 24 },
+  row: { flexDirection: 'row', alignItems: 'center', columnGap: space.sm, minHeight: 24 },
   // The target reaches into the card's gaps, so that tappable figures are spaced much like plain ones.
   tappable: { marginVertical: -6 },
-  label: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   words: { flexShrink: 1 },
-  value: { alignItems: 'flex-end', maxWidth: '62%' },
+  value: { alignItems: 'flex-end' },
+});
+
+const sideBySide = StyleSheet.create({ row: {}, label: { flex: 1 }, value: { maxWidth: '62%' } });
+
+/** A value too long to stand beside its label moves under it. */
+const wrapping = StyleSheet.create({
+  row: { flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-start' },
+  label: { maxWidth: '100%' },
+  value: { maxWidth: '100%', marginLeft: 'auto' },
 });

@@ -18,19 +18,10 @@ interface MonthGridProps {
   renderDay: (day: Day) => ReactNode;
   /** The same in words, read out after the date. */
   describeDay: (day: Day) => string | undefined;
-  cellHeight?: number;
 }
 
 /** A card with the month's days. It is its own card so that seven 44-point targets fit a 360-wide screen. */
-export function MonthGrid({
-  month,
-  today,
-  selected,
-  onSelect,
-  renderDay,
-  describeDay,
-  cellHeight = 52,
-}: MonthGridProps) {
+export function MonthGrid({ month, today, selected, onSelect, renderDay, describeDay }: MonthGridProps) {
   const styles = useStyles();
   const format = useFormat();
   return (
@@ -52,7 +43,7 @@ export function MonthGrid({
                 aria-label={[format.day(day), describeDay(day)].filter(Boolean).join(', ')}
                 accessibilityState={{ selected: day === selected }}
                 onPress={() => onSelect(day)}
-                style={[styles.cell, { minHeight: cellHeight }, day === selected && styles.selected]}
+                style={[styles.cell, day === selected && styles.selected]}
               >
                 <View style={[styles.number, day === today && styles.today]}>
                   <FitText variant={day === today ? 'label' : 'small'} color={day === today ? 'onBrand' : 'text'}>
@@ -74,13 +65,15 @@ export function MonthGrid({
 const useStyles = themedStyles((colors) => ({
   grid: { padding: space.xs },
   week: { flexDirection: 'row' },
-  weekday: { flex: 1, paddingVertical: space.sm },
+  weekday: { flex: 1, marginVertical: space.sm, marginHorizontal: 2 },
   cell: {
     flex: 1,
     minWidth: 0,
+    minHeight: 52,
     alignItems: 'center',
     justifyContent: 'flex-start',
     paddingVertical: 2,
+    paddingHorizontal: 1,
     borderRadius: radius.control,
     borderWidth: 1,
     borderColor: 'transparent',

@@ -1,9 +1,9 @@
 import { shiftMonth, type Month } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
+import { FitText } from './FitText';
 import { IconButton } from './IconButton';
 import { Inline } from './Layout';
-import { Text } from './Text';
 
 interface PagerProps {
   title: string;
@@ -24,9 +24,9 @@ export function Pager({ title, unit, onStep, atStart, atEnd }: PagerProps) {
         disabled={atStart}
         onPress={() => onStep(-1)}
       />
-      <Text heading aria-live="polite" variant="section" align="center" style={{ flex: 1 }}>
+      <FitText heading tabular={false} aria-live="polite" variant="section" align="center" style={{ flex: 1 }}>
         {title}
-      </Text>
+      </FitText>
       <IconButton
         icon="chevron-forward"
         color="link"

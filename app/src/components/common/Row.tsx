@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space, type ColorName } from '../../constants/theme';
+import { useTextScale } from '../../hooks/useTextScale';
 import { FitText } from './FitText';
 import { Icon, RoundIcon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -33,13 +34,16 @@ export interface RowProps {
   testID?: string;
 }
 
+const LEAST_WORDS_WIDTH = 88;
+
 export function Row(props: RowProps) {
   const { title, subtitle, icon, value, subvalue, trailing, expanded, bare, onPress, testID } = props;
+  const flexBasis = LEAST_WORDS_WIDTH * useTextScale();
   const content = (
     <>
       {icon && <RoundIcon name={icon} color={props.iconColor} tint={props.iconTint} />}
       <View style={styles.body}>
-        <View style={styles.words}>
+        <View style={[styles.words, { flexBasis }]}>
           <Text variant="strong" color={props.titleColor} numberOfLines={3}>
             {title}
           </Text>
@@ -93,7 +97,7 @@ const styles = StyleSheet.create({
   beside: { flex: 1, paddingRight: space.xs },
   // A value too long to stand beside the words moves under them.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, gap: 2 },
   values: { alignItems: 'flex-end', gap: 2, maxWidth: '100%', marginLeft: 'auto' },
   footer: { width: '100%', marginTop: 2 },
   pair: { flexDirection: 'row', alignItems: 'center' },

@@ -1,3 +1,4 @@
+import { withoutNoise } from '@fire/core';
 import { View } from 'react-native';
 import { FigureRow } from './FigureRow';
 import { SliderTrack } from './SliderTrack';
@@ -15,8 +16,7 @@ export interface SliderProps {
 
 export function Slider({ onChange, ...props }: SliderProps) {
   // Phones step in single precision, which turns 7.1 into 7.099999904632568.
-  const snap = (value: number) =>
-    Number((props.min + Math.round((value - props.min) / props.step) * props.step).toPrecision(14));
+  const snap = (value: number) => withoutNoise(props.min + Math.round((value - props.min) / props.step) * props.step);
   return (
     <View>
       <FigureRow label={props.label} value={props.valueText} />

@@ -4,6 +4,8 @@ import type { SliderProps } from './Slider';
 
 /** The browser's own slider, which unlike the library's can be worked by keyboard. */
 export function SliderTrack({ label, valueText, onChange, ...range }: SliderProps) {
+  const { brand, controlBorder } = useColors();
+  const filled = `${((range.value - range.min) / (range.max - range.min)) * 100}%`;
   return (
     <input
       type="range"
@@ -14,7 +16,9 @@ export function SliderTrack({ label, valueText, onChange, ...range }: SliderProp
       style={{
         height: TOUCH_TARGET,
         margin: 0,
-        accentColor: useColors().brand,
+        appearance: 'none',
+        accentColor: brand,
+        background: `linear-gradient(to right, ${brand} ${filled}, ${controlBorder} ${filled}) center / 100% 4px no-repeat`,
         cursor: 'pointer',
         touchAction: 'pan-y',
       }}

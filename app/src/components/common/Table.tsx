@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { space, TOUCH_TARGET } from '../../constants/theme';
+import { useTextScale } from '../../hooks/useTextScale';
 import { themedStyles } from '../../hooks/useTheme';
 import { FitText } from './FitText';
 import { Text } from './Text';
@@ -10,7 +11,7 @@ export interface TableColumn<Item> {
   title: string;
   /** Text, or a node such as `<Amount variant="caption" />`. */
   cell: (item: Item) => ReactNode;
-  /** The least width. Where these add up to more than the screen, the table scrolls sideways. */
+  /** The least width, which grows with the text. Where these add up to more than the screen, the table scrolls sideways. */
   width?: number;
   /** The first column is on the left and the others on the right, unless this says otherwise. */
   align?: 'left' | 'right';
@@ -30,9 +31,15 @@ const COLUMN_WIDTH = 72;
 /** For up to a few hundred rows, inside `<Card flush>`. */
 export function Table<Item>({ label, columns, items, keyOf, highlighted, onPress }: TableProps<Item>) {
   const styles = useStyles();
+  const scale = useTextScale();
   const layouts = columns.map(({ width = COLUMN_WIDTH, align }, index) => {
     const side = align ?? (index === 0 ? 'left' : 'right');
-    return { width, flexGrow: width, alignItems: side === 'left' ? 'flex-start' : 'flex-end', side } as const;
+    return {
+      width: width * scale,
+      flexGrow: width,
+      alignItems: side === 'left' ? 'flex-start' : 'flex-end',
+      side,
+    } as const;
   });
   const cells = (
     role: 'cell' | 'columnheader' | undefined,

@@ -8,7 +8,7 @@ export const goal = {
   timeLeft: '{{duration}} to go',
   timeLeftWithMonths: '{{duration}} to go ({{months}} months)',
   within: 'in {{duration}}',
-  inTodaysMoney: "in today's money",
+  inTodaysMoney: "After inflation, in today's money",
   progress: 'Progress toward the goal',
   ofTarget: '{{current}} of {{target}}',
   monthly: 'Monthly investment',
@@ -76,6 +76,10 @@ export const goal = {
     result: 'Your number',
     use: 'Use as target',
   },
+  arrival: {
+    pays: 'Taking out {{rate}} a year, your assets would pay {{amount}} a month.',
+    next: 'Set a new target',
+  },
   milestones: { title: 'Milestones' },
   coast: {
     title: 'Coast point',
@@ -105,7 +109,7 @@ export const goal = {
     title: 'Plan against practice',
     planned: 'Planned',
     added: 'Really added',
-    over: 'A month, on average over the last {{months}} months',
+    over: 'Monthly average of the last {{months}} months',
     chart: 'Money added',
     atThisPace: 'Date at this pace',
     explanation:
@@ -114,7 +118,7 @@ export const goal = {
       'After {{needed}} full months of records, this shows what you really add each month and the date at that pace. So far you have {{have}}; an account’s first month does not count.',
   },
   certainty: {
-    title: 'How sure is it',
+    title: 'How sure is it?',
     badge: 'Simulation',
     about: 'Markets do not rise evenly. This is your plan in {{paths}} made-up futures, with good years and bad.',
     earlier: 'Earlier',
@@ -135,8 +139,8 @@ export const goal = {
     temporary: 'Changes here are not saved to your goal.',
     reset: "Back to your goal's figures",
     reached: 'You have already reached your goal.',
-    inYear: 'You reach your goal in year {{year}}.',
-    beyond: 'You reach your goal in year {{year}}, after the 40 years shown here.',
+    inYear: 'You reach your goal in year {{year}}, in {{date}}.',
+    beyond: 'You reach your goal in year {{year}}, in {{date}}, after the 40 years shown here.',
     chart: 'Your assets over 40 years',
     year: 'Year',
     yearNumber: 'Year {{year}}',
@@ -144,6 +148,7 @@ export const goal = {
     goalRow: '{{year}} · Goal',
     start: 'Starting value',
     contributions: 'Contributions',
+    growth: 'Growth',
     end: 'End value',
   },
 };

@@ -1,7 +1,7 @@
 export const home = {
   greeting: 'Hello, {{name}}',
   today: 'today',
-  noChangeYet: "Today's change starts tomorrow",
+  noChangeYet: 'Changes appear from tomorrow',
   noTrendYet: 'How did it get here?',
   openGrowth: 'Growth report',
   firstAccount: {

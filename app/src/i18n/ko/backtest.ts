@@ -19,7 +19,7 @@ export const backtest: Translation<typeof english> = {
   range: '{{from}} ~ {{to}}',
   plan: '{{months}}개월 동안 매달 {{amount}}',
   perMonth: '매달 {{amount}}',
-  clipped: '{{asked}}의 가격 기록이 다 있지 않아 {{covered}} 기간으로 계산했습니다.',
+  clipped: '{{asked}}의 가격 기록이 일부 없어 {{covered}} 기간으로 계산했습니다.',
   chart: 'ETF별 평가액 변화',
   invested: '투자 원금',
   finalValue: '최종 평가액',

@@ -8,14 +8,14 @@ export const budget: Translation<typeof english> = {
   balance: '잔액',
   leftOut_other: '다른 통화로 기록한 {{count}}건은 {{currency}} 합계에서 빠졌습니다.',
   entryCount_other: '{{count}}건',
-  emptyMonth: { title: '이 달의 내역이 없습니다', message: '수입과 지출을 기록하고 돈의 흐름을 확인해 보세요.' },
-  emptyDay: '이 날의 내역이 없습니다.',
+  emptyMonth: { title: '이달의 내역이 없습니다', message: '수입과 지출을 기록하고 돈의 흐름을 확인해 보세요.' },
+  emptyDay: '이날의 내역이 없습니다.',
   addFirst: '내역 기록하기',
   stats: {
     byCategory: '카테고리별 지출',
     spent: '총지출',
     trend: '6개월 추이',
-    emptyTitle: '이 달의 지출이 없습니다',
+    emptyTitle: '이달의 지출이 없습니다',
     emptyMessage: '{{currency}} 지출이 카테고리별로 표시됩니다.',
   },
   entry: {

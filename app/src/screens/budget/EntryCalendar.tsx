@@ -37,8 +37,8 @@ export function EntryCalendar({ day, onSelect }: { day: Day; onSelect: (day: Day
         )
       );
     return sums.map(({ kind, sum }) => (
-      <FitText key={kind} variant="caption" color={KIND_COLORS[kind]} align="center" style={{ paddingHorizontal: 2 }}>
-        {SIGNS[kind] + format.compact(sum)}
+      <FitText key={kind} variant="cell" color={KIND_COLORS[kind]} align="center" tabular={false}>
+        {SIGNS[kind] + format.brief(sum, currency)}
       </FitText>
     ));
   };

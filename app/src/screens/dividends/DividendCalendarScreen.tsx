@@ -26,7 +26,7 @@ export function DividendCalendarScreen() {
   const { refresh } = useMarketStatus();
 
   const dividendsOn = (cell: Day) => data.days.get(cell) ?? [];
-  const listed = day ? dividendsOn(day) : [...data.days.values()].flat();
+  const listed = day ? dividendsOn(day) : data.dividends;
   const editorOf = ({ event: { source, symbol, exDate } }: DatedDividend) =>
     source === 'typed' ? () => navigate('DividendEditor', { symbol, date: exDate }) : undefined;
 
@@ -65,7 +65,12 @@ export function DividendCalendarScreen() {
         <>
           <RowGroup testID="listed-dividends">
             {listed.map((dividend) => (
-              <DividendRow key={dividendKey(dividend)} dividend={dividend} onPress={editorOf(dividend)} />
+              <DividendRow
+                key={dividendKey(dividend)}
+                dividend={dividend}
+                withBothDates={!day}
+                onPress={editorOf(dividend)}
+              />
             ))}
           </RowGroup>
           <Text variant="caption" color="textSecondary">

@@ -1,4 +1,4 @@
-import type { DatedDividend } from '@fire/core';
+import { DIVIDEND_DATE_KINDS, type DatedDividend } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Inline, Row, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
@@ -10,10 +10,14 @@ export const dividendKey = ({ event, kind }: DatedDividend) =>
 
 interface DividendRowProps {
   dividend: DatedDividend;
+  /** Otherwise only the date that it is listed under. */
+  withBothDates?: boolean;
   onPress?: () => void;
 }
 
-export function DividendRow({ dividend: { event, shares, perShare, amount, date, kind }, onPress }: DividendRowProps) {
+export function DividendRow({ dividend, withBothDates, onPress }: DividendRowProps) {
+  const { event, shares, perShare, amount } = dividend;
+  const kinds = withBothDates ? DIVIDEND_DATE_KINDS.filter((kind) => event[kind]) : [dividend.kind];
   const { t } = useTranslation();
   const format = useFormat();
   const names = useSymbolNames()(event.symbol);
@@ -31,12 +35,14 @@ export function DividendRow({ dividend: { event, shares, perShare, amount, date,
       chevron={!!onPress}
       onPress={onPress}
     >
-      <Inline>
-        <DateMark kind={kind} />
-        <Text variant="small" color="textSecondary" style={{ flex: 1 }}>
-          {`${t(`dividends.${kind}`)} · ${format.dayShort(date)}`}
-        </Text>
-      </Inline>
+      {kinds.map((kind) => (
+        <Inline key={kind}>
+          <DateMark kind={kind} />
+          <Text variant="small" color="textSecondary" style={{ flex: 1 }}>
+            {`${t(`dividends.${kind}`)} · ${format.dayShort(event[kind])}`}
+          </Text>
+        </Inline>
+      ))}
     </Row>
   );
 }

@@ -1,8 +1,10 @@
 import { SIMULATED_PATHS, USUAL_VOLATILITY_PCT, VOLATILITY_SCALE, type Simulation } from '@fire/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Column, Divider, Row, SectionTitle, Slider, Text } from '../../components/common';
+import { ActivityIndicator } from 'react-native';
+import { Badge, Card, Column, Divider, Inline, Row, SectionTitle, Slider, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
+import { useColors } from '../../hooks/useTheme';
 import { NO_VALUE } from '../../utils/numberFormat';
 import { useGoalWords } from './useGoalWords';
 
@@ -19,11 +21,15 @@ export function CertaintyCard({ simulation, running, onVolatility }: CertaintyCa
   const { t } = useTranslation();
   const format = useFormat();
   const words = useGoalWords();
+  const { brand } = useColors();
   return (
     <>
       <SectionTitle title={t('goal.certainty.title')} />
       <Card testID="goal-certainty">
-        <Badge tone="info" icon="shuffle" label={t('goal.certainty.badge')} />
+        <Inline justify="space-between">
+          <Badge tone="info" icon="shuffle" label={t('goal.certainty.badge')} />
+          {running && <ActivityIndicator color={brand} aria-label={t('common.loading')} />}
+        </Inline>
         <Text variant="small" color="textSecondary">
           {t('goal.certainty.about', { paths: format.number(SIMULATED_PATHS) })}
         </Text>
@@ -54,7 +60,7 @@ export function CertaintyCard({ simulation, running, onVolatility }: CertaintyCa
 function VolatilitySlider({ onChange }: { onChange: (pct: number) => void }) {
   const { t } = useTranslation();
   const words = useGoalWords();
-  const [pct, setPct] = useState<number>(USUAL_VOLATILITY_PCT);
+  const [pct, setPct] = useState(USUAL_VOLATILITY_PCT);
   useEffect(() => {
     const timer = setTimeout(() => onChange(pct), SETTLE_MS);
     return () => clearTimeout(timer);

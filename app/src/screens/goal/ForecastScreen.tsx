@@ -1,4 +1,4 @@
-import { FORECAST_YEARS, forecastOf, forecastTrialSchema, goalAsShown, realReturnPct } from '@fire/core';
+import { FORECAST_YEARS, forecastOf, forecastTrialSchema, goalAsShown } from '@fire/core';
 import type { Forecast, Goal } from '@fire/core';
 import { memo, useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -74,15 +74,7 @@ function Trial({ live }: { live: LiveGoal }) {
         )}
       </Card>
       <ForecastChart forecast={forecast} target={plan.target} currency={currency} />
-      {plan.inflationPct !== 0 && (
-        <Notice
-          tone="neutral"
-          message={t('goal.assumes.inflation', {
-            inflation: words.pct(plan.inflationPct),
-            real: words.pct(realReturnPct(tried)),
-          })}
-        />
-      )}
+      {plan.inflationPct !== 0 && <Notice tone="neutral" message={words.inflation(tried)} />}
       <ForecastTable forecast={forecast} currency={currency} />
     </>
   );
@@ -95,7 +87,7 @@ interface ForecastChartProps {
 }
 
 const ForecastChart = memo(function ForecastChart({
-  forecast: { rows, goalYear },
+  forecast: { rows, wait, goalYear },
   target,
   currency,
 }: ForecastChartProps) {
@@ -106,7 +98,9 @@ const ForecastChart = memo(function ForecastChart({
   return (
     <Card>
       <Text variant="strong" aria-live="polite">
-        {goalYear === undefined ? t('goal.unreachable') : t(`goal.forecast.${verdict}`, { year: goalYear })}
+        {goalYear === undefined
+          ? t('goal.unreachable')
+          : t(`goal.forecast.${verdict}`, { year: goalYear, date: words.headline(wait) })}
       </Text>
       <LineChart
         label={t('goal.forecast.chart')}

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Text } from '../../components/common';
 import { AmountField, AmountInput, Editor, useField, useSchemaForm, type Form } from '../../components/forms';
 import { useEditor } from '../../hooks/useEditor';
+import { useFormat } from '../../hooks/useFormat';
 import { useGoalSetting } from '../../hooks/useGoalStanding';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { ExcludedNotice } from './GoalNotices';
@@ -39,13 +40,7 @@ export function GoalEditorScreen() {
     >
       <Card>
         <Column gap="none">
-          <AmountField
-            control={control}
-            name="targetAmount"
-            label={t('goal.editor.target')}
-            currency={currency}
-            hint={view.keptIn === currency ? undefined : t('goal.editor.converted', { keptIn: view.keptIn, currency })}
-          />
+          <TargetField form={form} view={view} />
           <TargetHelper
             currency={currency}
             onFound={(target) => form.setValue('targetAmount', target, { shouldDirty: true, shouldValidate: true })}
@@ -78,6 +73,21 @@ function fieldsOf(goal: GoalTerms | undefined, view: GoalView): GoalTerms {
     inflationPct: shown?.inflationPct ?? '',
     coastYear: shown?.coastYear,
   };
+}
+
+function TargetField({ form: { control }, view: { currency, keptIn } }: { form: Form<GoalTerms>; view: GoalView }) {
+  const { t } = useTranslation();
+  const inWords = useFormat().inWords(useWatch({ control, name: 'targetAmount' }) ?? '', currency);
+  const hint = keptIn === currency ? inWords : t('goal.editor.converted', { keptIn, currency });
+  return (
+    <AmountField
+      control={control}
+      name="targetAmount"
+      label={t('goal.editor.target')}
+      currency={currency}
+      hint={hint}
+    />
+  );
 }
 
 /** Shows the live value while the form holds nothing, so that an override is stored only once it is typed. */

@@ -1,11 +1,4 @@
-import {
-  chartHorizonOf,
-  chartMonthsOf,
-  monthsToGoal,
-  projectionAt,
-  realReturnPct,
-  USUAL_VOLATILITY_PCT,
-} from '@fire/core';
+import { chartHorizonOf, chartMonthsOf, monthsToGoal, projectionAt, USUAL_VOLATILITY_PCT } from '@fire/core';
 import type { Goal, Simulation } from '@fire/core';
 import { memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +20,7 @@ import { useGoal } from '../../hooks/useRecords';
 import { useSimulation } from '../../hooks/useSimulation';
 import { useAppNavigation } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
+import { Arrival } from './Arrival';
 import { CertaintyCard } from './CertaintyCard';
 import { GoalNotices } from './GoalNotices';
 import { GoalSummary } from './GoalSummary';
@@ -55,7 +49,7 @@ function Timeline({ goal }: { goal: Goal }) {
   const wait = monthsToGoal(live.plan);
   const horizon = chartHorizonOf(wait);
   const months = useMemo(() => chartMonthsOf(horizon), [horizon]);
-  const [volatilityPct, setVolatilityPct] = useState<number>(USUAL_VOLATILITY_PCT);
+  const [volatilityPct, setVolatilityPct] = useState(USUAL_VOLATILITY_PCT);
   const { simulation, running } = useSimulation(live.plan, volatilityPct, months);
   const isAhead = wait !== 0;
 
@@ -64,11 +58,15 @@ function Timeline({ goal }: { goal: Goal }) {
       <GoalNotices live={live} />
       <Headline live={live} months={months} band={isAhead ? simulation?.band : undefined} />
       <MilestonesCard live={live} />
-      {isAhead && <SectionTitle title={t('goal.whatIf.title')} />}
-      {/* Tried amounts mean nothing in another currency. */}
-      {isAhead && <WhatIfCard key={live.currency} live={live} />}
-      {isAhead && <PracticeCard live={live} />}
-      {isAhead && <CertaintyCard simulation={simulation} running={running} onVolatility={setVolatilityPct} />}
+      {isAhead && (
+        <>
+          <SectionTitle title={t('goal.whatIf.title')} />
+          {/* Tried amounts mean nothing in another currency. */}
+          <WhatIfCard key={live.currency} live={live} />
+          <PracticeCard live={live} />
+          <CertaintyCard simulation={simulation} running={running} onVolatility={setVolatilityPct} />
+        </>
+      )}
       <RowGroup>
         <Row icon="stats-chart-outline" title={t('goal.toForecast')} chevron onPress={() => navigate('Forecast')} />
       </RowGroup>
@@ -86,13 +84,15 @@ interface HeadlineProps {
 const Headline = memo(function Headline({ live, months, band }: HeadlineProps) {
   const { t } = useTranslation();
   const { plan, currency } = live;
+  const wait = monthsToGoal(plan);
   return (
     <Card testID="goal-headline">
       <Text heading variant="label" color="textSecondary">
         {t('goal.independence')}
       </Text>
       <GoalSummary plan={plan} currency={currency} variant="display" />
-      {monthsToGoal(plan) === undefined && <Remedies plan={plan} currency={currency} />}
+      {wait === 0 && <Arrival plan={plan} currency={currency} />}
+      {wait === undefined && <Remedies plan={plan} currency={currency} />}
       <Divider />
       <TimelineChart plan={plan} currency={currency} months={months} band={band} />
       <Assumptions live={live} />
@@ -116,8 +116,7 @@ function Assumptions({ live }: { live: LiveGoal }) {
         putIn: format.compact(atGoal.putIn, { currency }),
         growth: format.compact(atGoal.growth, { currency }),
       }),
-    plan.inflationPct !== 0 &&
-      t('goal.assumes.inflation', { inflation: words.pct(plan.inflationPct), real: words.pct(realReturnPct(plan)) }),
+    plan.inflationPct !== 0 && words.inflation(plan),
     plan.current < 0 && t('goal.assumes.debt'),
     !isOverridden && accountsLeftOut > 0 && t('goal.assumes.leftOut', { count: accountsLeftOut }),
     !isOverridden && hasUnpriced && t('goal.assumes.unpriced'),

@@ -1,6 +1,6 @@
 import { goalProgressPct, monthsToGoal, type GoalPlan, type Wait } from '@fire/core';
 import { useTranslation } from 'react-i18next';
-import { Column, FitText, Inline, ProgressBar, Text } from '../../components/common';
+import { Column, Inline, ProgressBar, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useColors } from '../../hooks/useTheme';
 import { useGoalWords } from './useGoalWords';
@@ -23,7 +23,12 @@ export function GoalDate({ wait, isReal, variant }: GoalDateProps) {
       </Text>
       {!!wait && (
         <Text variant="small" color="textSecondary" tabular>
-          {isReal ? `${words.timeLeft(wait)} · ${t('goal.inTodaysMoney')}` : words.timeLeft(wait)}
+          {words.timeLeft(wait)}
+        </Text>
+      )}
+      {!!wait && isReal && (
+        <Text variant="caption" color="textSecondary">
+          {t('goal.inTodaysMoney')}
         </Text>
       )}
     </Column>
@@ -44,23 +49,25 @@ export function GoalSummary({ plan, currency, variant }: GoalSummaryProps) {
   return (
     <>
       <GoalDate wait={wait} isReal={plan.inflationPct !== 0} variant={variant} />
-      <Column gap="xs">
-        <ProgressBar
-          fraction={progress / 100}
-          label={t('goal.progress')}
-          tint={wait === 0 ? colors.success : undefined}
-        />
-        <Inline justify="space-between">
-          <FitText variant="small" color="textSecondary">
-            {t('goal.ofTarget', {
-              current: format.money(plan.current, currency),
-              target: format.money(plan.target, currency),
-            })}
-          </FitText>
+      <Column gap="none">
+        <Inline>
+          <Column grow>
+            <ProgressBar
+              fraction={progress / 100}
+              label={t('goal.progress')}
+              tint={wait === 0 ? colors.success : undefined}
+            />
+          </Column>
           <Text variant="label" tabular>
             {format.percent(progress, { places: 1, trim: true })}
           </Text>
         </Inline>
+        <Text variant="small" color="textSecondary" tabular>
+          {t('goal.ofTarget', {
+            current: format.money(plan.current, currency),
+            target: format.money(plan.target, currency),
+          })}
+        </Text>
       </Column>
     </>
   );

@@ -44,7 +44,7 @@ export const PracticeCard = memo(function PracticeCard({ live }: { live: LiveGoa
               value={format.money(average, currency)}
               explanation={t('goal.practice.explanation')}
             />
-            <PracticeChart months={months} currency={currency} />
+            <PracticeChart months={months} planned={plan.monthly} currency={currency} />
             <Divider />
             <FigureRow
               strong

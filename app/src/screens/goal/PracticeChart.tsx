@@ -4,7 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { BarChart } from '../../components/charts';
 import { useColors } from '../../hooks/useTheme';
 
-export function PracticeChart({ months, currency }: { months: Practice['months']; currency: string }) {
+interface PracticeChartProps {
+  months: Practice['months'];
+  planned: number;
+  currency: string;
+}
+
+export function PracticeChart({ months, planned, currency }: PracticeChartProps) {
   const { t } = useTranslation();
   const colors = useColors();
   const label = t('goal.practice.chart');
@@ -12,8 +18,9 @@ export function PracticeChart({ months, currency }: { months: Practice['months']
     () => ({
       series: [{ label, color: colors.brand, negativeColor: colors.textSecondary }],
       bars: months.map(({ month, added }) => ({ x: month, values: [added] })),
+      reference: { label: t('goal.practice.planned'), y: planned },
     }),
-    [months, label, colors],
+    [months, planned, label, colors, t],
   );
-  return <BarChart {...data} label={label} axis="month" currency={currency} height={120} />;
+  return <BarChart {...data} label={label} axis="month" currency={currency} height={150} />;
 }

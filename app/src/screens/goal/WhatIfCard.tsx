@@ -51,7 +51,7 @@ export const WhatIfCard = memo(function WhatIfCard({ live }: { live: LiveGoal })
     <Card testID="goal-what-if">
       <Column gap="none" aria-live="polite">
         <FitText variant="title">{words.headline(wait)}</FitText>
-        <FitText variant="label" color={SHIFT_COLORS[shift.kind]}>
+        <FitText variant={isChanged ? 'label' : 'small'} tabular={false} color={SHIFT_COLORS[shift.kind]}>
           {isChanged ? words.shift(shift) : t('goal.whatIf.hint')}
         </FitText>
       </Column>

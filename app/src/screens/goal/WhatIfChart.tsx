@@ -2,8 +2,7 @@ import { chartHorizonOf, monthAfter, monthsToGoal, pathToGoal, type Day, type Go
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { LineChart } from '../../components/charts';
-import { Legend } from '../../components/charts/Legend';
+import { Legend, LineChart } from '../../components/charts';
 import { useColors } from '../../hooks/useTheme';
 import { useToday } from '../../hooks/useToday';
 

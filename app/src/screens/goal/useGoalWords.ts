@@ -1,4 +1,4 @@
-import { monthAfter, MONTHS_PER_YEAR, type DateShift, type Wait } from '@fire/core';
+import { monthAfter, MONTHS_PER_YEAR, realReturnPct, type DateShift, type GoalPlan, type Wait } from '@fire/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
@@ -15,6 +15,7 @@ export function useGoalWords() {
   return useMemo(() => {
     const dateAs = (write: typeof format.month, never: string) => (wait: Wait) =>
       wait === undefined ? never : wait === 0 ? t('goal.reached') : write(monthAfter(today, wait));
+    const pct = (value: number) => format.percent(value, { trim: true });
     return {
       headline: dateAs(format.month, t('goal.unreachable')),
       date: dateAs(format.monthShort, t('goal.overACentury')),
@@ -26,7 +27,9 @@ export function useGoalWords() {
         }),
       shift: (shift: DateShift) =>
         t(`goal.shift.${shift.kind}`, { duration: 'months' in shift ? format.duration(shift.months) : '' }),
-      pct: (value: number) => format.percent(value, { trim: true }),
+      pct,
+      inflation: (plan: GoalPlan) =>
+        t('goal.assumes.inflation', { inflation: pct(plan.inflationPct), real: pct(realReturnPct(plan)) }),
       projected: (value: number, currency: string, signed = false) =>
         Math.abs(value) < EXACT_BELOW
           ? format.money(value, currency, { signed })

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Amount, Column, FitText, IconButton, Inline, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { useGrowthText } from './useGrowthText';
 
 interface ChartHeadingProps {
@@ -19,6 +20,7 @@ export function ChartHeading({ report, selected, onSelect }: ChartHeadingProps) 
   const { t } = useTranslation();
   const format = useFormat();
   const text = useGrowthText();
+  const Change = useIsTextLarge() ? Column : Inline;
   const drawn = report.slots.filter(({ point }) => point);
   const shown = selected ?? drawn[drawn.length - 1];
   if (!shown?.point) return null;
@@ -50,14 +52,14 @@ export function ChartHeading({ report, selected, onSelect }: ChartHeadingProps) 
         />
       </Inline>
       <Amount testID="growth-total" variant="headline" value={total} currency={currency} />
-      <Inline gap="xs">
+      <Change gap="xs">
         <Amount signed variant="label" value={change?.rounded.change} currency={currency} />
         {change && (
-          <Text variant="caption" color="textSecondary" style={styles.since}>
+          <Text variant="caption" color="textSecondary">
             {text.since(change)}
           </Text>
         )}
-      </Inline>
+      </Change>
       <FitText
         variant="caption"
         color="textSecondary"
@@ -67,6 +69,5 @@ export function ChartHeading({ report, selected, onSelect }: ChartHeadingProps) 
 }
 
 const styles = StyleSheet.create({
-  since: { maxWidth: '60%' },
   top: { marginTop: -12, marginBottom: -8, marginRight: -12 },
 });

@@ -2,7 +2,7 @@ import { CHANGE_PARTS, type GrowthReport, type GrowthSlot } from '@fire/core';
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Button, Card, Column, Percent, SectionTitle, Table, Text } from '../../components/common';
-import type { TableColumn } from '../../components/common/Table';
+import type { TableColumn } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useGrowthExport } from '../../hooks/useGrowthExport';
 import { useBaseCurrency } from '../../hooks/useRecords';

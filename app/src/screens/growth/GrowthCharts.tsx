@@ -1,8 +1,7 @@
 import { CHANGE_PARTS, type GrowthReport, type GrowthSlot } from '@fire/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BarChart, ChartGroup, LineChart } from '../../components/charts';
-import { Legend } from '../../components/charts/Legend';
+import { BarChart, ChartGroup, Legend, LineChart } from '../../components/charts';
 import { Column, Text } from '../../components/common';
 import { useBaseCurrency } from '../../hooks/useRecords';
 import { useColors } from '../../hooks/useTheme';

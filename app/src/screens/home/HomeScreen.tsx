@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Column, Screen, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useMarketStatus } from '../../hooks/useMarket';
-import { useProfile } from '../../hooks/useRecords';
+import { useProfile, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { ValuationNotices } from '../assets/ValuationNotices';
 import { UpcomingDividends } from '../dividends/UpcomingDividends';
@@ -18,7 +18,7 @@ function Greeting() {
   const today = useToday();
   return (
     <Column gap="xs">
-      <Text heading aria-level={1} variant="title" color="onBrand">
+      <Text heading aria-level={1} variant="title" color="onBrand" numberOfLines={2}>
         {t('home.greeting', { name })}
       </Text>
       <Text variant="small" color="onBrandMuted">
@@ -30,6 +30,7 @@ function Greeting() {
 
 export function HomeScreen() {
   const { refresh } = useMarketStatus();
+  const hasAccounts = useRecords('accounts').size > 0;
   return (
     <Screen band={<Greeting />} onRefresh={refresh}>
       <NetWorthCard />
@@ -37,7 +38,7 @@ export function HomeScreen() {
       <FirstSteps />
       <GoalCard />
       <QuickActions />
-      <UpcomingDividends />
+      {hasAccounts && <UpcomingDividends />}
     </Screen>
   );
 }

@@ -20,7 +20,7 @@ function Trend({ points }: { points: readonly (GrowthPoint | undefined)[] }) {
   const isLine = points.filter(Boolean).length > 1;
   return (
     <Touchable aria-label={t('home.openGrowth')} onPress={() => navigate('Growth')} style={styles.trend}>
-      {isLine && <Sparkline values={points.map((point) => point?.total.toNumber() ?? null)} height={56} />}
+      {isLine && <Sparkline values={points.map((point) => point?.total.toNumber() ?? null)} />}
       <Inline gap="xs" wrap>
         <Text variant="caption" color="textSecondary" style={styles.period}>
           {isLine ? t('growth.lastDays', { days: points.length }) : t('home.noTrendYet')}

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Inline, RoundIcon, Text, Touchable } from '../../components/common';
 import { seriesColor, space } from '../../constants/theme';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { useColors } from '../../hooks/useTheme';
 import { useAppNavigation } from '../../navigation/hooks';
 
@@ -12,13 +13,11 @@ const ACTIONS = [
   { name: 'growth', icon: 'trending-up', opens: 'Growth' },
 ] as const;
 
-const TWO_ROWS_FROM_TEXT_SCALE = 1.4;
-
 export function QuickActions() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const colors = useColors();
-  const width = useWindowDimensions().fontScale < TWO_ROWS_FROM_TEXT_SCALE ? '25%' : '50%';
+  const width = useIsTextLarge() ? '50%' : '25%';
   return (
     <Inline gap="none" align="flex-start" wrap>
       {ACTIONS.map(({ name, icon, opens }, index) => (

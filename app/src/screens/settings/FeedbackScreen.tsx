@@ -14,10 +14,12 @@ export function FeedbackScreen() {
   const toast = useToast();
   const { goBack } = useAppNavigation();
   const { online } = useSyncStatus();
-  const { initial, save } = useEditor('feedback', useParams<'Feedback'>());
+  const editor = useEditor('feedback', useParams<'Feedback'>());
+  const { initial, save } = editor;
   const form = useSchemaForm(schema, { message: initial?.message ?? '', replyTo: initial?.replyTo ?? '' });
   return (
     <Editor
+      record={editor}
       form={form}
       saveLabel={t('settings.feedback.send')}
       onSave={(feedback) => save({ ...feedback, appVersion: APP_VERSION })}

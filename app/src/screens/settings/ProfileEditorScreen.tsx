@@ -12,7 +12,8 @@ import { ProfileFields, profileFormSchema } from './ProfileFields';
 
 export function ProfileEditorScreen() {
   const { t } = useTranslation();
-  const { initial, save } = useEditor('profile', useParams<'ProfileEditor'>());
+  const editor = useEditor('profile', useParams<'ProfileEditor'>());
+  const { initial, save } = editor;
   const today = useToday();
   const [currencyBefore] = useState(useBaseCurrency());
   const rateUnknown = useMarket().rates.rateOn('USD', 'KRW', today) === undefined;
@@ -32,6 +33,7 @@ export function ProfileEditorScreen() {
 
   return (
     <Editor
+      record={editor}
       form={form}
       onSave={({ rate, ...profile }) => {
         const input = { symbol: rateSymbol('USD', 'KRW'), price: rate, currency: 'KRW', date: today };

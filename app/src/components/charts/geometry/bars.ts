@@ -5,13 +5,13 @@ export interface Span {
   to: number;
 }
 
-/** Stacked, positive values pile up from zero and negative ones hang from it. Grouped, each starts at zero. */
-export function barSpans(values: readonly (number | null)[], grouped: boolean): Span[] {
+/** Positive values pile up from zero, and negative ones hang from it. */
+export function barSpans(values: readonly (number | null)[]): Span[] {
   const ends = { above: 0, below: 0 };
   return values.flatMap((value, series) => {
     if (!value || !Number.isFinite(value)) return [];
     const side = value > 0 ? 'above' : 'below';
-    const from = grouped ? 0 : ends[side];
+    const from = ends[side];
     ends[side] = from + value;
     return { series, from, to: from + value };
   });
@@ -20,9 +20,8 @@ export function barSpans(values: readonly (number | null)[], grouped: boolean): 
 const WIDEST = 28;
 const FILLED_SHARE = 0.72;
 
-/** The width of each of `count` bars that stand side by side in a slot. */
-export function barWidth(slot: number, count: number): number {
-  return Math.max(0.75, Math.min(WIDEST, (slot * FILLED_SHARE) / count));
+export function barWidth(slot: number): number {
+  return Math.max(0.75, Math.min(WIDEST, slot * FILLED_SHARE));
 }
 
 const CORNER = 3;

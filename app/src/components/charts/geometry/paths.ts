@@ -11,8 +11,8 @@ export type Vertex = Sample & { y: number };
 
 const isDrawn = (sample: Sample): sample is Vertex => sample.y !== null && Number.isFinite(sample.y);
 
-/** Splits x-sorted samples into unbroken runs, at missing values and wherever x jumps by more than `maxGap`. */
-export function runsOf(samples: readonly Sample[], maxGap = Infinity): Vertex[][] {
+/** Splits x-sorted samples into unbroken runs at missing values. */
+export function runsOf(samples: readonly Sample[]): Vertex[][] {
   const runs: Vertex[][] = [];
   let previous: Vertex | undefined;
   for (const sample of samples) {
@@ -20,7 +20,7 @@ export function runsOf(samples: readonly Sample[], maxGap = Infinity): Vertex[][
       previous = undefined;
       continue;
     }
-    if (previous && sample.x - previous.x <= maxGap) runs.at(-1)!.push(sample);
+    if (previous) runs.at(-1)!.push(sample);
     else runs.push([sample]);
     previous = sample;
   }
@@ -41,6 +41,16 @@ export function thinned(run: readonly Vertex[]): Vertex[] {
   });
   kept.add(low).add(high);
   return run.filter((_, index) => kept.has(index));
+}
+
+/** The pixels above a level that its label takes. */
+const LABEL_BAND = 20;
+
+/** Where a level's label goes: at the start, unless only the end is clear of the line. All in pixels. */
+export function clearEndOf(line: readonly Vertex[], level: number): 'start' | 'end' {
+  const crowds = (part: readonly Vertex[]) => part.some(({ y }) => y <= level + 2 && y >= level - LABEL_BAND);
+  const quarter = Math.ceil(line.length / 4);
+  return crowds(line.slice(0, quarter)) && !crowds(line.slice(-quarter)) ? 'end' : 'start';
 }
 
 const at = (x: number, y: number) => `${x.toFixed(1)} ${y.toFixed(1)}`;

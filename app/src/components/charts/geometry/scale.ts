@@ -1,3 +1,5 @@
+import { roundStep, withoutNoise } from '@fire/core';
+
 export type Extent = readonly [low: number, high: number];
 
 /** The least and greatest of the finite values, or undefined if there are none. */
@@ -19,14 +21,6 @@ export function linearScale([low, high]: Extent, [start, end]: Extent): Scale {
   return (value) => (high === low ? (start + end) / 2 : start + ((value - low) / (high - low)) * (end - start));
 }
 
-const withoutNoise = (value: number) => Number(value.toPrecision(14));
-
-/** The smallest of 1, 2, 5, 10, 20… that is at least `rough`. */
-export function roundStep(rough: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(rough));
-  return withoutNoise(magnitude * ([1, 2, 5].find((factor) => factor * magnitude >= rough) ?? 10));
-}
-
 export interface ValueAxis {
   domain: Extent;
   step: number;
@@ -35,13 +29,13 @@ export interface ValueAxis {
 
 const FLAT_MARGIN = 0.02;
 
-/** Round ticks that enclose the extent in about `intervals` steps. */
-export function valueAxis([least, most]: Extent, intervals: number): ValueAxis {
+/** Round ticks that enclose the extent in about `intervals` steps, none finer than `leastStep`. */
+export function valueAxis([least, most]: Extent, intervals: number, leastStep = 0): ValueAxis {
   const size = Math.max(Math.abs(least), Math.abs(most));
   const flat = most - least <= size * 1e-9;
   const margin = flat ? size * FLAT_MARGIN : 0;
   const [low, high] = size < 1e-12 ? [0, 1] : [least - margin, most + margin];
-  const step = roundStep((high - low) / intervals);
+  const step = roundStep(Math.max(leastStep, (high - low) / intervals));
   const first = Math.floor(withoutNoise(low / step));
   const last = Math.max(first + 1, Math.ceil(withoutNoise(high / step)));
   const ticks = Array.from({ length: last - first + 1 }, (_, index) => withoutNoise((first + index) * step));

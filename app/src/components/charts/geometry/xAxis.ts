@@ -41,7 +41,7 @@ interface Tick {
   text: string;
 }
 
-export type TickFormat = Pick<Format, 'dayTick' | 'monthName'> & { tick: (x: number) => string };
+type TickFormat = Pick<Format, 'dayTick' | 'monthName'>;
 
 const A_MONDAY = 4;
 const DAY_STEPS = [1, 2, 7, 14];
@@ -52,7 +52,7 @@ const NUMBER_STEPS = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000];
 function tickings(axis: Axis, extent: Extent, format: TickFormat): (Tick[] | undefined)[] {
   if (axis === 'number') {
     return NUMBER_STEPS.map((step) =>
-      multiples(step, extent)?.map((position) => ({ position, text: format.tick(position) })),
+      multiples(step, extent)?.map((position) => ({ position, text: String(position) })),
     );
   }
   const spansYears = extent[1] - extent[0] >= (axis === 'day' ? 365 : 12);
