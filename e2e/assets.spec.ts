@@ -1,32 +1,21 @@
 import type { Page } from '@playwright/test';
 import { button, expect, importHousehold, radio, REFERENCE_DIR, signIn, test, utcToday, type ApiUser } from './support';
-import { choose, expectFigures, field, fillFields, pickSymbol, saveAndClose, shown } from './support/assets';
-
-async function openAssets(page: Page, user: ApiUser) {
-  await signIn(page, user);
-  await page.getByRole('tab', { name: 'Assets' }).click();
-}
+import { choose, expectFigureNear, expectFigures, field, fillFields, holdSpy, open } from './support/assets';
+import { pickSymbol, saveAndClose, shown } from './support/assets';
+import { cutOffApi } from './support/device';
 
 const total = (page: Page) => shown(page, 'assets-total');
 const groups = (page: Page) => shown(page, 'asset-group');
 
 /** $1,000 of SPY bought at 1,100 won, now worth $1,100. */
 async function holdDollars(user: ApiUser) {
-  const account = await user.addAccount();
-  await user.addTransaction({
-    accountId: account.id,
-    type: 'buy',
-    symbol: 'SPY',
-    quantity: 10,
-    price: 100,
-    date: '2024-01-05',
-  });
+  const held = await holdSpy(user);
   await user.typePrice('SPY', 110);
-  return account;
+  return held;
 }
 
 test('an account needs a name of its own, and the quick ways fill it', async ({ page, user }) => {
-  await openAssets(page, user);
+  await open(page, user, 'assets');
   await expect(button(page, 'Import from a file')).toBeVisible();
   await button(page, 'Add account').click();
   await button(page, 'Save').click();
@@ -38,11 +27,12 @@ test('an account needs a name of its own, and the quick ways fill it', async ({ 
     await button(page, 'Add').click();
     await page.getByRole('dialog').getByRole('button', { name: way }).click();
   };
-  await quickly(/Opening position/);
+  await button(page, /^Opening position/).click();
   await pickSymbol(page, '005930', '삼성전자');
   await fillFields(page, { Quantity: '10', 'Average cost': '70000' });
   await saveAndClose(page);
   await expect(shown(page, 'asset-005930')).toContainText('No price');
+  await expect(page.getByText('0.00%')).toHaveCount(0);
 
   await quickly(/Set cash balance/);
   await field(page, 'Actual balance').fill('1000000');
@@ -58,12 +48,15 @@ test('an account needs a name of its own, and the quick ways fill it', async ({ 
   await saveAndClose(page);
   await expect(total(page)).toHaveText('₩201,000,000');
   await button(page, /^Housing deposit/).click();
-  await button(page, 'Edit').click();
+  await button(page, 'Update value').click();
   await fillFields(page, { Name: 'Flat', Value: '250000000' });
   await saveAndClose(page);
   await expectFigures(page, { value: '₩250,000,000', yearlyReturn: '—' });
-  await button(page, 'Back').click();
-  await expect(button(page, /^Flat/)).toBeVisible();
+  await button(page, 'Update value').click();
+  await button(page, 'Delete asset').click();
+  await expect(total(page)).toHaveText('₩1,000,000');
+  await button(page, 'Undo').click();
+  await expect(button(page, /^Flat/)).toContainText('₩250,000,000');
 
   await button(page, 'Add account').click();
   await field(page, 'Name').fill(' main ');
@@ -73,11 +66,10 @@ test('an account needs a name of its own, and the quick ways fill it', async ({ 
 });
 
 test('check 6: offline, values stay with the label and the time', async ({ page, user, context }) => {
-  await holdDollars(user);
+  const { trade } = await holdDollars(user);
   await user.typePrice('USD/KRW', 1400);
   await user.importMarket(`date,close\n${utcToday()},500\n`, { symbol: 'QQQ', currency: 'USD' });
-  const [{ id: accountId }] = await user.list('accounts');
-  await user.addTransaction({ accountId, type: 'buy', symbol: 'QQQ', quantity: 1, price: 400 });
+  await trade({ symbol: 'QQQ', quantity: 1, price: 400 });
   await signIn(page, user);
   await expect(page.getByText('₩2,240,000').first()).toBeVisible();
 
@@ -90,7 +82,7 @@ test('check 6: offline, values stay with the label and the time', async ({ page,
 
 test('check 7: dollars are left out until there is a rate, then count at the latest', async ({ page, user }) => {
   await holdDollars(user);
-  await openAssets(page, user);
+  await open(page, user, 'assets');
   await expect(total(page)).toHaveText('₩0');
   await expect(page.getByText('$1,100.00 not included').last()).toBeVisible();
   await button(page, 'Enter the rate').click();
@@ -113,7 +105,7 @@ test('figures stand in both currencies, and a tap shows the working', async ({ p
   await holdDollars(user);
   await user.typePrice('USD/KRW', 1100, '2024-01-05');
   await user.typePrice('USD/KRW', 1400);
-  await openAssets(page, user);
+  await open(page, user, 'assets');
   await button(page, 'Details').click();
   await expectFigures(page, { unrealisedPL: /\+\$100\.00\+₩140,000/, currencyGain: '+₩300,000', returnPct: '+10.00%' });
   await shown(page, 'figure-unrealisedPL').first().click();
@@ -122,10 +114,10 @@ test('figures stand in both currencies, and a tap shows the working', async ({ p
 });
 
 test('prices are typed or pasted in one go, and a wrong one can be corrected or deleted', async ({ page, user }) => {
-  const { id: accountId } = await holdDollars(user);
-  await user.addTransaction({ accountId, type: 'buy', symbol: 'QQQ', quantity: 1, price: 400 });
+  const { trade } = await holdDollars(user);
+  await trade({ symbol: 'QQQ', quantity: 1, price: 400 });
   await user.typePrice('QQQ', 450, '2024-02-01');
-  await openAssets(page, user);
+  await open(page, user, 'assets');
   await button(page, 'Update prices').click();
   await expect(shown(page, 'price-row')).toHaveText([/USD\/KRW/, /QQQ/, /SPY/]);
 
@@ -173,8 +165,11 @@ test.describe('in dollars', () => {
     await trade(first, 'buy', 'QQQ', 1, 10);
     await trade(first, 'sell', 'QQQ', 1, 15);
     await user.typePrice('SPY', 130);
-    await openAssets(page, user);
-    await expect(groups(page)).toHaveText([/Zeta.*\$1,500\.00/, /Alpha.*\$3,900\.00\+8\.33%/]);
+    await open(page, user, 'assets');
+    await expect(groups(page)).toHaveText([
+      /Zeta.*\$1,500\.00/,
+      /Alpha.*\$3,900\.0072\.2% of all\+\$300\.00 \(\+8\.33%\)/,
+    ]);
 
     await radio(page, 'Asset class').click();
     await expect(groups(page)).toHaveText([/ETF.*\$5,200\.00/, /Crypto.*\$200\.00/]);
@@ -191,13 +186,16 @@ test.describe('in dollars', () => {
     const allocation = shown(page, 'allocation');
     await allocation.getByRole('radio', { name: 'Account' }).click();
     await expect(allocation).toContainText(/Alpha\$3,900\.0072\.2%Zeta\$1,500\.0027\.8%/);
+
+    await page.reload();
+    await expect(groups(page)).toHaveText([/BTC-USD/, /SPY/, /QQQ.*Closed/]);
+    await expect(allocation.getByRole('radio', { name: 'Account' })).toBeChecked();
   });
 
   test('accounts are reordered, archived once empty, restored and deleted', async ({ page, user }) => {
     const { first, trade } = await twoAccounts(user);
     await trade(first, 'buy', 'SPY', 10, 100);
-    await signIn(page, user);
-    await page.goto('/app/assets/accounts');
+    await open(page, user, 'assets/accounts');
     await button(page, 'Move Alpha up').click();
     await expect(button(page, 'Move Alpha up')).toBeDisabled();
 
@@ -235,21 +233,53 @@ test.describe('in dollars', () => {
   });
 });
 
+for (const [kind, path, label, refused, mended, property] of [
+  ['accounts', 'account-editor', 'Name', 'Pension', 'Locked pension', 'name'],
+  ['typed-prices', 'price-editor?symbol=SPY', 'Price', '120', '125', 'price'],
+  ['own-instruments', 'symbol-editor?id=ZZYX', 'Name', 'Zzyx', 'Zzyx Group', 'name'],
+]) {
+  test(`a refused edit of ${kind} opens in its editor with the cause, and is mended`, async ({
+    page,
+    context,
+    user,
+  }) => {
+    await holdSpy(user);
+    await user.put('own-instruments', { id: 'ZZYX', symbol: 'ZZYX', name: 'Old', assetClass: 'etf', currency: 'USD' });
+    await open(page, user, 'assets');
+    await expect(shown(page, 'asset-SPY')).toBeVisible();
+    const reconnect = await cutOffApi(context);
+    await page.goto(`/app/${path}`);
+    await field(page, label).fill(refused);
+    await saveAndClose(page);
+
+    const json = { code: 'unheardOf', message: 'The server will not take this.' };
+    await page.route('**/edits', (route) =>
+      route.request().postData()!.includes(`"${refused}"`) ? route.fulfill({ status: 422, json }) : route.fallback(),
+    );
+    await reconnect();
+    await page.goto('/app/assets');
+    await button(page, '1 edit needs attention').click();
+    await button(page, 'Fix').click();
+    await expect(page.getByText('This edit was not accepted')).toBeVisible();
+    await expect(field(page, label)).toHaveValue(refused);
+    await field(page, label).fill(mended);
+    await saveAndClose(page);
+    await expect(page.getByText('Nothing needs attention')).toBeVisible();
+    await expect.poll(async () => (await user.list(kind)).map((row) => row[property])).toContain(mended);
+  });
+}
+
 test('each holding of the reference household shows the expected figures', async ({ page, user }) => {
   test.skip(!REFERENCE_DIR, 'needs the reference files');
   const { portfolio } = await importHousehold(user);
-  await openAssets(page, user);
+  await open(page, user, 'assets');
   await expect(total(page)).toHaveText('₩334,547,779');
   for (const { symbol, currency, ...expected } of portfolio.holdings) {
     await page.goto(`/app/assets/holding-detail?symbol=${symbol}`);
     const figures = ['quantity', 'avgCost', 'value', 'unrealisedPL', 'realisedPL', 'dividends'];
     for (const name of currency === 'KRW' ? figures : [...figures, 'currencyGain']) {
       const unit = name === 'quantity' ? 0 : currency === 'KRW' || name === 'currencyGain' ? 1 : 0.01;
-      const error = async () => {
-        const [written = ''] = /-?[$₩]?\d[\d,.]*/.exec(await shown(page, `figure-${name}`).first().innerText()) ?? [];
-        return Math.abs(Number(written.replace(/[$₩,]/g, '')) - Number(expected[name]));
-      };
-      await expect.poll(error, `${symbol} ${name}`).toBeLessThanOrEqual(unit);
+      await expectFigureNear(page, name, expected[name], unit);
     }
   }
 });

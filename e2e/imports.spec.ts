@@ -12,6 +12,7 @@ import {
   signUp,
   test,
 } from './support';
+import { expectFigureNear } from './support/assets';
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const csv = (name: string, ...lines: string[]) => ({
@@ -56,31 +57,26 @@ test('six years of a household go from an empty app to every expected figure, by
   );
   for (const [symbol, { file }] of files) {
     const card = page.getByTestId(`market-file-${basename(file)}`);
-    if (symbol !== 'USD/KRW') {
-      await expect(card.getByRole('textbox', { name: 'Symbol' })).toHaveValue(symbol);
-      await card.getByRole('button', { name: 'Import', exact: true }).click();
-    }
-    await expect(card).toContainText(new RegExp(`${symbol}: [\\d,]+ prices`));
+    if (symbol === 'USD/KRW') await expect(card).toContainText(/USD\/KRW: [\d,]+ rates/);
+    else await expect(card.getByRole('textbox', { name: 'Symbol' })).toHaveValue(symbol);
   }
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Import 6 files').click();
+  await expect(shown(page, /: [\d,]+ prices in/)).toHaveCount(6);
   await button(page, 'Done').click();
   await button(page, 'See my assets').click();
 
-  const expectFigure = async (figure: string, expected: string, tolerance: number) => {
-    const row = page.getByTestId(`figure-${figure}`).filter({ visible: true }).first();
-    const error = async () =>
-      Math.abs(Number(/-?[$₩]?\d[\d,.]*/.exec(await row.innerText())?.[0].replace(/[$₩,]/g, '')) - Number(expected));
-    await expect.poll(error, `${figure} of ${expected}`).toBeLessThanOrEqual(tolerance);
-  };
   for (const holding of portfolio.holdings) {
     const row = page.getByTestId(`asset-${holding.symbol}`);
     const account = page.getByRole('button', { name: holding.account });
     if ((await account.getAttribute('aria-expanded')) === 'false') await account.click();
     await row.click();
-    await expectFigure('quantity', holding.quantity, 0);
+    await expectFigureNear(page, 'quantity', holding.quantity, 0);
     for (const figure of ['avgCost', 'value', 'unrealisedPL', 'realisedPL', 'dividends']) {
-      await expectFigure(figure, holding[figure], holding.currency === 'KRW' ? 0.5 : 0.005);
+      await expectFigureNear(page, figure, holding[figure], holding.currency === 'KRW' ? 0.5 : 0.005);
     }
-    if (holding.currency !== 'KRW') await expectFigure('currencyGain', holding.currencyGain, 0.5);
+    if (holding.currency !== 'KRW') await expectFigureNear(page, 'currencyGain', holding.currencyGain, 0.5);
     await button(page, 'Back').click();
   }
   await page.getByRole('tab', { name: 'Home' }).click();
@@ -105,7 +101,7 @@ test('pasted cells are asked about, previewed, saved without the skipped row, an
   await select(page, /^Which column holds the quantity/, '개수: 10');
   await page.getByRole('radio', { name: 'Month, day, year' }).click();
   await page.getByRole('textbox', { name: 'Account name' }).fill('ISA');
-  await button(page, 'Use').click();
+  await page.getByRole('textbox', { name: 'Account name' }).blur();
   await select(page, /^What kind of transaction is "샀음"/, 'Buy');
 
   await expect(shown(page, '2 × ₩71,000')).toBeVisible();

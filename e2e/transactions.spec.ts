@@ -1,20 +1,18 @@
 import type { Page } from '@playwright/test';
-import { button, expect, radio, signIn, test, utcToday, type ApiUser } from './support';
-import { choose, expectFigures, field, fillFields, pickSymbol, saveAndClose, shown } from './support/assets';
+import { button, expect, radio, test, utcToday } from './support';
+import {
+  choose,
+  expectFigures,
+  field,
+  fillFields,
+  holdSpy,
+  open,
+  pickSymbol,
+  saveAndClose,
+  shown,
+} from './support/assets';
 
 test.use({ baseCurrency: 'USD' });
-
-async function holdSpy(user: ApiUser, quantity = 10, price = 100) {
-  const { id: accountId } = await user.addAccount();
-  const trade = (more) => user.addTransaction({ accountId, type: 'buy', symbol: 'SPY', quantity, price, ...more });
-  await trade({ date: '2024-01-05' });
-  return { accountId, trade };
-}
-
-async function open(page: Page, user: ApiUser, path: string) {
-  await signIn(page, user);
-  await page.goto(`/app/${path}`);
-}
 
 const alert = (page: Page, text: string) => page.getByRole('alert').filter({ hasText: text });
 const summary = (page: Page) => shown(page, 'transaction-summary');
@@ -66,7 +64,7 @@ test('bad input is refused beside its field and nothing is saved', async ({ page
   await field(page, 'Date').pressSequentially('02302025');
   await button(page, 'Save').click();
   await expect(field(page, 'Date')).toHaveAttribute('aria-invalid', 'true');
-  await expect(alert(page, 'Enter a real date')).toBeVisible();
+  await expect(alert(page, 'Enter a real date, with its day, month and year.')).toBeVisible();
   expect(await user.list('transactions')).toEqual([]);
 
   await field(page, 'Date').fill('2025-02-28');
@@ -117,6 +115,50 @@ test('a symbol that search does not know can be added, in its own currency', asy
   await fillFields(page, { Quantity: '2', Price: '50' });
   await saveAndClose(page);
   await expect.poll(() => user.list('transactions')).toMatchObject([{ symbol: 'ZZYX', currency: 'EUR' }]);
+
+  await page.goto('/app/assets/holding-detail?symbol=ZZYX');
+  await button(page, 'Edit symbol').click();
+  await field(page, 'Name').fill('Zzyx Group');
+  await saveAndClose(page);
+  await expect(page.getByText('Zzyx Group · Overseas stock')).toBeVisible();
+
+  await button(page, /^Delete Buy ZZYX/).click();
+  await expect.poll(() => user.list('transactions')).toEqual([]);
+  await page.goto('/app/transaction-editor');
+  await button(page, /^Symbol:/).click();
+  await field(page, 'Search by symbol or name').fill('zzyx');
+  await button(page, 'Remove ZZYX from my symbols').click();
+  await expect.poll(() => user.list('own-instruments')).toEqual([]);
+});
+
+test('a price far from the market’s is pointed out, and a double tap saves once', async ({ page, user }) => {
+  await holdSpy(user);
+  await user.typePrice('SPY', 110);
+  await open(page, user, 'transaction-editor?symbol=SPY');
+  await fillFields(page, { Quantity: '1', Price: '1100' });
+  await expect(page.getByText(/The price is \+900% from the market’s/)).toBeVisible();
+  await button(page, /^\$110\.00 on/).click();
+  await expect(page.getByText(/from the market’s/)).toBeHidden();
+  await button(page, 'Save').dblclick();
+  await expect(button(page, 'Save')).toBeHidden();
+  await expect.poll(async () => (await user.call('GET', '/portfolio')).holdings).toMatchObject([{ quantity: '11' }]);
+});
+
+test('the dividend editor’s search offers no coin', async ({ page, user }) => {
+  const { trade } = await holdSpy(user);
+  await trade({ symbol: 'BTC-USD' });
+  await open(page, user, 'dividend-editor');
+  await button(page, /^Symbol:/).click();
+  await expect(shown(page, 'symbol-SPY')).toContainText('Held');
+  await expect(shown(page, 'symbol-BTC-USD')).toBeHidden();
+});
+
+test('a long amount stays beside its title', async ({ page, user }) => {
+  const { id: accountId } = await user.addAccount({ currency: 'KRW' });
+  await user.addTransaction({ accountId, type: 'buy', symbol: '005930', quantity: 20_000, price: 70_000 });
+  await open(page, user, 'assets/transactions');
+  const topOf = async (text: string) => (await shown(page, 'transaction').getByText(text).boundingBox())!.y;
+  expect(Math.abs((await topOf('₩1,400,000,000')) - (await topOf('Samsung Electronics')))).toBeLessThan(4);
 });
 
 test('editing keeps the place in the day, and a trade can become a deposit', async ({ page, user }) => {
@@ -145,6 +187,8 @@ test('a missing split is hinted at, and recording it scales the holding', async 
   await open(page, user, 'assets/holding-detail?symbol=SPY');
   await expect(page.getByText('Is a split missing?')).toBeVisible();
   await button(page, 'Record a split').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('alert')).toHaveText([/two different numbers/, /required/]);
   await fillFields(page, { 'Shares after': '10', Date: '2024-06-10' });
   await expect(summary(page)).toContainText('100 at $50.00');
   await saveAndClose(page);
@@ -194,6 +238,10 @@ test('the list filters by account, type, date and text', async ({ page, user }) 
   await expect(rows).toHaveText([/Sell/, /Buy/]);
   await button(page, /^Date:/).click();
   await field(page, 'From').fill('2025-01-01');
+  await field(page, 'To').pressSequentially('0301');
+  await expect(rows).toHaveText([/Sell/]);
+  await field(page, 'To').fill('2024-03-01');
+  await expect(alert(page, 'before the first day')).toBeVisible();
   await button(page, 'Done').click();
   await expect(rows).toHaveText([/Sell/]);
   await choose(page, 'Type', 'Dividend');

@@ -1,5 +1,21 @@
 import { expect, type Page } from '@playwright/test';
+import { signIn } from './auth';
 import { button } from './controls';
+import type { ApiUser } from './user';
+
+/** Signs in and goes straight to a screen. */
+export async function open(page: Page, user: ApiUser, path: string) {
+  await signIn(page, user);
+  await page.goto(`/app/${path}`);
+}
+
+/** An account that bought SPY on 5 January 2024, and a way to add more trades like it. */
+export async function holdSpy(user: ApiUser, quantity = 10, price = 100) {
+  const { id: accountId } = await user.addAccount();
+  const trade = (more) => user.addTransaction({ accountId, type: 'buy', symbol: 'SPY', quantity, price, ...more });
+  await trade({ date: '2024-01-05' });
+  return { accountId, trade };
+}
 
 export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true }).filter({ visible: true });
 
@@ -30,4 +46,13 @@ export async function saveAndClose(page: Page) {
 export async function expectFigures(page: Page, figures: Record<string, string | RegExp>) {
   for (const [name, text] of Object.entries(figures))
     await expect(shown(page, `figure-${name}`).first()).toContainText(text);
+}
+
+/** A figure of the screen, read as a number, is within `tolerance` of the expected one. */
+export async function expectFigureNear(page: Page, name: string, expected: string, tolerance: number) {
+  const error = async () => {
+    const [written] = /-?[$₩]?\d[\d,.]*/.exec(await shown(page, `figure-${name}`).first().innerText()) ?? [];
+    return Math.abs(Number(written?.replace(/[$₩,]/g, '')) - Number(expected));
+  };
+  await expect.poll(error, `${name} of ${expected}`).toBeLessThanOrEqual(tolerance);
 }

@@ -12,13 +12,20 @@ export interface MarketUpload {
   id: string;
   file: PickedFile;
   answers: Answers;
-  /** What to offer for a question, from the file's name or the screen that led here. */
-  hints: Answers;
+  /** What stands in each question's field: at first from the file's name, or from the screen that led here. */
+  drafts: Answers;
   /** While it waits or is under way: the part that has been sent. */
   sent?: number;
   report?: MarketReport;
   stored?: boolean;
   problem?: Problem;
+}
+
+/** The answer that a waiting file would be sent with, if its field is filled in. */
+function draftedAnswer({ sent, stored, report, drafts }: MarketUpload): Answers | undefined {
+  const question = sent === undefined && !stored ? report?.questions[0] : undefined;
+  const text = question?.open && drafts[question.option]?.trim();
+  return text ? { [question.option]: text } : undefined;
 }
 
 /** Any number of market files, each stored as soon as nothing about it is left to ask. */
@@ -51,12 +58,19 @@ export function useMarketImport(expected: Answers) {
 
   function uploadOf(file: PickedFile): MarketUpload {
     const named = hintsInFileName(file.name, (symbol) => held.includes(symbol) || !!wellKnownInstrument(symbol));
-    const hints = { ...expected, date: named.date, symbol: named.symbol ?? expected.symbol };
-    return { id: newId(), file, answers: {}, hints, sent: 0 };
+    const drafts = { ...expected, date: named.date, symbol: named.symbol ?? expected.symbol };
+    return { id: newId(), file, answers: {}, drafts, sent: 0 };
   }
+
+  const answer = (upload: MarketUpload, changed?: Answers) => send(upload, { ...upload.answers, ...changed });
+  const ready = uploads.filter(draftedAnswer);
 
   return {
     uploads,
+    readyCount: ready.length,
+    isUnfinished: uploads.some(
+      ({ sent, stored, report }) => sent !== undefined || (!stored && !!report?.questions.length),
+    ),
     held,
     problem,
     async pick() {
@@ -66,7 +80,12 @@ export function useMarketImport(expected: Answers) {
       setUploads((all) => [...added, ...all]);
       for (const upload of added) await send(upload, {});
     },
-    answer: (upload: MarketUpload, changed: Answers) => send(upload, { ...upload.answers, ...changed }),
+    answer,
+    async answerAll() {
+      for (const { id } of ready) update(id, { sent: 0 });
+      for (const upload of ready) await answer(upload, draftedAnswer(upload));
+    },
+    redraft: ({ id, drafts }: MarketUpload, changed: Answers) => update(id, { drafts: { ...drafts, ...changed } }),
     startOver: (upload: MarketUpload) => send(upload, {}),
     dismiss: ({ id }: MarketUpload) => setUploads((all) => all.filter((upload) => upload.id !== id)),
   };

@@ -48,10 +48,11 @@ export function money(amount: Figure, currency: string, options?: SignOption): s
   return written(amount, { ...options, minPlaces: places, maxPlaces: places, prefix: currencyPrefix(currency) });
 }
 
-/** A price or an average cost: two places more than money, and up to eight for a fraction of a unit. */
+/** A price or an average cost: as money from 1,000 up, two places more below that, and up to eight under 1. */
 export function price(amount: Figure, currency: string, options?: { maxPlaces: number }): string {
   const minPlaces = currencyPlaces(currency);
-  const maxPlaces = options?.maxPlaces ?? (isKnown(amount) && dec(amount).abs().lt(1) ? 8 : minPlaces + 2);
+  const isUnder = (size: number) => isKnown(amount) && dec(amount).abs().lt(size);
+  const maxPlaces = options?.maxPlaces ?? (isUnder(1) ? 8 : isUnder(1000) ? minPlaces + 2 : minPlaces);
   return written(amount, { minPlaces, maxPlaces, prefix: currencyPrefix(currency) });
 }
 

@@ -1,8 +1,9 @@
 import { compareText } from '../collections';
+import type { AssetClass } from '../market/symbols';
 import { fieldProblem, type Problem } from '../problems';
-import { nameKey, type Account } from '../records/account';
+import { nameKey, type Account, type AccountType } from '../records/account';
 import type { RecordSet } from '../records/recordSet';
-import { isCashMove, isTrade, type Trade, type Transaction } from '../records/transaction';
+import { isSplit, isTrade, type Transaction } from '../records/transaction';
 
 /** In the user's own order. */
 export function accountsInOrder(accounts: ReadonlyMap<string, Account>): Account[] {
@@ -47,29 +48,44 @@ function lastEntered(records: RecordSet, counts: (transaction: Transaction) => b
   return last;
 }
 
-interface Hints extends Partial<Pick<Trade, 'accountId' | 'symbol' | 'assetClass' | 'currency'>> {
-  movesCashOnly?: boolean;
+interface Hints {
+  accountId?: string;
+  symbol?: string;
+  assetClass?: AssetClass;
+  currency?: string;
+}
+
+/** The kind of account in which such things are kept. */
+function usualHomeOf(assetClass: AssetClass): AccountType {
+  const homes: Partial<Record<AssetClass, AccountType>> = { cash: 'bank', crypto: 'crypto_exchange', private: 'other' };
+  return homes[assetClass] ?? 'brokerage';
 }
 
 /**
- * Where a new transaction belongs: the account asked for, else the one last used for the symbol, for its like (a coin
- * or not, in its currency, or a cash move), or at all.
+ * Where a new transaction belongs: the account asked for, else the one last used for the symbol or for its like, else
+ * one of the kind that keeps such things, else the one last used at all.
  */
 export function likelyAccount(records: RecordSet, hints: Hints = {}): Account | undefined {
-  const { accountId, symbol, assetClass, currency, movesCashOnly } = hints;
+  const { accountId, symbol, assetClass, currency } = hints;
   const usable = (id = '') => (records.accounts.get(id)?.archived === false ? records.accounts.get(id) : undefined);
   const lastUsed = (counts: (row: Transaction) => boolean) =>
     usable(lastEntered(records, (row) => counts(row) && !!usable(row.accountId))?.accountId);
+  const home = assetClass && usualHomeOf(assetClass);
   const isAlike = (row: Transaction) =>
-    movesCashOnly
-      ? isCashMove(row)
-      : isTrade(row) && row.currency === currency && (row.assetClass === 'crypto') === (assetClass === 'crypto');
+    !isSplit(row) && usualHomeOf(row.assetClass) === home && (!currency || row.currency === currency);
+  const active = activeAccounts(records.accounts);
+  const ofType = (wanted?: AccountType) => {
+    const accounts = active.filter(({ type }) => type === wanted);
+    return accounts.find((account) => account.currency === currency) ?? accounts[0];
+  };
   return (
     usable(accountId) ??
     lastUsed((row) => !!symbol && row.symbol === symbol) ??
     lastUsed(isAlike) ??
+    ofType(home) ??
+    (assetClass === 'private' ? ofType('bank') : undefined) ??
     lastUsed(() => true) ??
-    activeAccounts(records.accounts)[0]
+    active[0]
   );
 }
 

@@ -2,7 +2,7 @@ import { compareText, groupBy } from '../collections';
 import { averageCostOf, NOTHING_HELD } from '../ledger/position';
 import type { Quote } from '../market/prices';
 import type { AssetClass } from '../market/symbols';
-import { sumOf, type Dec } from '../money';
+import { percentOf, sumOf, type Dec } from '../money';
 import { nameKey, type Account } from '../records/account';
 import type { Assets } from '../valuation/portfolio';
 import { baseFiguresOf, currenciesOf, isHolding, ownFiguresOf } from './statement';
@@ -44,6 +44,20 @@ export interface Part {
   /** Currencies that `base` leaves out for want of a rate. */
   missingRates: string[];
   isClosed: boolean;
+  /** Something is held and none of it has a price, so its P/L is unknown rather than nothing. */
+  isUnpriced: boolean;
+}
+
+/** For a part read by itself: its own currency, where it has just one. */
+export const leadingFigures = ({ own, base }: Part): Figures => own ?? base;
+
+/** For a list, which must add up: the base currency, except for what has no rate. */
+export const listedFigures = ({ base, own, missingRates }: Part): Figures =>
+  own && missingRates.length > 0 ? own : base;
+
+/** A part's share of the net worth, in percent. It has none while it is empty, overdrawn or partly left out. */
+export function weightPctOf({ base, missingRates }: Part, whole: Part): number | undefined {
+  return base.value.gt(0) && missingRates.length === 0 ? percentOf(base.value, whole.base.value) : undefined;
 }
 
 export interface AssetGroup extends Part {
@@ -78,6 +92,7 @@ export function partOf(statement: Statement, scope: Scope, assets = assetsOfScop
   const base = baseFiguresOf(statement, assets);
   const ownIn = (currency: string) => (currency === base.currency ? base : ownFiguresOf(statement, assets, currency));
   const hasNoRate = ({ rate }: Asset) => !rate;
+  const open = assets.holdings.filter(({ isOpen }) => isOpen);
   return {
     key: keyOf(scope),
     scope,
@@ -86,7 +101,8 @@ export function partOf(statement: Statement, scope: Scope, assets = assetsOfScop
     own: currencies.length === 1 ? ownIn(currencies[0]!) : undefined,
     shares: scope.symbol ? sharesOf(assets) : undefined,
     missingRates: currenciesOf({ holdings: assets.holdings.filter(hasNoRate), cash: assets.cash.filter(hasNoRate) }),
-    isClosed: assets.cash.length === 0 && assets.holdings.every(({ isOpen }) => !isOpen),
+    isClosed: assets.cash.length === 0 && open.length === 0,
+    isUnpriced: open.length > 0 && open.every(({ quote }) => !quote),
   };
 }
 

@@ -5,7 +5,7 @@ import { averageCostOf, netAmountOf, NOTHING_HELD, positionOn, replayPosition } 
 import type { PositionState } from '../ledger/position';
 import { parseRatio } from '../ledger/splits';
 import { groupBy } from '../collections';
-import { isDecimalText, sumOf, ZERO, type Dec } from '../money';
+import { isDecimalText, sumOf, ZERO, type Dec, type Money } from '../money';
 import type { RecordSet } from '../records/recordSet';
 import { inLedgerOrder, isSplit, isTrade } from '../records/transaction';
 import type { CashMove, Split, Trade, Transaction } from '../records/transaction';
@@ -48,7 +48,6 @@ export interface Stake {
 }
 
 export interface TradePreview {
-  /** Paid or received, after the fee. */
   total: Dec;
   /** Today's position without the transaction, and with it. There is none where a sell would lack shares. */
   position?: { before: Stake; after: Stake };
@@ -65,10 +64,12 @@ export function canPreview(draft: Transaction): boolean {
   return [draft.quantity, draft.price, draft.fee].every(isDecimalText) && Number(draft.quantity) > 0;
 }
 
+/** Paid or received, after the fee. */
+export const totalOf = (trade: Trade): Dec => (trade.type === 'buy' ? netAmountOf(trade).neg() : netAmountOf(trade));
+
 export function previewTrade({ trades, splits }: SymbolHistory, draft: Trade): TradePreview {
   const others = trades.get(draft.accountId) ?? [];
-  const net = netAmountOf(draft);
-  const total = draft.type === 'buy' ? net.neg() : net;
+  const total = totalOf(draft);
   const withDraft = replayPosition([...others, draft], splits);
   if (withDraft.oversells.length > 0) return { total };
   const index = withDraft.steps.findIndex(({ transaction }) => transaction === draft);
@@ -96,6 +97,14 @@ export function cashBalanceOf(ledger: Ledger, accountId: string, currency: strin
   return held ? balanceOn(held, day) : ZERO;
 }
 
+/** What the account has now, in each currency in which it has any. */
+export function cashHeldIn(ledger: Ledger, accountId: string): Money[] {
+  return ledger.cash
+    .filter((cash) => cash.accountId === accountId)
+    .map((cash) => ({ currency: cash.currency, amount: balanceOn(cash) }))
+    .filter(({ amount }) => !amount.isZero());
+}
+
 const movesCash = (row: Transaction): row is Trade | CashMove => !isSplit(row) && (!isTrade(row) || !!row.settlesCash);
 
 /** The account's cash once `draft` has taken the place of `edited`. */
@@ -105,4 +114,28 @@ export function cashAfter(ledger: Ledger, draft: Trade | CashMove, edited?: Tran
       ? netAmountOf(row)
       : ZERO;
   return cashBalanceOf(ledger, draft.accountId, draft.currency).minus(effectOf(edited)).plus(effectOf(draft));
+}
+
+export interface TransactionPreview {
+  total?: Dec;
+  realisedPL?: Dec;
+  /** What would be held afterwards, where the transaction changes that. */
+  stake?: Stake | 'tooFewShares';
+  cash?: Dec;
+}
+
+/** What saving `draft` in the place of `edited` would do, as far as it has been typed. */
+export function previewTransaction(
+  ledger: Ledger,
+  history: SymbolHistory,
+  draft: Transaction,
+  edited?: Transaction,
+): TransactionPreview | undefined {
+  if (!canPreview(draft)) return undefined;
+  if (isSplit(draft)) return draft.symbol ? { stake: previewSplit(history, draft).after } : undefined;
+  const cash = !isTrade(draft) || draft.settlesCash ? cashAfter(ledger, draft, edited) : undefined;
+  if (!isTrade(draft)) return { cash };
+  const { total, realisedPL, position } = previewTrade(history, draft);
+  const changesStake = !!draft.symbol && draft.type !== 'dividend';
+  return { total, realisedPL, cash, stake: changesStake ? (position?.after ?? 'tooFewShares') : undefined };
 }

@@ -1,7 +1,8 @@
 import { ValidationError } from 'yup';
 import { compareText, groupBy } from '../collections';
-import type { Day } from '../dates';
-import { isStale, type PriceSource } from '../market/prices';
+import { isDay, type Day } from '../dates';
+import type { SplitHistory } from '../ledger/splits';
+import { isStale, priceOn, type PriceBook, type PriceSource } from '../market/prices';
 import type { RateBook } from '../market/rates';
 import { ratePairOf, rateSymbol, type SecurityClass } from '../market/symbols';
 import { dec, isDecimalText, type Dec } from '../money';
@@ -62,12 +63,26 @@ export function priceNeedsOf(portfolio: Portfolio, rates: RateBook, asked?: stri
 }
 
 /** A change this large, in percent, is more often a slip of the thumb or a split than a market move. */
-export const SURPRISING_MOVE_PCT = 30;
+const SURPRISING_MOVE_PCT = 30;
 
-/** How far a typed price is from the latest one, as a percentage. */
-export function moveFromLatestPct({ latest }: PriceNeed, typed: string): number | undefined {
-  if (!latest?.price.gt(0) || !isDecimalText(typed)) return undefined;
-  return dec(typed).minus(latest.price).div(latest.price).toNumber() * 100;
+/** How far a typed price is from a known one. */
+export function moveFrom(known: Dec | undefined, typed: string): { pct: number; isSurprising: boolean } | undefined {
+  if (!known?.gt(0) || !isDecimalText(typed)) return undefined;
+  const pct = dec(typed).minus(known).div(known).toNumber() * 100;
+  return { pct, isSurprising: Math.abs(pct) >= SURPRISING_MOVE_PCT };
+}
+
+const SUGGESTED_PLACES = 8;
+
+/** A market price from the week up to a trade's day, in that day's shares. */
+export function priceAround(
+  prices: PriceBook,
+  { symbol, currency, date }: { symbol: string; currency: string; date: Day },
+  splits?: SplitHistory,
+): { price: Dec; date: Day } | undefined {
+  const quote = isDay(date) ? prices.quoteOn(symbol, currency, date) : undefined;
+  if (!quote || isStale(quote.date, date)) return undefined;
+  return { price: priceOn(date, quote, splits).toDecimalPlaces(SUGGESTED_PLACES), date: quote.date };
 }
 
 /** The held symbols that have no price, and the symbols and rates whose price is old. A private asset ages slowly. */

@@ -45,6 +45,14 @@ export function transactionInputOf(form: TransactionForm): Partial<TransactionFo
   return Object.fromEntries(FIELDS[form.type].map((field) => [field, form[field]]));
 }
 
+/** A stored transaction as the form holds it. A fee of nothing is a blank field. */
+export function formFieldsOf(transaction: Transaction): Partial<TransactionForm> {
+  const fields = Object.entries(transactionInputOf(transaction as unknown as TransactionForm));
+  return Object.fromEntries(
+    fields.filter(([field, value]) => value !== undefined && !(field === 'fee' && value === '0')),
+  );
+}
+
 /** What the form would save, before any check: see `canPreview`. */
 export function draftOf(form: TransactionForm, stamp: Pick<Transaction, 'id' | 'createdAt'>): Transaction {
   const cash = isCashType(form.type) && { assetClass: 'cash', price: '1' };

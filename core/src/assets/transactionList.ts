@@ -21,6 +21,14 @@ export function newestFirst(transactions: ReadonlyMap<string, Transaction>): rea
   return sortedLists.get(transactions)!;
 }
 
+export type FilterDates = Pick<TransactionFilter, 'from' | 'to'>;
+
+/** Leaves out a date that is still being typed: one that is no day yet, or a last day before the first. */
+export function settledDates(dates: FilterDates): FilterDates {
+  const [from, to] = [dates.from, dates.to].map((day) => (day && isDay(day) ? day : undefined));
+  return { from, to: from && to && to < from ? undefined : to };
+}
+
 /** Keeps the order. A split has no account, so it is listed under each account that has traded its symbol. */
 export function filterTransactions(
   transactions: readonly Transaction[],
@@ -28,8 +36,7 @@ export function filterTransactions(
   nameOf: (symbol: string) => string = () => '',
 ): Transaction[] {
   const accountSymbols = new Set(accountId ? transactions.map((row) => row.accountId === accountId && row.symbol) : []);
-  // A date that is still being typed narrows nothing.
-  const [first, last] = [from, to].map((day) => (day && isDay(day) ? day : undefined));
+  const { from: first, to: last } = settledDates({ from, to });
   const wanted = nameKey(text);
   const mentions = (words?: string) => words !== undefined && nameKey(words).includes(wanted);
   const symbols = wanted ? [...new Set(transactions.map((row) => row.symbol))] : [];

@@ -140,7 +140,24 @@ describe('accounts', () => {
     const idFor = (hints) => likelyAccount(recordSetOf({ accounts, transactions }), hints).id;
     expect(idFor({ symbol: 'QQQ', assetClass: 'etf', currency: 'USD' })).toBe('a');
     expect(idFor({ symbol: 'ETH-USD', assetClass: 'crypto', currency: 'USD' })).toBe('b');
-    expect(idFor({ movesCashOnly: true })).toBe('a');
+    expect(idFor({ assetClass: 'cash' })).toBe('a');
+  });
+
+  test('the first of its kind goes to an account of the kind that keeps it', () => {
+    const kinds = [
+      account('dollars'),
+      account('won', { currency: 'KRW' }),
+      account('coins', { type: 'crypto_exchange' }),
+      account('bank', { type: 'bank' }),
+    ];
+    const records = recordSetOf({ accounts: kinds, transactions: [buy('2026-01-05', 1, 1, { accountId: 'dollars' })] });
+    const idFor = (assetClass, currency?) => likelyAccount(records, { assetClass, currency }).id;
+    expect([idFor('domestic_stock', 'KRW'), idFor('crypto', 'USD'), idFor('cash'), idFor('private')]).toEqual([
+      'won',
+      'coins',
+      'bank',
+      'bank',
+    ]);
   });
 
   test('the cash switch starts off, and is remembered per account', () => {
@@ -181,6 +198,7 @@ describe('the transaction list', () => {
     [{ type: 'buy' }, ['buy']],
     [{ from: '2026-02-05', to: '2026-03-04' }, ['deposit']],
     [{ to: '0000-00-00' }, ['dividend', 'split', 'deposit', 'buy']],
+    [{ from: '2026-02-05', to: '2026-01-31' }, ['dividend', 'split', 'deposit']],
     [{ text: 'bonus' }, ['buy']],
     [{ text: 'anvil', to: '2026-01-05' }, ['buy']],
   ])('filtered by %j', (filter, types) => {

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { moveFromLatestPct, priceGapsOf, priceNeedsOf, readPastedPrices, usualRateSymbol } from '../../src';
+import { moveFrom, priceAround, priceGapsOf, priceNeedsOf, readPastedPrices, usualRateSymbol } from '../../src';
 import { buy, deposit, marketOf, portfolioOf, quote, sell, split } from '../support';
 
 describe('the list of prices to update', () => {
@@ -24,7 +24,17 @@ describe('the list of prices to update', () => {
 
   test('compares a typed price with the last one in today’s shares', () => {
     const old = priceNeedsOf(portfolio, rates).find(({ symbol }) => symbol === 'OLD');
-    expect([moveFromLatestPct(old, '55'), moveFromLatestPct(old, '')]).toEqual([10, undefined]);
+    expect(['55', '35', ''].map((typed) => moveFrom(old.latest.price, typed))).toEqual([
+      { pct: 10, isSurprising: false },
+      { pct: -30, isSurprising: true },
+      undefined,
+    ]);
+  });
+
+  test('offers a trade only a price from the week up to its day', () => {
+    const { prices } = marketOf([quote('ACME', '2026-03-02', 90)]);
+    const on = (date) => priceAround(prices, { symbol: 'ACME', currency: 'USD', date })?.price.toNumber();
+    expect(['2026-03-01', '2026-03-09', '2026-03-10', ''].map(on)).toEqual([undefined, 90, undefined, undefined]);
   });
 
   test('tells the unpriced from those over seven days old', () => {

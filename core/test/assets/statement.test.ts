@@ -1,12 +1,26 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { allocationOf, apportion, arrangeGroups, baseFiguresOf, dec, gainsByYear, groupAssets } from '../../src';
-import { GROUPINGS, ownFiguresOf, partOf, performanceOf, roundMoney, statementOf, sumOf } from '../../src';
+import { GROUPINGS, ownFiguresOf, partOf, performanceOf, roundMoney, statementOf, sumOf, weightPctOf } from '../../src';
 import { account, buy, deposit, dividend, marketOf, portfolioOf, quote, sell, withdraw } from '../support';
 
 const shown = (figures) => Object.fromEntries(Object.entries(figures).map(([name, value]) => [name, String(value)]));
 const statement = (...args: Parameters<typeof portfolioOf>) => statementOf(portfolioOf(...args));
 const WON = quote('USD/KRW', '2026-12-30', 1400);
+
+test('a part has a weight only while all of it is counted, and P/L only once some of it has a price', () => {
+  const held = statement(
+    [
+      buy('2026-01-05', 1, 100, { accountId: 'priced' }),
+      buy('2026-01-05', 1, 50, { accountId: 'unpriced', symbol: 'NONE' }),
+      deposit('2026-01-05', 10, { accountId: 'euros', currency: 'EUR' }),
+    ],
+    [quote('ACME', '2026-12-30', 150)],
+  );
+  const parts = ['priced', 'unpriced', 'euros'].map((accountId) => partOf(held, { accountId }));
+  expect(parts.map((part) => weightPctOf(part, partOf(held, {})))).toEqual([75, 25, undefined]);
+  expect(parts.map(({ isUnpriced }) => isUnpriced)).toEqual([false, true, false]);
+});
 
 describe('apportion', () => {
   test('makes thirds add up', () => {

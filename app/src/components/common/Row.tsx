@@ -30,21 +30,24 @@ export interface RowProps {
   expanded?: boolean;
   /** No side padding, for a row inside a padded card. */
   bare?: boolean;
+  /** For a long list of amounts: a smaller icon and title, so that the amount stays beside the title. */
+  dense?: boolean;
   onPress?: () => void;
   testID?: string;
 }
 
-const LEAST_WORDS_WIDTH = 88;
+const LEAST_WORDS_WIDTH = { usual: 88, dense: 56 };
 
 export function Row(props: RowProps) {
-  const { title, subtitle, icon, value, subvalue, trailing, expanded, bare, onPress, testID } = props;
-  const flexBasis = LEAST_WORDS_WIDTH * useTextScale();
+  const { title, subtitle, icon, value, subvalue, trailing, expanded, bare, dense, onPress, testID } = props;
+  const flexBasis = LEAST_WORDS_WIDTH[dense ? 'dense' : 'usual'] * useTextScale();
+  const variant = dense ? 'label' : 'strong';
   const content = (
     <>
-      {icon && <RoundIcon name={icon} color={props.iconColor} tint={props.iconTint} />}
-      <View style={styles.body}>
+      {icon && <RoundIcon size={dense ? 32 : undefined} name={icon} color={props.iconColor} tint={props.iconTint} />}
+      <View style={[styles.body, dense && styles.denseBody]}>
         <View style={[styles.words, { flexBasis }]}>
-          <Text variant="strong" color={props.titleColor} numberOfLines={3}>
+          <Text variant={variant} color={props.titleColor} numberOfLines={3}>
             {title}
           </Text>
           {!!subtitle && (
@@ -56,7 +59,7 @@ export function Row(props: RowProps) {
         </View>
         {(value != null || subvalue != null) && (
           <View style={styles.values}>
-            {typeof value === 'string' ? <FitText variant="strong">{value}</FitText> : value}
+            {typeof value === 'string' ? <FitText variant={variant}>{value}</FitText> : value}
             {typeof subvalue === 'string' ? (
               <FitText variant="small" color="textSecondary">
                 {subvalue}
@@ -98,6 +101,7 @@ const styles = StyleSheet.create({
   // A value too long to stand beside the words moves under them.
   body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   words: { flexGrow: 1, flexShrink: 1, gap: 2 },
+  denseBody: { alignItems: 'flex-start' },
   values: { alignItems: 'flex-end', gap: 2, maxWidth: '100%', marginLeft: 'auto' },
   footer: { width: '100%', marginTop: 2 },
   pair: { flexDirection: 'row', alignItems: 'center' },

@@ -30,8 +30,8 @@ interface EditorProps<Output> {
   onDone?: () => void;
   /** Saves and stays, as "Save and add another" does. Reset the form in it. */
   secondAction?: { label: string; onSave: Save<Output> };
-  /** A red button under the fields. */
-  remove?: { label: string; onPress: () => FormResult };
+  /** A red button under the fields. It has its own `onDone` where the screen before showed what it deletes. */
+  remove?: { label: string; onPress: () => FormResult; onDone?: () => void };
   /** Stays in sight above Save, such as a running total. */
   summary?: ReactNode;
 }
@@ -48,14 +48,14 @@ export function Editor<Output>(props: EditorProps<Output>) {
   const [removing, setRemoving] = useState(false);
   if (record?.missing) return <RecordGone />;
 
-  const leaveIf = (done: boolean) => {
+  const leaveIf = (done: boolean, leave = props.onDone ?? goBack) => {
     if (!done) return;
     allowLeaving();
-    (props.onDone ?? goBack)();
+    leave();
   };
   const runRemove = async (action: () => FormResult) => {
     setRemoving(true);
-    leaveIf(await runAction(form, action));
+    leaveIf(await runAction(form, action), remove?.onDone);
     setRemoving(false);
   };
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { FONT_FAMILY, radius, space, typography } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { Icon, type IconName } from '../common/Icon';
@@ -60,6 +60,20 @@ export function FieldFrame({
   );
 }
 
+const STACKED_FROM_TEXT_SCALE = 1.3;
+
+/** Two fields on a line, the second a little wider, or one under the other where the text is enlarged. */
+export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
+  const styles = useFieldStyles();
+  const isStacked = useWindowDimensions().fontScale >= STACKED_FROM_TEXT_SCALE || !first || !second;
+  return (
+    <View style={isStacked ? styles.stacked : styles.pair}>
+      {first && <View style={!isStacked && styles.narrower}>{first}</View>}
+      {second && <View style={!isStacked && styles.wider}>{second}</View>}
+    </View>
+  );
+}
+
 interface PickerButtonProps extends FrameProps {
   /** What is chosen, in words. */
   text: string | undefined;
@@ -108,6 +122,10 @@ export const FIELD_HEIGHT = 48;
 export const useFieldStyles = themedStyles((colors) => ({
   frame: { gap: 6 },
   grow: { flex: 1, alignSelf: 'flex-start' },
+  pair: { flexDirection: 'row', gap: space.sm },
+  stacked: { gap: 12 },
+  narrower: { flex: 4 },
+  wider: { flex: 5 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { Chips, type Option } from '../common/Chips';
+import { Chip, type ChoiceProps, type Option } from '../common/Chips';
 import { Icon } from '../common/Icon';
 import { Segmented } from '../common/Segmented';
 import { Sheet } from '../common/Sheet';
@@ -87,12 +87,30 @@ export interface SegmentedInputProps<Value> extends InputProps<Value> {
 
 const MOST_SEGMENTS = 4;
 
-/** All options in sight: segments while they fit, and wrapping chips beyond that. */
+function ChipGrid<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {options.map((option) => (
+        <View key={String(option.value)} style={styles.cell}>
+          <Chip
+            role="radio"
+            aria-checked={option.value === value}
+            selected={option.value === value}
+            label={option.label}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** All options in sight: segments while they fit, and beyond that chips, three to a line. */
 export function SegmentedInput<Value>({ options, value, onChange, ...frame }: SegmentedInputProps<Value>) {
   const choice = { label: frame.label, options, value, onChange };
   return (
     <FieldFrame {...frame}>
-      {options.length > MOST_SEGMENTS ? <Chips wrap {...choice} /> : <Segmented {...choice} />}
+      {options.length > MOST_SEGMENTS ? <ChipGrid {...choice} /> : <Segmented {...choice} />}
     </FieldFrame>
   );
 }
@@ -100,4 +118,6 @@ export function SegmentedInput<Value>({ options, value, onChange, ...frame }: Se
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 52, paddingVertical: space.sm },
   words: { flex: 1 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+  cell: { minWidth: '33.3%', paddingHorizontal: space.xs },
 });

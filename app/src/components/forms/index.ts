@@ -1,7 +1,8 @@
 export { AmountInput } from './AmountInput';
+export { CurrencyField } from './CurrencyField';
 export { DateInput } from './DateInput';
 export { Editor } from './Editor';
-export { FieldFrame, PickerButton } from './FieldFrame';
+export { FieldFrame, FieldPair, PickerButton } from './FieldFrame';
 export {
   AmountField,
   DateField,

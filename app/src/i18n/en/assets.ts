@@ -1,6 +1,7 @@
 export const assets = {
   netWorth: 'Net worth',
   gainOn: 'Unrealised P/L on a cost of {{cost}}',
+  weight: '{{percent}} of all',
   heldIn: 'Held in {{currency}}',
   everything: 'All assets',
   breakdown: 'Breakdown',
@@ -43,7 +44,8 @@ export const assets = {
   },
   add: {
     title: 'Add',
-    quick: 'Quick ways in',
+    first: 'Now add what you own',
+    quick: 'Add assets',
     transaction: 'Transaction',
     transactionHint: 'A buy, sell, deposit, withdrawal, dividend or split',
     opening: 'Opening position',
@@ -126,7 +128,7 @@ export const assets = {
       'The cost of what you hold, divided by the quantity. Each buy adds its price and its fee. A sell leaves the average as it is.',
     value:
       'Each holding’s quantity times its newest price, plus any cash. A holding with no price counts at its average cost.',
-    cash: 'Deposits less withdrawals, after fees. A trade or a dividend moves cash only if its cash switch was on.',
+    cash: 'Deposits less withdrawals, after fees. A trade or a dividend moves cash only if it was saved as paid from, or added to, the account’s cash.',
     cost: 'What you paid for the shares that you still hold, buying fees included.',
     unrealisedPL:
       'What you would gain or lose by selling at today’s prices: the value of your holdings less their cost.',

@@ -2,7 +2,7 @@ export const prices = {
   type: 'Type a price',
   typeRate: 'Type a rate',
   rateOf: '1 {{base}} in {{quote}}',
-  importHistory: 'Import',
+  importHistory: 'Import prices',
   stale: 'Over 7 days old',
   replaces: 'It replaces any price that you typed for the same day.',
   newerKnown: 'A newer price is known, and stays in use.',
@@ -54,5 +54,6 @@ export const prices = {
     addTyped: 'Add “{{symbol}}”',
     addHint: 'Not listed? Add it as your own.',
     edit: 'Edit symbol',
+    forget: 'Remove {{symbol}} from my symbols',
   },
 };

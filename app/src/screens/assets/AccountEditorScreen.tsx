@@ -2,13 +2,12 @@ import { ACCOUNT_TYPES, accountNameRefusal, accountSchema, isAccountEmpty, nextS
 import { transactionsOfAccount, type Account } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Card, useHeaderTitle } from '../../components/common';
-import { Editor, SelectField, SwitchField, TextField, useSchemaForm } from '../../components/forms';
+import { CurrencyField, Editor, SelectField, SwitchField, TextField, useSchemaForm } from '../../components/forms';
 import { useConfirm } from '../../contexts/ConfirmContext';
 import { useEditor } from '../../hooks/useEditor';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useBaseCurrency, useRecordSet } from '../../hooks/useRecords';
 import { useParams } from '../../navigation/hooks';
-import { CurrencyField } from './CurrencyField';
 
 export function AccountEditorScreen() {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { ALLOCATION_BASES, allocationOf, type AllocationBasis } from '@fire/core';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PieChart } from '../../components/charts';
 import { Card, Segmented, Text } from '../../components/common';
@@ -7,22 +7,26 @@ import { useFormat } from '../../hooks/useFormat';
 import { useStatement } from '../../hooks/useStatement';
 import { useScopeNames } from './useScopeNames';
 
-export function AllocationCard() {
+interface AllocationCardProps {
+  basis: AllocationBasis;
+  onBasis: (basis: AllocationBasis) => void;
+}
+
+export function AllocationCard({ basis, onBasis }: AllocationCardProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const statement = useStatement();
   const { titleOf } = useScopeNames();
-  const [basis, setBasis] = useState<AllocationBasis>('class');
   const { baseCurrency } = statement.portfolio;
   const { slices, overdrawn } = useMemo(() => allocationOf(statement, basis), [statement, basis]);
-  if (slices.length === 0 && basis === 'class') return null;
+  if (slices.length === 0 && overdrawn.isZero()) return null;
   return (
     <Card title={t('assets.allocation.title')} testID="allocation">
       <Segmented
         label={t('assets.allocation.by')}
         options={ALLOCATION_BASES.map((value) => ({ value, label: t(`assets.allocation.${value}`) }))}
         value={basis}
-        onChange={setBasis}
+        onChange={onBasis}
       />
       <PieChart
         label={t('assets.allocation.title')}

@@ -1,4 +1,4 @@
-import { classOf, type AssetGroup } from '@fire/core';
+import { classOf, listedFigures, nameKey, type Account, type AssetGroup } from '@fire/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -6,10 +6,10 @@ import {
   Amount,
   Badge,
   Button,
+  CardSlice,
   Column,
   Icon,
   Inline,
-  Percent,
   RoundIcon,
   Text,
   Touchable,
@@ -19,35 +19,36 @@ import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useAppNavigation } from '../../navigation/hooks';
-import { headlineOf } from './AssetRow';
-import { CardSlice } from './CardSlice';
 import { ACCOUNT_ICONS, CLASS_ICONS } from './icons';
 import { PartBadges } from './PartBadges';
 import { useScopeNames } from './useScopeNames';
 
 interface GroupHeadProps {
   group: AssetGroup;
+  /** Its share of the net worth. */
+  weightPct?: number;
   open: boolean;
   onOpen: (key: string, open: boolean) => void;
 }
 
-export const GroupHead = memo(function GroupHead({ group, open, onOpen }: GroupHeadProps) {
+function useSubtitle({ shares, assets, rows }: AssetGroup, account?: Account) {
   const { t } = useTranslation();
-  const { titleOf } = useScopeNames();
   const namesOf = useSymbolNames();
-  const { scope, shares, assets, rows } = group;
-  const account = useRecords('accounts').get(scope.accountId ?? '');
-  const { value, currency, returnPct } = headlineOf(group);
-  const title = titleOf(scope);
-  const held = rows.filter(({ isClosed }) => !isClosed).length;
+  if (account) return t(`common.accountType.${account.type}`);
+  if (shares) return namesOf(shares.symbol).subtitle;
   const cashAccounts = new Set(assets.cash.map(({ accountId }) => accountId)).size;
-  const subtitle = account
-    ? t(`common.accountType.${account.type}`)
-    : shares
-      ? namesOf(shares.symbol).subtitle
-      : cashAccounts > 0
-        ? t('assets.accountCount', { count: cashAccounts })
-        : t('assets.holdingCount', { count: held });
+  if (cashAccounts > 0) return t('assets.accountCount', { count: cashAccounts });
+  return t('assets.holdingCount', { count: rows.filter(({ isClosed }) => !isClosed).length });
+}
+
+export const GroupHead = memo(function GroupHead({ group, weightPct, open, onOpen }: GroupHeadProps) {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { scope, assets } = group;
+  const account = useRecords('accounts').get(scope.accountId ?? '');
+  const { value, currency, unrealisedPL, returnPct } = listedFigures(group);
+  const title = useScopeNames().titleOf(scope);
+  const subtitle = useSubtitle(group, account);
   return (
     <CardSlice first last={!open}>
       <Touchable aria-expanded={open} onPress={() => onOpen(group.key, !open)} style={styles.head} testID="asset-group">
@@ -55,19 +56,28 @@ export const GroupHead = memo(function GroupHead({ group, open, onOpen }: GroupH
           name={account ? ACCOUNT_ICONS[account.type] : CLASS_ICONS[classOf(assets.holdings[0] ?? assets.cash[0]!)]}
         />
         <Column grow gap="xs">
-          <Inline>
-            <Text variant="label" numberOfLines={2} style={styles.name}>
+          <Inline align="flex-start">
+            <Text variant="label" numberOfLines={3} style={styles.name}>
               {title}
-              {!!subtitle && subtitle !== title && (
+              {!!subtitle && !nameKey(title).includes(nameKey(subtitle)) && (
                 <Text variant="caption" color="textSecondary">{`  ${subtitle}`}</Text>
               )}
             </Text>
             <Icon name={open ? 'chevron-up' : 'chevron-down'} size={18} />
           </Inline>
-          <Inline wrap justify="space-between" gap="xs">
-            <Amount variant="section" value={value} currency={currency} />
-            {assets.holdings.length > 0 && <Percent signed value={returnPct} />}
-          </Inline>
+          <Column gap="none">
+            <Inline wrap justify="space-between" gap="xs">
+              <Amount variant="section" value={value} currency={currency} />
+              {weightPct !== undefined && (
+                <Text variant="caption" color="textSecondary" tabular>
+                  {t('assets.weight', { percent: format.percent(weightPct, { places: 1 }) })}
+                </Text>
+              )}
+            </Inline>
+            {returnPct !== undefined && !group.isUnpriced && (
+              <Amount signed variant="small" value={unrealisedPL} currency={currency} withPercent={returnPct} />
+            )}
+          </Column>
           {account?.archived && <Badge label={t('assets.account.archived')} />}
           {account?.countsTowardGoal === false && <Badge label={t('assets.badge.notInGoal')} />}
           {!open && <PartBadges part={group} />}

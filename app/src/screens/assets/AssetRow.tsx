@@ -1,4 +1,4 @@
-import type { Figures, Part } from '@fire/core';
+import { listedFigures, type Part } from '@fire/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,9 +10,6 @@ import { useAppNavigation } from '../../navigation/hooks';
 import { PartBadges } from './PartBadges';
 import { useScopeNames } from './useScopeNames';
 
-/** Lists are in the base currency, so that they add up, except for what has no rate. */
-export const headlineOf = ({ base, own, missingRates }: Part): Figures => (own && missingRates.length > 0 ? own : base);
-
 export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part: Part; namedByAccount: boolean }) {
   const { t } = useTranslation();
   const format = useFormat();
@@ -21,7 +18,7 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
   const namesOf = useSymbolNames();
   const { scope, shares, isClosed } = part;
   const { accountId } = scope;
-  const figures = headlineOf(part);
+  const figures = listedFigures(part);
   const own = part.own ?? figures;
   const ownValue = own.currency !== figures.currency && !isClosed && format.money(own.value, own.currency);
   const isPrivate = part.assets.holdings[0]?.assetClass === 'private';
@@ -47,7 +44,7 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
         </Column>
         <View style={styles.values}>
           {!isClosed && <Amount value={figures.value} currency={figures.currency} />}
-          {shares && (
+          {shares && !part.isUnpriced && (
             <Amount
               signed
               variant={isClosed ? 'strong' : 'small'}
@@ -69,7 +66,7 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
         </View>
       </Inline>
       {shares && !isClosed && !isPrivate && (
-        <Inline wrap align="flex-start" justify="space-between">
+        <Inline wrap align="flex-start" justify="space-between" gap="xs">
           <Fact label={t('assets.figure.quantity')} value={format.quantity(shares.quantity)} />
           <Fact label={t('assets.row.avgCost')} value={format.price(shares.avgCost, own.currency)} />
           <Fact
@@ -88,7 +85,7 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
 function Fact({ label, value, last }: { label: string; value: string; last?: boolean }) {
   const align = last ? 'right' : undefined;
   return (
-    <View>
+    <View style={styles.fact}>
       <Text variant="caption" color="textSecondary" align={align}>
         {label}
       </Text>
@@ -101,6 +98,8 @@ function Fact({ label, value, last }: { label: string; value: string; last?: boo
 
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingVertical: 12, paddingHorizontal: space.md },
+  // Wide enough for most figures, so that the columns line up from row to row.
+  fact: { minWidth: '23%' },
   subtitle: { marginTop: 2 },
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
   values: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },

@@ -1,26 +1,36 @@
-import { arrangeGroups, groupAssets, GROUPINGS, isAccountEmpty } from '@fire/core';
+import { arrangeGroups, groupAssets, GROUPINGS, isAccountEmpty, weightPctOf } from '@fire/core';
 import type { Arrangement, AssetGroup, Grouping, Part } from '@fire/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { Button, Chips, Column, EmptyState, IconButton, Inline, Screen } from '../../components/common';
-import { useHeaderActions, useListProps } from '../../components/common';
+import {
+  Button,
+  Card,
+  CardSlice,
+  Chips,
+  Column,
+  EmptyState,
+  IconButton,
+  Inline,
+  Screen,
+} from '../../components/common';
+import { Sheet, useHeaderActions, useListProps } from '../../components/common';
 import { space } from '../../constants/theme';
+import { useAssetsView, type AssetsView } from '../../hooks/useAssetsView';
 import { useMarketStatus } from '../../hooks/useMarket';
 import { useLedger } from '../../hooks/usePortfolio';
-import { useAccounts } from '../../hooks/useRecords';
-import { useStatement } from '../../hooks/useStatement';
+import { useAccounts, useRecords } from '../../hooks/useRecords';
+import { usePart, useStatement } from '../../hooks/useStatement';
 import { useAppNavigation } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
-import { AddSheet } from './AddSheet';
 import { AllocationCard } from './AllocationCard';
 import { GroupFoot, GroupHead } from './AssetGroupCard';
 import { AssetRow } from './AssetRow';
-import { CardSlice } from './CardSlice';
 import { TotalsCard } from './TotalsCard';
 import { useScopeNames } from './useScopeNames';
 import { ValuationNotices } from './ValuationNotices';
-import { ViewSheet, type AssetsView } from './ViewSheet';
+import { ViewSheet } from './ViewSheet';
+import { WaysIn } from './WaysIn';
 
 /** Cards are cut into lines, so that the list mounts only those near the screen however large one account is. */
 type Line = { key: string; group: AssetGroup } & (
@@ -59,11 +69,12 @@ export function AssetsScreen() {
   const { navigate } = useAppNavigation();
   const { refresh } = useMarketStatus();
   const hasAccounts = useAccounts().length > 0;
+  const { view, changeView } = useAssetsView();
   useHeaderActions([
     { icon: 'cloud-upload-outline', label: t('assets.importFile'), onPress: () => navigate('ImportTransactions') },
     { icon: 'receipt-outline', label: t('transactions.title'), onPress: () => navigate('Transactions') },
   ]);
-  if (hasAccounts) return <AssetList onRefresh={refresh} />;
+  if (hasAccounts) return view ? <AssetList view={view} onView={changeView} onRefresh={refresh} /> : null;
   return (
     <Screen onRefresh={refresh}>
       <StatusLine prices={false} />
@@ -78,24 +89,36 @@ export function AssetsScreen() {
   );
 }
 
-function AssetList({ onRefresh }: { onRefresh: () => Promise<void> }) {
+interface AssetListProps {
+  view: AssetsView;
+  onView: (change: Partial<AssetsView>) => void;
+  onRefresh: () => Promise<void>;
+}
+
+function AssetList({ view, onView, onRefresh }: AssetListProps) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const [view, setView] = useState<AssetsView>({ grouping: 'account', order: 'own', showsClosed: false });
+  const whole = usePart({});
+  const isStarting = useRecords('transactions').size === 0;
   const [choosingView, setChoosingView] = useState(false);
   const [adding, setAdding] = useState<{ accountId?: string }>();
   const [opened, setOpened] = useState<Record<string, boolean>>({});
-  const { grouping } = view;
-  const groups = useGroups(view);
+  const grouping = isStarting ? 'account' : view.grouping;
+  const groups = useGroups({ ...view, grouping });
+  const isOnlyGroup = groups.length === 1;
   const lines = useMemo(
-    () => groups.flatMap((group) => linesOf(group, opened[group.key] ?? groups.length === 1)),
-    [groups, opened],
+    () => groups.flatMap((group) => linesOf(group, opened[group.key] ?? isOnlyGroup)),
+    [groups, opened, isOnlyGroup],
   );
   const setOpen = useCallback((key: string, open: boolean) => setOpened((all) => ({ ...all, [key]: open })), []);
+  const stopAdding = () => setAdding(undefined);
 
   const renderLine = useCallback(
     ({ item }: { item: Line }) => {
-      if (item.is === 'head') return <GroupHead group={item.group} open={item.open} onOpen={setOpen} />;
+      if (item.is === 'head') {
+        const weightPct = isOnlyGroup ? undefined : weightPctOf(item.group, whole);
+        return <GroupHead group={item.group} weightPct={weightPct} open={item.open} onOpen={setOpen} />;
+      }
       if (item.is === 'foot') return <GroupFoot group={item.group} onAdd={setAdding} />;
       return (
         <CardSlice>
@@ -103,7 +126,7 @@ function AssetList({ onRefresh }: { onRefresh: () => Promise<void> }) {
         </CardSlice>
       );
     },
-    [grouping, setOpen],
+    [grouping, isOnlyGroup, whole, setOpen],
   );
 
   return (
@@ -115,21 +138,34 @@ function AssetList({ onRefresh }: { onRefresh: () => Promise<void> }) {
         initialNumToRender={12}
         windowSize={7}
         ListHeaderComponent={
-          <Column gap="md" style={styles.header}>
-            <TotalsCard />
-            <ValuationNotices />
-            <Inline gap="none">
-              <Column grow>
-                <Chips
-                  label={t('assets.view.groupBy')}
-                  options={GROUPINGS.map((value) => ({ value, label: t(`assets.grouping.${value}`) }))}
-                  value={grouping}
-                  onChange={(chosen) => setView({ ...view, grouping: chosen })}
+          isStarting ? (
+            <Column gap="md" style={styles.start}>
+              <StatusLine prices={false} />
+              <Card title={t('assets.add.first')}>
+                <WaysIn />
+              </Card>
+            </Column>
+          ) : (
+            <Column gap="md" style={styles.header}>
+              <TotalsCard />
+              <ValuationNotices />
+              <Inline gap="none">
+                <Column grow>
+                  <Chips
+                    label={t('assets.view.groupBy')}
+                    options={GROUPINGS.map((value) => ({ value, label: t(`assets.grouping.${value}`) }))}
+                    value={grouping}
+                    onChange={(chosen) => onView({ grouping: chosen })}
+                  />
+                </Column>
+                <IconButton
+                  icon="options-outline"
+                  label={t('assets.view.title')}
+                  onPress={() => setChoosingView(true)}
                 />
-              </Column>
-              <IconButton icon="options-outline" label={t('assets.view.title')} onPress={() => setChoosingView(true)} />
-            </Inline>
-          </Column>
+              </Inline>
+            </Column>
+          )
         }
         ListFooterComponent={
           <Column gap="md">
@@ -141,22 +177,26 @@ function AssetList({ onRefresh }: { onRefresh: () => Promise<void> }) {
                 label={t('assets.account.add')}
                 onPress={() => navigate('AccountEditor')}
               />
-              <Button
-                compact
-                variant="plain"
-                icon="flash-outline"
-                label={t('assets.add.quick')}
-                onPress={() => setAdding({})}
-              />
+              {!isStarting && (
+                <Button
+                  compact
+                  variant="plain"
+                  icon="flash-outline"
+                  label={t('assets.add.quick')}
+                  onPress={() => setAdding({})}
+                />
+              )}
             </Inline>
-            <AllocationCard />
+            <AllocationCard basis={view.allocation} onBasis={(allocation) => onView({ allocation })} />
           </Column>
         }
       />
-      <ViewSheet open={choosingView} view={view} onChange={setView} onClose={() => setChoosingView(false)} />
-      <AddSheet open={!!adding} accountId={adding?.accountId} onClose={() => setAdding(undefined)} />
+      <ViewSheet open={choosingView} view={view} onChange={onView} onClose={() => setChoosingView(false)} />
+      <Sheet open={!!adding} title={t('assets.add.title')} onClose={stopAdding}>
+        <WaysIn accountId={adding?.accountId} onLeave={stopAdding} />
+      </Sheet>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: space.sm } });
+const styles = StyleSheet.create({ header: { marginBottom: space.sm }, start: { marginBottom: space.md } });

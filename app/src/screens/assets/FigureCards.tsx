@@ -1,4 +1,4 @@
-import type { Figures, Part } from '@fire/core';
+import { leadingFigures, type Figures, type Part } from '@fire/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Card, Divider, FigureRow, Percent } from '../../components/common';
@@ -13,8 +13,8 @@ const SIGNED: readonly MoneyFigure[] = ['unrealisedPL', 'realisedPL', 'dividends
 
 const TWO_LINE_ROWS = { gap: space.md };
 
-/** The part's own currency where it has just one, with the base currency beneath. */
-export const leadingFigures = ({ own, base }: Part) => own ?? base;
+/** Enough places for a quantity times a price to come out as the figure that it explains. */
+const IN_FULL = { maxPlaces: 8 };
 
 function useFigureRows(part: Part) {
   const { t } = useTranslation();
@@ -61,7 +61,7 @@ export function FigureCards({ part, title, children }: { part: Part; title: stri
   const hasHoldings = assets.holdings.length > 0;
   const quantity: Term[] = shares ? [[t('assets.figure.quantity'), format.quantity(shares.quantity)]] : [];
   const times = (figure: 'price' | 'avgCost'): Term[] | undefined =>
-    shares && [...quantity, [`× ${t(`assets.figure.${figure}`)}`, format.price(shares[figure], currency)]];
+    shares && [...quantity, [`× ${t(`assets.figure.${figure}`)}`, format.price(shares[figure], currency, IN_FULL)]];
   const unrealised = row('unrealisedPL', {
     terms: [term('value'), ...(cash.length > 0 ? [term('cash', '−')] : []), term('cost', '−')],
   });
@@ -104,7 +104,7 @@ export function FigureCards({ part, title, children }: { part: Part; title: stri
                 />
               }
             />
-            <ReturnRows part={part} currency={currency} />
+            <ReturnRows part={part} />
           </Card>
         </>
       )}

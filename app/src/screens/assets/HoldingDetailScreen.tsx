@@ -1,7 +1,8 @@
-import { missingSplitHint, type Part, type Quote, type Shares } from '@fire/core';
+import { leadingFigures, missingSplitHint, paysDividends } from '@fire/core';
+import type { Part, Quote, Shares, TransactionType } from '@fire/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Chips, Divider, FigureRow, Inline, Notice, Screen } from '../../components/common';
+import { ButtonRow, Chips, Divider, FigureRow, Notice, Screen } from '../../components/common';
 import { useHeaderActions, useHeaderTitle } from '../../components/common';
 import { RecordGone } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
@@ -13,7 +14,7 @@ import { usePart } from '../../hooks/useStatement';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { RecentTransactions } from '../transactions/RecentTransactions';
-import { FigureCards, leadingFigures } from './FigureCards';
+import { FigureCards } from './FigureCards';
 import { PriceCard } from './PriceCard';
 import { useScopeNames } from './useScopeNames';
 import { MissingRateNotices } from './ValuationNotices';
@@ -40,21 +41,43 @@ function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accoun
 
   const isPrivate = holdings[0]?.assetClass === 'private';
   const isOwnSymbol = useRecords('own-instruments').has(symbol);
-  const edit = () =>
-    isPrivate ? navigate('PrivateAssetEditor', { symbol }) : navigate('SymbolEditor', { id: symbol });
+  const typedPrices = {
+    icon: 'time-outline',
+    label: t('prices.typed.title'),
+    onPress: () => navigate('TypedPrices', { symbol }),
+  } as const;
+  const editSymbol = {
+    icon: 'create-outline',
+    label: t('prices.symbol.edit'),
+    onPress: () => navigate('SymbolEditor', { id: symbol }),
+  } as const;
   useHeaderTitle(useSymbolNames()(symbol).title);
-  useHeaderActions(
-    isPrivate || isOwnSymbol ? [{ icon: 'create-outline', label: t('common.edit'), onPress: edit }] : [],
-  );
+  useHeaderActions([
+    ...(quotes.some(({ source }) => source === 'typed') ? [typedPrices] : []),
+    ...(isOwnSymbol && !isPrivate ? [editSymbol] : []),
+  ]);
   if (!symbol || !part.shares) return <RecordGone />;
 
   const place = { symbol, ...(accountId && { accountId }) };
   const accounts = holdings.map((holding) => ({ value: holding.accountId, label: whereOf(holding) }));
+  const record = (type: TransactionType) => ({
+    label: t(`common.transactionType.${type}`),
+    onPress: () => navigate('TransactionEditor', { ...place, type }),
+  });
+  const main = isPrivate
+    ? { label: t('transactions.private.edit'), onPress: () => navigate('PrivateAssetEditor', { symbol }) }
+    : record('buy');
+  const footer = (
+    <ButtonRow
+      buttons={[
+        { ...main, variant: 'primary' },
+        !part.isClosed && record('sell'),
+        paysDividends(holdings[0]!) && record('dividend'),
+      ]}
+    />
+  );
   return (
-    <Screen
-      onRefresh={refresh}
-      add={{ label: t('transactions.add'), onPress: () => navigate('TransactionEditor', place) }}
-    >
+    <Screen onRefresh={refresh} footer={footer}>
       {holdings.length > 1 && (
         <Chips<string | undefined>
           label={t('transactions.field.account')}
@@ -67,28 +90,18 @@ function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accoun
       <PriceCard part={part} shares={part.shares} quotes={quotes} history={history} />
       <MissingRateNotices currencies={part.missingRates} />
       <FigureCards part={part} title={holdings.length === 1 ? accounts[0]!.label : t('assets.holding.position')}>
-        <PositionRows shares={part.shares} currency={currency} />
-        <Inline wrap>
-          {(part.isClosed ? (['buy'] as const) : (['buy', 'sell', 'dividend'] as const)).map((type) => (
-            <Button
-              key={type}
-              compact
-              variant="secondary"
-              label={t(`common.transactionType.${type}`)}
-              onPress={() => navigate('TransactionEditor', { ...place, type })}
-              style={GROW}
-            />
-          ))}
-        </Inline>
-        <Divider />
+        {!isPrivate && (
+          <>
+            <PositionRows shares={part.shares} currency={currency} />
+            <Divider />
+          </>
+        )}
       </FigureCards>
       <YearsCard part={part} />
       <RecentTransactions {...place} />
     </Screen>
   );
 }
-
-const GROW = { flexGrow: 1 };
 
 function PositionRows({ shares, currency }: { shares: Shares; currency: string }) {
   const { t } = useTranslation();

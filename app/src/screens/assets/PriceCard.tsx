@@ -3,7 +3,7 @@ import type { HoldingChart, Part, PriceRange, Quote, Shares } from '@fire/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from '../../components/charts';
-import { Badge, Button, Card, Column, FitText, Inline, LoadingState, Notice } from '../../components/common';
+import { Badge, ButtonRow, Card, Column, FitText, Inline, LoadingState, Notice } from '../../components/common';
 import { Percent, Segmented, Text } from '../../components/common';
 import type { Fetched } from '../../hooks/fetched';
 import { useFormat } from '../../hooks/useFormat';
@@ -101,25 +101,18 @@ export function PriceCard({ part, shares: { symbol, quote, price }, quotes, hist
           action={{ label: t('common.retry'), onPress: history.refetch }}
         />
       )}
-      <Inline wrap gap="none" justify="space-evenly">
-        <Button compact variant="plain" label={t('prices.type')} onPress={() => navigate('PriceEditor', { symbol })} />
-        {assetClass !== 'private' && (
-          <Button
-            compact
-            variant="plain"
-            label={t('prices.importHistory')}
-            onPress={() => navigate('ImportMarket', { symbol, currency })}
-          />
-        )}
-        {quotes.some(({ source }) => source === 'typed') && (
-          <Button
-            compact
-            variant="plain"
-            label={t('prices.typed.title')}
-            onPress={() => navigate('TypedPrices', { symbol })}
-          />
-        )}
-      </Inline>
+      {assetClass !== 'private' && (
+        <ButtonRow
+          buttons={[
+            { variant: 'plain', label: t('prices.type'), onPress: () => navigate('PriceEditor', { symbol }) },
+            {
+              variant: 'plain',
+              label: t('prices.importHistory'),
+              onPress: () => navigate('ImportMarket', { symbol, currency }),
+            },
+          ]}
+        />
+      )}
     </Card>
   );
 }

@@ -1,35 +1,25 @@
-import { assetsWhere, currenciesOf, performanceOf, usualRateSymbol, type Part, type Unknown } from '@fire/core';
-import { useDeferredValue, useMemo } from 'react';
+import { currenciesOf, usualRateSymbol, type Part, type Unknown } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Amount, Button, FigureRow, Percent } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
-import { useMarket } from '../../hooks/useMarket';
-import { useStatement } from '../../hooks/useStatement';
+import { usePerformance } from '../../hooks/usePerformance';
 import { useAppNavigation } from '../../navigation/hooks';
 import { Working } from './Working';
 
-const known = <T,>(figure: T | Unknown | undefined) =>
-  typeof figure === 'string' ? undefined : (figure as T | undefined);
+const PENDING = '…';
 
-/** Yearly return, in `currency`, and currency gain. They read every trade, so they follow once the screen is up. */
-export function ReturnRows({ part, currency }: { part: Part; currency: string }) {
+const isUnknown = (figure: unknown): figure is Unknown => typeof figure === 'string';
+const known = <Figure,>(figure: Figure | Unknown) => (isUnknown(figure) ? undefined : figure);
+
+/** Yearly return and currency gain, or why either is unknown. */
+export function ReturnRows({ part }: { part: Part }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const statement = useStatement();
-  const { rates } = useMarket();
-  const { baseCurrency } = statement.portfolio;
-  const { assets } = part;
-  const isUp = useDeferredValue(true, false);
-  const [leading, inBase] = useMemo(
-    () =>
-      isUp ? [...new Set([currency, baseCurrency])].map((into) => performanceOf(statement, assets, rates, into)) : [],
-    [isUp, statement, assets, rates, currency, baseCurrency],
-  );
-
-  const [foreign] = currenciesOf(assetsWhere({ ...assets, cash: [] }, (asset) => asset.currency !== baseCurrency));
-  const whyNot = (figure: unknown) =>
-    typeof figure === 'string' ? t(`assets.unknown.${figure as Unknown}`) : undefined;
+  const { leading, inBase } = usePerformance(part) ?? {};
+  const { currency } = part.base;
+  const foreign = currenciesOf({ ...part.assets, cash: [] }).find((held) => held !== currency);
+  const whyNot = (figure: unknown) => (isUnknown(figure) ? t(`assets.unknown.${figure}`) : undefined);
   const baseReturn = known(inBase?.yearlyReturnPct);
   const lacksRates = [leading?.currencyGain, (inBase ?? leading)?.yearlyReturnPct].includes('noTradeDateRate');
   return (
@@ -37,19 +27,16 @@ export function ReturnRows({ part, currency }: { part: Part; currency: string })
       <FigureRow
         testID="figure-yearlyReturn"
         label={t('assets.figure.yearlyReturn')}
-        value={<Percent signed variant="strong" value={known(leading?.yearlyReturnPct)} />}
+        value={leading ? <Percent signed variant="strong" value={known(leading.yearlyReturnPct)} /> : PENDING}
         note={
           whyNot(leading?.yearlyReturnPct) ??
           (baseReturn === undefined
             ? undefined
-            : t('assets.inCurrency', { figure: format.percent(baseReturn, { signed: true }), currency: baseCurrency }))
+            : t('assets.inCurrency', { figure: format.percent(baseReturn, { signed: true }), currency }))
         }
         explanation={
           <Working
-            words={[
-              t('assets.explain.yearlyReturn'),
-              foreign && t('assets.explain.yearlyReturnRates', { currency: baseCurrency }),
-            ]}
+            words={[t('assets.explain.yearlyReturn'), foreign && t('assets.explain.yearlyReturnRates', { currency })]}
           />
         }
       />
@@ -57,17 +44,16 @@ export function ReturnRows({ part, currency }: { part: Part; currency: string })
         <FigureRow
           testID="figure-currencyGain"
           label={t('assets.figure.currencyGain')}
-          value={<Amount signed value={known(leading?.currencyGain)} currency={baseCurrency} />}
+          value={leading ? <Amount signed value={known(leading.currencyGain)} currency={currency} /> : PENDING}
           note={whyNot(leading?.currencyGain)}
           explanation={t('assets.explain.currencyGain')}
         />
       )}
       {foreign && lacksRates && (
         <Button
-          compact
           variant="secondary"
           label={t('assets.importRates')}
-          onPress={() => navigate('ImportMarket', { symbol: usualRateSymbol(foreign, baseCurrency) })}
+          onPress={() => navigate('ImportMarket', { symbol: usualRateSymbol(foreign, currency) })}
         />
       )}
     </>

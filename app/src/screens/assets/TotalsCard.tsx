@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Amount, Button, Card, Column, Inline, Text, Touchable } from '../../components/common';
+import { Amount, ButtonRow, Card, Column, Text, Touchable } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { usePart } from '../../hooks/useStatement';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -10,7 +10,7 @@ export function TotalsCard() {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const { base } = usePart({});
+  const { base, isUnpriced } = usePart({});
   const { stale } = usePriceGaps();
   const { currency } = base;
   return (
@@ -21,10 +21,14 @@ export function TotalsCard() {
             {t('assets.netWorth')}
           </Text>
           <Amount variant="display" value={base.value} currency={currency} testID="assets-total" />
-          <Amount signed value={base.unrealisedPL} currency={currency} withPercent={base.returnPct} />
-          <Text variant="caption" color="textSecondary">
-            {t('assets.gainOn', { cost: format.money(base.cost, currency) })}
-          </Text>
+          {base.returnPct !== undefined && !isUnpriced && (
+            <>
+              <Amount signed value={base.unrealisedPL} currency={currency} withPercent={base.returnPct} />
+              <Text variant="caption" color="textSecondary">
+                {t('assets.gainOn', { cost: format.money(base.cost, currency) })}
+              </Text>
+            </>
+          )}
         </Column>
       </Touchable>
       <Column gap="xs">
@@ -35,24 +39,12 @@ export function TotalsCard() {
           </Text>
         )}
       </Column>
-      <Inline wrap>
-        <Button
-          compact
-          variant="secondary"
-          label={t('assets.breakdown')}
-          onPress={() => navigate('Breakdown')}
-          style={GROW}
-        />
-        <Button
-          compact
-          variant="secondary"
-          label={t('prices.update.title')}
-          onPress={() => navigate('UpdatePrices')}
-          style={GROW}
-        />
-      </Inline>
+      <ButtonRow
+        buttons={[
+          { label: t('assets.breakdown'), onPress: () => navigate('Breakdown') },
+          { label: t('prices.update.title'), onPress: () => navigate('UpdatePrices') },
+        ]}
+      />
     </Card>
   );
 }
-
-const GROW = { flexGrow: 1 };

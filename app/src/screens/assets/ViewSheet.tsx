@@ -1,15 +1,14 @@
-import { ASSET_ORDERS, type Arrangement } from '@fire/core';
+import { ASSET_ORDERS } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Divider, Row, Sheet, SwitchRow } from '../../components/common';
 import { SegmentedInput } from '../../components/forms';
+import type { AssetsView } from '../../hooks/useAssetsView';
 import { useAppNavigation } from '../../navigation/hooks';
-
-export type AssetsView = Omit<Arrangement, 'nameOf'>;
 
 interface ViewSheetProps {
   open: boolean;
   view: AssetsView;
-  onChange: (view: AssetsView) => void;
+  onChange: (change: Partial<AssetsView>) => void;
   onClose: () => void;
 }
 
@@ -22,14 +21,14 @@ export function ViewSheet({ open, view, onChange, onClose }: ViewSheetProps) {
         label={t('assets.view.sortBy')}
         options={ASSET_ORDERS.map((value) => ({ value, label: t(`assets.order.${value}`) }))}
         value={view.order}
-        onChange={(order) => onChange({ ...view, order })}
+        onChange={(order) => onChange({ order })}
       />
       <Divider />
       <SwitchRow
         label={t('assets.view.showClosed')}
         hint={t('assets.view.showClosedHint')}
         value={view.showsClosed}
-        onChange={(showsClosed) => onChange({ ...view, showsClosed })}
+        onChange={(showsClosed) => onChange({ showsClosed })}
       />
       <Divider />
       <Row

@@ -1,8 +1,7 @@
-import { gainsByYear, type Dec, type Part } from '@fire/core';
+import { gainsByYear, leadingFigures, type Dec, type Part } from '@fire/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Card, Table } from '../../components/common';
-import { leadingFigures } from './FigureCards';
 
 interface Line {
   year?: number;

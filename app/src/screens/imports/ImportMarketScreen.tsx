@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Inline, Notice, Screen } from '../../components/common';
-import { KeyboardSafe } from '../../components/forms';
+import { ButtonRow, EmptyState, Notice, Screen } from '../../components/common';
+import { KeyboardSafe, useLeaveGuard } from '../../components/forms';
 import { useMarketImport } from '../../hooks/useMarketImport';
+import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { MarketFileCard } from './MarketFileCard';
 import { OfflineNotice } from './OfflineNotice';
@@ -13,12 +14,22 @@ export function ImportMarketScreen() {
   const { t } = useTranslation();
   const text = useImportText();
   const { goBack } = useAppNavigation();
-  const { uploads, held, problem, pick, answer, startOver, dismiss } = useMarketImport(useParams<'ImportMarket'>());
+  const namesOf = useSymbolNames();
+  const importer = useMarketImport(useParams<'ImportMarket'>());
+  const { uploads, readyCount: count, problem, pick } = importer;
+  useLeaveGuard(importer.isUnfinished);
+  const symbols = [...importer.held, USUAL_RATE].map((value) => ({ value, label: namesOf(value).title }));
+  const next =
+    count > 0
+      ? { label: t('imports.market.storeAll', { count }), onPress: importer.answerAll }
+      : { label: t('common.done'), onPress: goBack };
   const footer = uploads.length > 0 && (
-    <Inline>
-      <Button variant="secondary" label={t('imports.market.more')} onPress={pick} style={{ flex: 2 }} />
-      <Button label={t('common.done')} onPress={goBack} style={{ flex: 1 }} />
-    </Inline>
+    <ButtonRow
+      buttons={[
+        { label: t('imports.market.more'), onPress: pick },
+        { ...next, variant: 'primary' },
+      ]}
+    />
   );
   return (
     <KeyboardSafe>
@@ -37,10 +48,11 @@ export function ImportMarketScreen() {
           <MarketFileCard
             key={upload.id}
             upload={upload}
-            symbols={[...held, USUAL_RATE]}
-            onAnswer={(changed) => answer(upload, changed)}
-            onStartOver={() => startOver(upload)}
-            onDismiss={() => dismiss(upload)}
+            symbols={symbols}
+            onAnswer={(changed) => importer.answer(upload, changed)}
+            onDraft={(changed) => importer.redraft(upload, changed)}
+            onStartOver={() => importer.startOver(upload)}
+            onDismiss={() => importer.dismiss(upload)}
           />
         ))}
       </Screen>

@@ -1,4 +1,4 @@
-import { literalChoices, type Answers, type MarketReport } from '@fire/core';
+import { ratePairOf, type Answers, type Choice, type MarketReport } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, Card, Column, IconButton, Inline, Notice, ProgressBar, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
@@ -30,7 +30,7 @@ function Stored({ report: { added, series, listings, skipped, takenAsDollars } }
         ]
       : series.map(
           ({ kind, symbol, currency, count, from, to }) =>
-            `${t(`imports.market.${kind}`, { symbol, currency, ...text.counted(count) })}\n${span([from, to])}`,
+            `${t(`imports.market.${ratePairOf(symbol) ? 'rates' : kind}`, { symbol, currency, ...text.counted(count) })}\n${span([from, to])}`,
         );
   const notes = [
     skipped > 0 && t('imports.market.skipped', text.counted(skipped)),
@@ -53,13 +53,14 @@ function Stored({ report: { added, series, listings, skipped, takenAsDollars } }
 interface MarketFileCardProps {
   upload: MarketUpload;
   /** Offered where the file names no symbol. */
-  symbols: readonly string[];
+  symbols: readonly Choice[];
   onAnswer: (changed: Answers) => void;
+  onDraft: (changed: Answers) => void;
   onStartOver: () => void;
   onDismiss: () => void;
 }
 
-function Unsettled({ upload, report, symbols, onAnswer }: MarketFileCardProps & { report: MarketReport }) {
+function Unsettled({ upload, report, symbols, onAnswer, onDraft }: MarketFileCardProps & { report: MarketReport }) {
   const { t } = useTranslation();
   const text = useImportText();
   const [question] = report.questions;
@@ -75,10 +76,13 @@ function Unsettled({ upload, report, symbols, onAnswer }: MarketFileCardProps & 
     return (
       <QuestionInput
         key={question.option}
-        question={question.option === 'symbol' ? { ...question, choices: literalChoices(symbols) } : question}
+        question={question.option === 'symbol' ? { ...question, choices: [...symbols] } : question}
         answer={undefined}
-        prefill={upload.hints[question.option]}
-        actionLabel={t('imports.market.store')}
+        draft={{
+          text: upload.drafts[question.option] ?? '',
+          onChange: (typed) => onDraft({ [question.option]: typed }),
+          action: t('imports.market.store'),
+        }}
         onAnswer={(value) => onAnswer({ [question.option]: value })}
       />
     );

@@ -1,7 +1,8 @@
 import { isCashMove, isSet, isTrade, type TransactionReport } from '@fire/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, Inline, Notice, Row, SwitchRow } from '../../components/common';
+import { ButtonRow, Card, Column, Notice, SwitchRow, Text } from '../../components/common';
+import { space } from '../../constants/theme';
 import type { TransactionImporter } from '../../hooks/useTransactionImport';
 import { QuestionInput } from './QuestionInput';
 import { ReadingSheet } from './ReadingSheet';
@@ -31,21 +32,21 @@ export function PreviewHeader({ importer }: { importer: TransactionImporter }) {
 
   return (
     <Column gap="md">
-      <Card>
-        <Row bare icon="document-text-outline" title={file!.name} />
-        <Inline wrap>
-          <Button
-            compact
-            variant="secondary"
-            icon="options-outline"
-            label={t('imports.reading.open')}
-            onPress={() => setAdjusting(true)}
-          />
-          <Button compact variant="plain" label={t('imports.transactions.another')} onPress={importer.reset} />
-        </Inline>
+      <Card title={file!.name}>
+        <ButtonRow
+          buttons={[
+            { icon: 'options-outline', label: t('imports.reading.open'), onPress: () => setAdjusting(true) },
+            { variant: 'plain', label: t('imports.transactions.another'), onPress: importer.reset },
+          ]}
+        />
       </Card>
       {questions.length > 0 && (
-        <Card title={t('imports.questions.title')}>
+        <Card title={t('imports.questions.title')} style={{ gap: space.md }}>
+          {!!preview?.added && preview.questions.length > 0 && (
+            <Text variant="small" color="textSecondary">
+              {t('imports.questions.mayStayOpen')}
+            </Text>
+          )}
           {questions.slice(0, answeredCount + MOST_QUESTIONS).map((question) => {
             const rows = preview?.words.find(({ option }) => option === question.option)?.rows;
             return (

@@ -19,18 +19,17 @@ interface QuestionInputProps {
   question: Question;
   answer: string | undefined;
   onAnswer: (answer: string) => void;
-  /** What a typed answer starts as. */
-  prefill?: string;
-  /** Names the button that gives a typed answer. */
-  actionLabel?: string;
+  /** For an answer that stores its file, and so is given only by its own button. The caller keeps what is typed. */
+  draft?: { text: string; onChange: (text: string) => void; action: string };
   hint?: string;
 }
 
-function TypedAnswer({ question, answer, onAnswer, prefill, actionLabel }: QuestionInputProps) {
+function TypedAnswer({ question, answer, onAnswer, draft }: QuestionInputProps) {
   const { t } = useTranslation();
   const text = useImportText();
   const today = useToday();
-  const [typed, setTyped] = useState(answer ?? prefill ?? '');
+  const own = useState(answer ?? '');
+  const [typed, setTyped] = draft ? [draft.text, draft.onChange] : own;
   const { code } = question.problem;
   const name = code in FIELD_LABELS ? FIELD_LABELS[code as keyof typeof FIELD_LABELS] : 'symbol';
   const field = {
@@ -41,10 +40,11 @@ function TypedAnswer({ question, answer, onAnswer, prefill, actionLabel }: Quest
     grow: true,
   };
   const given = typed.trim();
+  const isNew = given !== '' && given !== answer;
+  const give = () => isNew && onAnswer(given);
   const suggest = (value: string) => {
     setTyped(value);
-    // Where the button stores the file, a stray tap on a suggestion must not.
-    if (!actionLabel) onAnswer(value);
+    if (!draft) onAnswer(value);
   };
   return (
     <>
@@ -66,14 +66,15 @@ function TypedAnswer({ question, answer, onAnswer, prefill, actionLabel }: Quest
             autoCapitalize={name === 'accountName' ? 'words' : name === 'ratio' ? 'none' : 'characters'}
             autoCorrect={false}
             maxLength={name === 'currency' ? 3 : 40}
-            onSubmitEditing={() => given && onAnswer(given)}
+            onSubmitEditing={give}
+            onBlur={draft ? undefined : give}
           />
         )}
         <Button
-          label={actionLabel ?? t('imports.questions.use')}
-          variant={actionLabel ? 'primary' : 'secondary'}
-          disabled={!given || given === answer}
-          onPress={() => onAnswer(given)}
+          label={draft?.action ?? t('imports.questions.use')}
+          variant="secondary"
+          disabled={!isNew}
+          onPress={give}
         />
       </Inline>
     </>

@@ -1,13 +1,11 @@
 import { ratePairOf, type Day, type PriceNeed } from '@fire/core';
 import { memo, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { Column, Inline, Text } from '../../components/common';
-import { AmountInput } from '../../components/forms';
+import { AmountInput, FieldPair } from '../../components/forms';
 import { space } from '../../constants/theme';
 import { usePriceWords } from './usePriceWords';
-
-const STACKED_FROM_TEXT_SCALE = 1.3;
 
 interface PriceInputRowProps {
   need: PriceNeed;
@@ -32,14 +30,12 @@ export const PriceInputRow = memo(function PriceInputRow({
   const { t } = useTranslation();
   const words = usePriceWords();
   const title = words.titleOf(need.symbol);
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FROM_TEXT_SCALE;
-  const Pair = isStacked ? Column : Inline;
   const pair = ratePairOf(need.symbol);
   const remark = error ? undefined : words.remarkOn(need, value, date);
   return (
     <Column gap="xs" style={styles.row} testID="price-row">
-      <Pair>
-        <Column grow={!isStacked} gap="none">
+      <FieldPair>
+        <Column gap="none">
           <Text variant="strong">{title}</Text>
           {pair && !need.latest && (
             <Text variant="small" color="textSecondary">
@@ -51,12 +47,8 @@ export const PriceInputRow = memo(function PriceInputRow({
               {words.figureOf(need, need.latest.price)}
             </Text>
           )}
-          <Text variant="caption" color={words.isOld(need) ? 'warning' : 'textSecondary'}>
-            {words.originOf(need)}
-          </Text>
         </Column>
         <AmountInput
-          grow={!isStacked}
           hideLabel
           ref={(input) => void (inputs.current[index] = input)}
           label={t('prices.update.priceOf', { name: title })}
@@ -68,12 +60,17 @@ export const PriceInputRow = memo(function PriceInputRow({
           error={error}
           onChange={(price) => onType({ [need.symbol]: price })}
         />
-      </Pair>
-      {remark && (
-        <Text variant="caption" align="right" color={remark.isWarning ? 'warning' : 'textSecondary'}>
-          {remark.text}
+      </FieldPair>
+      <Inline wrap justify="space-between" gap="xs">
+        <Text variant="caption" color={words.isOld(need) ? 'warning' : 'textSecondary'}>
+          {words.originOf(need)}
         </Text>
-      )}
+        {remark && (
+          <Text variant="caption" color={remark.isWarning ? 'warning' : 'textSecondary'}>
+            {remark.text}
+          </Text>
+        )}
+      </Inline>
     </Column>
   );
 });

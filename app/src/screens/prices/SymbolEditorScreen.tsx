@@ -1,11 +1,19 @@
-import { ownInstrumentSchema, SECURITY_CLASSES, type OwnInstrument } from '@fire/core';
+import { ownInstrumentSchema, type OwnInstrument } from '@fire/core';
 import { useTranslation } from 'react-i18next';
-import { Card, Inline } from '../../components/common';
-import { Editor, RecordGone, SelectField, TextField, useSchemaForm, type Form } from '../../components/forms';
+import { Card } from '../../components/common';
+import {
+  CurrencyField,
+  Editor,
+  FieldPair,
+  RecordGone,
+  TextField,
+  useSchemaForm,
+  type Form,
+} from '../../components/forms';
 import { useEditor } from '../../hooks/useEditor';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useParams } from '../../navigation/hooks';
-import { CurrencyField } from '../assets/CurrencyField';
+import { AssetClassField } from './AssetClassField';
 
 export const instrumentFormSchema = ownInstrumentSchema.omit(['id']);
 
@@ -22,16 +30,10 @@ export function InstrumentFields({
     <>
       <TextField control={control} name="name" label={t('assets.account.name')} />
       {!isTraded && (
-        <Inline>
-          <SelectField
-            grow
-            control={control}
-            name="assetClass"
-            label={t('transactions.field.assetClass')}
-            options={SECURITY_CLASSES.map((value) => ({ value, label: t(`common.assetClass.${value}`) }))}
-          />
-          <CurrencyField grow control={control} />
-        </Inline>
+        <FieldPair>
+          <CurrencyField control={control} />
+          <AssetClassField control={control} />
+        </FieldPair>
       )}
     </>
   );

@@ -2,11 +2,12 @@ import { guessedInstrument, normaliseSymbol, symbolChoices, type Instrument } fr
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { Badge, Button, Row, Sheet, Text } from '../../components/common';
+import { Badge, Button, IconButton, Row, Sheet, Text } from '../../components/common';
 import { FormError, TextField, TextInput, useSchemaForm, useSubmit } from '../../components/forms';
 import { useInstrumentLookup, useInstrumentSearch } from '../../hooks/useInstruments';
 import { usePortfolio } from '../../hooks/usePortfolio';
 import { useRecords } from '../../hooks/useRecords';
+import { useReportRefusal } from '../../hooks/useReportRefusal';
 import { useSave } from '../../hooks/useSave';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { InstrumentFields, instrumentFormSchema } from './SymbolEditorScreen';
@@ -66,6 +67,10 @@ function Search({ query, accountId, accepts, onQuery, onPick, onAdd }: SearchPro
   const instrumentOf = useInstrumentLookup();
   const { holdings } = usePortfolio();
   const found = useInstrumentSearch(query);
+  const own = useRecords('own-instruments');
+  const { remove } = useSave();
+  const report = useReportRefusal();
+  const isSpare = (symbol: string) => own.has(symbol) && !holdings.some((holding) => holding.symbol === symbol);
   const matches = useMemo(
     () => symbolChoices(query, found.data, holdings, instrumentOf, accountId),
     [query, found.data, holdings, instrumentOf, accountId],
@@ -108,9 +113,19 @@ function Search({ query, accountId, accepts, onQuery, onPick, onAdd }: SearchPro
               bare
               testID={`symbol-${item.symbol}`}
               title={title}
-              subtitle={subtitle}
+              subtitle={[subtitle, t(`common.assetClass.${item.assetClass}`), item.currency]
+                .filter(Boolean)
+                .join(' · ')}
               value={item.isHeld ? <Badge tone="info" label={t('prices.symbol.held')} /> : undefined}
-              subvalue={`${t(`common.assetClass.${item.assetClass}`)} · ${item.currency}`}
+              trailing={
+                isSpare(item.symbol) && (
+                  <IconButton
+                    icon="trash-outline"
+                    label={t('prices.symbol.forget', { symbol: item.symbol })}
+                    onPress={() => remove('own-instruments', item.symbol).then(report)}
+                  />
+                )
+              }
               onPress={() => onPick(item)}
             />
           );

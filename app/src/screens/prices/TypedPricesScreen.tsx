@@ -2,13 +2,12 @@ import { byDate, compareText, type TypedPrice } from '@fire/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { EmptyState, Screen, SwipeRow, useListProps } from '../../components/common';
+import { CardSlice, EmptyState, Screen, SwipeRow, useListProps } from '../../components/common';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useFormat } from '../../hooks/useFormat';
 import { useReportRefusal } from '../../hooks/useReportRefusal';
 import { useRecords } from '../../hooks/useRecords';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
-import { CardSlice } from '../assets/CardSlice';
 import { usePriceWords } from './usePriceWords';
 
 /** What the user has typed, newest first, to correct or delete. */

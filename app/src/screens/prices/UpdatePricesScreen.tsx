@@ -2,7 +2,7 @@ import { priceNeedsOf, typedPricesOf, type PriceNeed, type Problem } from '@fire
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type TextInput } from 'react-native';
-import { Button, Card, Column, EmptyState, Inline, Notice, Screen } from '../../components/common';
+import { Button, ButtonRow, Card, CardSlice, EmptyState, Notice, Screen } from '../../components/common';
 import { useHeaderActions, useListProps } from '../../components/common';
 import { DateInput, KeyboardSafe, useLeaveGuard } from '../../components/forms';
 import { space } from '../../constants/theme';
@@ -13,7 +13,6 @@ import { useProblemText } from '../../hooks/useProblemText';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
-import { CardSlice } from '../assets/CardSlice';
 import { PasteSheet } from './PasteSheet';
 import { PriceInputRow } from './PriceInputRow';
 import { usePriceWords } from './usePriceWords';
@@ -56,6 +55,7 @@ export function UpdatePricesScreen() {
 
   const submit = async () => {
     setChecked(true);
+    setRefusal(undefined);
     if (entry.dateFault || entry.faults.size > 0) return;
     setSaving(true);
     const result = await save(entry.prices.map((input) => ({ kind: 'typed-prices', input })));
@@ -104,35 +104,25 @@ export function UpdatePricesScreen() {
           windowSize={7}
           removeClippedSubviews={false}
           ListHeaderComponent={
-            <Column style={styles.header}>
-              <Card>
-                <DateInput
-                  label={t('prices.update.date')}
-                  max={today}
-                  value={date}
-                  error={entry.dateFault && textOf(entry.dateFault)}
-                  onChange={setDate}
-                />
-                <Inline wrap>
-                  <Button
-                    compact
-                    variant="secondary"
-                    icon="clipboard-outline"
-                    label={t('prices.paste.open')}
-                    onPress={() => setPasting(true)}
-                    style={styles.way}
-                  />
-                  <Button
-                    compact
-                    variant="secondary"
-                    icon="cloud-upload-outline"
-                    label={t('prices.update.import')}
-                    onPress={() => navigate('ImportMarket')}
-                    style={styles.way}
-                  />
-                </Inline>
-              </Card>
-            </Column>
+            <Card style={styles.header}>
+              <DateInput
+                label={t('prices.update.date')}
+                max={today}
+                value={date}
+                error={entry.dateFault && textOf(entry.dateFault)}
+                onChange={setDate}
+              />
+              <ButtonRow
+                buttons={[
+                  { icon: 'clipboard-outline', label: t('prices.paste.open'), onPress: () => setPasting(true) },
+                  {
+                    icon: 'cloud-upload-outline',
+                    label: t('prices.update.import'),
+                    onPress: () => navigate('ImportMarket'),
+                  },
+                ]}
+              />
+            </Card>
           }
           renderItem={({ item, index }) => {
             const fault = checked ? entry.faults.get(item.symbol) : undefined;
@@ -157,4 +147,4 @@ export function UpdatePricesScreen() {
   );
 }
 
-const styles = StyleSheet.create({ header: { marginBottom: space.md }, way: { flexGrow: 1 } });
+const styles = StyleSheet.create({ header: { marginBottom: space.md } });

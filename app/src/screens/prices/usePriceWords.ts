@@ -1,12 +1,4 @@
-import {
-  isStale,
-  moveFromLatestPct,
-  ratePairOf,
-  SURPRISING_MOVE_PCT,
-  type Day,
-  type Numeric,
-  type PriceNeed,
-} from '@fire/core';
+import { isStale, moveFrom, ratePairOf, type Day, type Numeric, type PriceNeed } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
@@ -30,11 +22,11 @@ export function usePriceWords() {
     isOld: ({ latest }: PriceNeed) => !latest || isStale(latest.date, today),
     /** What to tell someone who is typing a price for `date`. */
     remarkOn(need: PriceNeed, typed: string, date: Day): { text: string; isWarning: boolean } | undefined {
-      const move = moveFromLatestPct(need, typed);
+      const move = moveFrom(need.latest?.price, typed);
       if (move === undefined) return undefined;
       if (need.latest!.date > date) return { text: t('prices.newerKnown'), isWarning: false };
-      const isWarning = Math.abs(move) >= SURPRISING_MOVE_PCT;
-      const percent = format.percent(move, { signed: true });
+      const isWarning = move.isSurprising;
+      const percent = format.percent(move.pct, { signed: true });
       return { text: isWarning ? t('prices.bigMove', { percent }) : percent, isWarning };
     },
   };

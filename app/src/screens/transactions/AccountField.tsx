@@ -6,12 +6,14 @@ import { useAccounts } from '../../hooks/useRecords';
 
 interface AccountFieldProps<Values extends FieldValues, Output> {
   control: Control<Values, object, Output>;
+  hint?: string;
   onChanged?: (account: Account) => void;
 }
 
 /** The form's `accountId`. */
 export function AccountField<Values extends FieldValues, Output>({
   control,
+  hint,
   onChanged,
 }: AccountFieldProps<Values, Output>) {
   const { t } = useTranslation();
@@ -26,6 +28,7 @@ export function AccountField<Values extends FieldValues, Output>({
         hint: `${t(`common.accountType.${account.type}`)} · ${account.currency}`,
       }))}
       value={accounts.find(({ id }) => id === value)}
+      hint={hint}
       error={error}
       onChange={(account) => {
         onChange(account.id);

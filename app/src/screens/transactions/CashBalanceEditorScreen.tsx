@@ -3,20 +3,19 @@ import type { Account, CashTarget } from '@fire/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, FigureRow } from '../../components/common';
-import { AmountField, DateField, Editor, useSchemaForm } from '../../components/forms';
+import { AmountField, CurrencyField, DateField, Editor, useSchemaForm } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useRecordSet } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
-import { CurrencyField } from '../assets/CurrencyField';
 import { AccountField } from './AccountField';
 import { AccountNeeded } from './AccountNeeded';
 
 export function CashBalanceEditorScreen() {
   const params = useParams<'CashBalanceEditor'>();
-  const account = likelyAccount(useRecordSet(), { accountId: params.accountId, movesCashOnly: true });
+  const account = likelyAccount(useRecordSet(), { accountId: params.accountId, assetClass: 'cash' });
   return account ? <CashBalanceFields account={account} currency={params.currency} /> : <AccountNeeded />;
 }
 

@@ -1,4 +1,5 @@
-import { addDays, addMonths, isDay, TRANSACTION_TYPES, yearOf, type TransactionFilter } from '@fire/core';
+import { addDays, addMonths, isDay, settledDates, TRANSACTION_TYPES, yearOf } from '@fire/core';
+import type { FilterDates, TransactionFilter } from '@fire/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, Column, Inline, Sheet, Text } from '../../components/common';
@@ -7,8 +8,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useAccounts } from '../../hooks/useRecords';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useToday } from '../../hooks/useToday';
-
-type Dates = Pick<TransactionFilter, 'from' | 'to'>;
 
 interface FilterBarProps {
   filter: TransactionFilter;
@@ -25,7 +24,7 @@ export function FilterBar({ filter, onChange, count }: FilterBarProps) {
   const change = (part: TransactionFilter) => onChange({ ...filter, ...part });
   const close = () => setChoosing(undefined);
   const { accountId, type, symbol } = filter;
-  const [from, to] = [filter.from, filter.to].map((day) => (day && isDay(day) ? day : undefined));
+  const { from, to } = settledDates(filter);
 
   const chosen = {
     account: accounts.find(({ id }) => id === accountId)?.name,
@@ -86,7 +85,7 @@ export function FilterBar({ filter, onChange, count }: FilterBarProps) {
         onChange={(value) => change({ type: value })}
         onClose={close}
       />
-      <DatesSheet open={choosing === 'dates'} dates={filter} onChange={change} onClose={close} />
+      {choosing === 'dates' && <DatesSheet dates={{ from, to }} onChange={change} onClose={close} />}
     </Column>
   );
 }
@@ -94,28 +93,34 @@ export function FilterBar({ filter, onChange, count }: FilterBarProps) {
 const COUNT = { paddingRight: 12 };
 const CHIPS = { rowGap: 0 };
 
-function DatesSheet({
-  open,
-  dates: { from, to },
-  onChange,
-  onClose,
-}: {
-  open: boolean;
-  dates: Dates;
-  onChange: (dates: Dates) => void;
+interface DatesSheetProps {
+  dates: FilterDates;
+  onChange: (dates: FilterDates) => void;
   onClose: () => void;
-}) {
+}
+
+/** What is half typed stays in here, so the list behind follows only real days. */
+function DatesSheet({ dates, onChange, onClose }: DatesSheetProps) {
   const { t } = useTranslation();
+  const [typed, setTyped] = useState(dates);
+  const { from, to } = typed;
+  const change = (changed: FilterDates) => {
+    setTyped({ ...typed, ...changed });
+    onChange(settledDates({ ...typed, ...changed }));
+  };
   const today = useToday();
   const year = yearOf(today);
-  const presets: [string, Dates][] = [
+  const presets: [string, FilterDates][] = [
     [t('common.all'), { from: undefined, to: undefined }],
     [t('transactions.filter.lastMonths'), { from: addDays(addMonths(today, -3), 1), to: today }],
-    ...[year, year - 1].map((each): [string, Dates] => [String(each), { from: `${each}-01-01`, to: `${each}-12-31` }]),
+    ...[year, year - 1].map((each): [string, FilterDates] => [
+      String(each),
+      { from: `${each}-01-01`, to: `${each}-12-31` },
+    ]),
   ];
   return (
     <Sheet
-      open={open}
+      open
       title={t('transactions.filter.dates')}
       onClose={onClose}
       footer={<Button label={t('common.done')} onPress={onClose} />}
@@ -126,7 +131,7 @@ function DatesSheet({
             key={label}
             label={label}
             selected={preset.from === from && preset.to === to}
-            onPress={() => onChange(preset)}
+            onPress={() => change(preset)}
           />
         ))}
       </Inline>
@@ -134,14 +139,14 @@ function DatesSheet({
         optional
         label={t('transactions.filter.from')}
         value={from}
-        onChange={(day) => onChange({ from: day || undefined })}
+        onChange={(day) => change({ from: day || undefined })}
       />
       <DateInput
         optional
         label={t('transactions.filter.to')}
         value={to}
         error={from && to && isDay(to) && to < from ? t('transactions.filter.reversed') : undefined}
-        onChange={(day) => onChange({ to: day || undefined })}
+        onChange={(day) => change({ to: day || undefined })}
       />
     </Sheet>
   );

@@ -1,29 +1,33 @@
 import { decimalText, likelyAccount, privateAssetRecords, privateAssetSchema } from '@fire/core';
 import type { Account, Holding } from '@fire/core';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common';
-import { AmountField, Editor, RecordGone, TextField, useSchemaForm } from '../../components/forms';
+import { AmountField, CurrencyField, Editor, RecordGone, TextField, useSchemaForm } from '../../components/forms';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { usePortfolio } from '../../hooks/usePortfolio';
 import { useRecordSet } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useToday } from '../../hooks/useToday';
-import { useParams } from '../../navigation/hooks';
-import { CurrencyField } from '../assets/CurrencyField';
+import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { AccountField } from './AccountField';
 import { AccountNeeded } from './AccountNeeded';
 
 export function PrivateAssetEditorScreen() {
   const params = useParams<'PrivateAssetEditor'>();
-  const account = likelyAccount(useRecordSet(), params);
-  const held = usePortfolio().holdings.find(({ symbol }) => symbol === params.symbol);
+  const account = likelyAccount(useRecordSet(), { ...params, assetClass: 'private' });
+  const { holdings } = usePortfolio();
+  // Fixed at opening, so that deleting it does not swap the screen under the editor as it closes.
+  const [held] = useState(() => holdings.find(({ symbol }) => symbol === params.symbol));
   if (params.symbol && !held) return <RecordGone />;
   return account ? <PrivateAssetFields account={account} held={held} /> : <AccountNeeded />;
 }
 
 function PrivateAssetFields({ account, held }: { account: Account; held?: Holding }) {
   const { t } = useTranslation();
+  const { navigate } = useAppNavigation();
   const { save } = useSave();
   const records = useRecordSet();
   const today = useToday();
@@ -35,10 +39,25 @@ function PrivateAssetFields({ account, held }: { account: Account; held?: Holdin
     value: held ? decimalText(held.price) : '',
   });
   const { control } = form;
-  const currency = useWatch({ control, name: 'currency' });
+  const [accountId, currency] = useWatch({ control, name: ['accountId', 'currency'] });
+  const countsTowardGoal = records.accounts.get(accountId ?? '')?.countsTowardGoal;
+  const remove = useDeleteWithUndo('transactions', t('transactions.private.deleted'));
+  const [first, second] = held?.position.steps ?? [];
 
   return (
-    <Editor form={form} onSave={(asset) => save(privateAssetRecords(asset, records, today, held))}>
+    <Editor
+      remove={
+        first && !second
+          ? {
+              label: t('transactions.private.delete'),
+              onPress: () => remove(first.transaction),
+              onDone: () => navigate('Assets'),
+            }
+          : undefined
+      }
+      form={form}
+      onSave={(asset) => save(privateAssetRecords(asset, records, today, held))}
+    >
       <Card>
         <TextField
           control={control}
@@ -56,7 +75,11 @@ function PrivateAssetFields({ account, held }: { account: Account; held?: Holdin
       </Card>
       {!held && (
         <Card>
-          <AccountField control={control} onChanged={(chosen) => form.setValue('currency', chosen.currency)} />
+          <AccountField
+            control={control}
+            hint={t(countsTowardGoal ? 'transactions.private.inGoal' : 'transactions.private.notInGoal')}
+            onChanged={(chosen) => form.setValue('currency', chosen.currency)}
+          />
           <CurrencyField control={control} />
         </Card>
       )}

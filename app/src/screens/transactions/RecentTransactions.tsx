@@ -24,7 +24,7 @@ export function RecentTransactions(place: { symbol: string; accountId?: string }
       <SectionTitle title={t('transactions.title')} onSeeAll={() => navigate('Transactions', place)} />
       <RowGroup>
         {recent.map((transaction) => (
-          <TransactionRow key={transaction.id} transaction={transaction} onDelete={remove} />
+          <TransactionRow key={transaction.id} transaction={transaction} under="symbol" onDelete={remove} />
         ))}
       </RowGroup>
     </>

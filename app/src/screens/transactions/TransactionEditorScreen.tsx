@@ -1,18 +1,17 @@
 import { isCashType, transactionInputOf, type TransactionForm } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Card, useHeaderTitle } from '../../components/common';
-import { DateField, Editor, RecordGone, SegmentedField, TextField } from '../../components/forms';
+import { Editor, RecordGone, SegmentedField, TextField } from '../../components/forms';
 import { useToast } from '../../contexts/ToastContext';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useEditor } from '../../hooks/useEditor';
 import { useAccounts } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
-import { useToday } from '../../hooks/useToday';
 import { useParams } from '../../navigation/hooks';
 import { SymbolField } from '../prices/SymbolField';
 import { AccountField } from './AccountField';
 import { AccountNeeded } from './AccountNeeded';
-import { CashFields, SplitFields } from './otherFields';
+import { CashFields, FeeField, SplitFields } from './otherFields';
 import { SymbolTraits, TradeFields, TradeSwitches } from './tradeFields';
 import { TransactionSummary } from './TransactionSummary';
 import { BLANK_AMOUNTS, useTransactionForm } from './useTransactionForm';
@@ -32,7 +31,6 @@ export function TransactionEditorScreen() {
 
 function TransactionFields({ editor }: { editor: TransactionEditor }) {
   const { t } = useTranslation();
-  const today = useToday();
   const toast = useToast();
   const { put } = useSave();
   const remove = useDeleteWithUndo('transactions', t('transactions.deleted'));
@@ -46,7 +44,7 @@ function TransactionFields({ editor }: { editor: TransactionEditor }) {
     const result = await put('transactions', transactionInputOf(checked));
     if (result.ok) {
       // An opening position is entered once for each symbol; trades often come in a row for one.
-      form.reset({ ...values, ...BLANK_AMOUNTS, ...(values.opening && { symbol: '' }) });
+      form.reset({ ...values, ...BLANK_AMOUNTS, ...(editing.isOpening && { symbol: '' }) });
       toast(t('common.saved'));
     }
     return result;
@@ -78,17 +76,9 @@ function TransactionFields({ editor }: { editor: TransactionEditor }) {
         {isCashType(type) && <CashFields editing={editing} />}
         {type === 'split' && <SplitFields editing={editing} />}
       </Card>
+      {isTrade && <TradeSwitches editing={editing} />}
       <Card>
-        <DateField
-          control={control}
-          name="date"
-          max={today}
-          label={t('transactions.field.date')}
-          hint={type === 'split' ? t('transactions.hint.splitDate') : undefined}
-        />
-        {isTrade && <TradeSwitches editing={editing} />}
-      </Card>
-      <Card>
+        {isCashType(type) && <FeeField editing={editing} />}
         {isTrade && <SymbolTraits editing={editing} />}
         <TextField optional control={control} name="note" label={t('transactions.field.note')} />
       </Card>

@@ -1,12 +1,12 @@
-import { isSplit, isTrade, netAmountOf, parseRatio, type Transaction, type TransactionType } from '@fire/core';
+import type { Transaction, TransactionType } from '@fire/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, SwipeRow, Text, type IconName } from '../../components/common';
 import type { ColorName } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useRecords } from '../../hooks/useRecords';
-import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useAppNavigation } from '../../navigation/hooks';
+import { useTransactionWords } from './useTransactionWords';
 
 const LOOKS: Record<TransactionType, { icon: IconName; iconColor: ColorName }> = {
   buy: { icon: 'add', iconColor: 'gain' },
@@ -17,55 +17,53 @@ const LOOKS: Record<TransactionType, { icon: IconName; iconColor: ColorName }> =
   split: { icon: 'git-branch-outline', iconColor: 'textSecondary' },
 };
 
+const joined = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(' · ');
+
+interface Presented {
+  /** Under the title, one to a line. */
+  details: readonly (string | false | undefined)[][];
+  /** For a list of one symbol, where the kind leads instead. */
+  unnamed?: boolean;
+}
+
+/** The props of a Row that shows a transaction, saved or about to be. */
+export function useTransactionRow(transaction: Transaction, { details, unnamed }: Presented) {
+  const { kind, name, value, shares } = useTransactionWords(transaction);
+  const title = (!unnamed && name) || kind;
+  const lines = [joined(title !== kind && kind, shares), ...details.map((parts) => joined(...parts))];
+  const footer = lines.map(
+    (line, index) =>
+      !!line && (
+        <Text key={index} variant="caption" color="textSecondary" numberOfLines={3}>
+          {line}
+        </Text>
+      ),
+  );
+  return { row: { dense: true, title, value, footer, ...LOOKS[transaction.type] }, kind, name };
+}
+
 interface TransactionRowProps {
   transaction: Transaction;
+  /** What the list's heading already says. */
+  under?: 'month' | 'symbol';
   /** Makes it a row that a swipe or its button deletes. */
   onDelete?: (transaction: Transaction) => void;
 }
 
-/** A tap opens the transaction's editor. The amount is what changed hands, after the fee. */
-export const TransactionRow = memo(function TransactionRow({ transaction, onDelete }: TransactionRowProps) {
+/** A tap opens the transaction's editor. */
+export const TransactionRow = memo(function TransactionRow({ transaction, under, onDelete }: TransactionRowProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const namesOf = useSymbolNames();
-  const { id, type, symbol, date, note, accountId } = transaction;
+  const { id, date, note, accountId } = transaction;
   const account = useRecords('accounts').get(accountId ?? '');
-  const kind =
-    isTrade(transaction) && transaction.opening ? t('transactions.opening') : t(`common.transactionType.${type}`);
-  const title = symbol ? t('transactions.rowTitle', { kind, name: namesOf(symbol).title }) : kind;
-
-  const figuresOf = (): { value: string; shares?: string } => {
-    if (isSplit(transaction)) {
-      const { newShares, oldShares } = parseRatio(transaction.ratio)!;
-      return { value: t('transactions.ratio', { new: format.quantity(newShares), old: format.quantity(oldShares) }) };
-    }
-    const { quantity, price, currency } = transaction;
-    const net = netAmountOf(transaction);
-    if (!isTrade(transaction)) return { value: format.money(net, currency, { signed: true }) };
-    return {
-      value: format.money(type === 'buy' ? net.neg() : net, currency),
-      shares: `${format.quantity(quantity)} × ${format.price(price, currency)}`,
-    };
-  };
-
-  const { value, shares } = figuresOf();
-  const details = [shares, [format.day(date), account?.name].filter(Boolean).join(' · '), note];
-  const row = {
-    title,
-    value,
-    onPress: () => navigate('TransactionEditor', { id }),
-    testID: 'transaction',
-    footer: details.map(
-      (line, index) =>
-        !!line && (
-          <Text key={index} variant="caption" color="textSecondary" numberOfLines={2}>
-            {line}
-          </Text>
-        ),
-    ),
-  };
-  if (!onDelete) return <Row {...row} {...LOOKS[type]} />;
+  const { row, kind, name } = useTransactionRow(transaction, {
+    unnamed: under === 'symbol',
+    details: [[under === 'month' ? format.dayShort(date) : format.day(date), account?.name], [note]],
+  });
+  const opening = { ...row, testID: 'transaction', onPress: () => navigate('TransactionEditor', { id }) };
+  if (!onDelete) return <Row {...opening} />;
+  const title = name ? t('transactions.rowTitle', { kind, name }) : kind;
   const deleteLabel = t('transactions.deleteRow', { title, date: format.day(date) });
-  return <SwipeRow {...row} {...LOOKS[type]} deleteLabel={deleteLabel} onDelete={() => onDelete(transaction)} />;
+  return <SwipeRow {...opening} deleteLabel={deleteLabel} onDelete={() => onDelete(transaction)} />;
 });

@@ -1,4 +1,4 @@
-import { canPreview, cashAfter, draftOf, isSplit, isTrade, previewSplit, previewTrade, type Stake } from '@fire/core';
+import { draftOf, previewTransaction, type Stake } from '@fire/core';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Column, FigureRow, FitText } from '../../components/common';
@@ -14,24 +14,14 @@ export function TransactionSummary({ editing }: { editing: TransactionEditing })
   const { history, stored } = editing;
   const { id, createdAt } = editing.stamp;
   const values = useDeferredValue(editing.values);
-  const preview = useMemo(() => {
-    const draft = draftOf(values, { id, createdAt });
-    if (!canPreview(draft)) return undefined;
-    if (isSplit(draft)) return draft.symbol ? { position: previewSplit(history, draft) } : undefined;
-    const cash = !isTrade(draft) || draft.settlesCash ? cashAfter(ledger, draft, stored) : undefined;
-    if (!isTrade(draft)) return { cash };
-    const trade = previewTrade(history, draft);
-    return { ...trade, cash, lacksShares: !trade.position && !!draft.symbol };
-  }, [values, id, createdAt, history, ledger, stored]);
+  const preview = useMemo(
+    () => previewTransaction(ledger, history, draftOf(values, { id, createdAt }), stored),
+    [values, id, createdAt, history, ledger, stored],
+  );
   if (!preview) return null;
 
-  const { currency, type, symbol } = values;
-  const { total, position, realisedPL, cash, lacksShares } = {
-    total: undefined,
-    realisedPL: undefined,
-    lacksShares: false,
-    ...preview,
-  };
+  const { currency } = values;
+  const { total, stake, realisedPL, cash } = preview;
   const stakeText = ({ quantity, avgCost }: Stake) =>
     quantity.isZero()
       ? t('transactions.summary.nothing')
@@ -48,12 +38,12 @@ export function TransactionSummary({ editing }: { editing: TransactionEditing })
           value={<Amount signed variant="label" value={realisedPL} currency={currency} />}
         />
       )}
-      {!!symbol && type !== 'dividend' && (position || lacksShares) && (
+      {stake && (
         <FigureRow
           label={t('transactions.summary.position')}
           value={
-            <FitText variant="label" color={position ? 'text' : 'danger'}>
-              {position ? stakeText(position.after) : t('transactions.summary.belowZero')}
+            <FitText variant="label" color={stake === 'tooFewShares' ? 'danger' : 'text'}>
+              {stake === 'tooFewShares' ? t('transactions.summary.tooFewShares') : stakeText(stake)}
             </FitText>
           }
         />

@@ -2,14 +2,13 @@ import { filterTransactions, monthOf, newestFirst, type Transaction, type Transa
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
-import { EmptyState, Screen, Text, useHeaderActions, useListProps } from '../../components/common';
+import { CardSlice, EmptyState, Screen, Text, useHeaderActions, useListProps } from '../../components/common';
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useMarketStatus } from '../../hooks/useMarket';
 import { useRecords } from '../../hooks/useRecords';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
-import { CardSlice } from '../assets/CardSlice';
 import { StatusLine } from '../sync/StatusLine';
 import { FilterBar } from './FilterBar';
 import { TransactionRow } from './TransactionRow';
@@ -50,7 +49,7 @@ function TransactionList({ opening }: { opening: TransactionFilter }) {
             </Text>
           )}
           <CardSlice first={first} last={isEdge(listed[index + 1])}>
-            <TransactionRow transaction={item} onDelete={remove} />
+            <TransactionRow transaction={item} under="month" onDelete={remove} />
           </CardSlice>
         </>
       );

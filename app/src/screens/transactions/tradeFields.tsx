@@ -1,59 +1,52 @@
-import { cashBalanceOf, decimalText, heldBefore, isDay, isStale, priceOn, SECURITY_CLASSES } from '@fire/core';
+import { cashHeldIn, decimalText, heldBefore, moveFrom, priceAround } from '@fire/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, Column, Inline } from '../../components/common';
-import { AmountField, SelectField, SwitchField } from '../../components/forms';
+import { Card, Chip, Column, Inline, Text } from '../../components/common';
+import { AmountField, CurrencyField, FieldPair, SwitchField } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
 import { useMarket } from '../../hooks/useMarket';
 import { useLedger } from '../../hooks/usePortfolio';
-import { CurrencyField } from '../assets/CurrencyField';
+import { AssetClassField } from '../prices/AssetClassField';
+import { FeeField, TransactionDateField } from './otherFields';
 import type { TransactionEditing } from './useTransactionForm';
 
 type Props = { editing: TransactionEditing };
 
-const PRICE_PLACES = 8;
+const PRICE_LABELS = {
+  opening: 'assets.figure.avgCost',
+  dividend: 'transactions.field.perShare',
+  trade: 'transactions.field.price',
+} as const;
 
-export function TradeFields({ editing: { form, values, history, stamp, fill } }: Props) {
+export function TradeFields({ editing }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
+  const { form, values, history, stamp, isOpening, fill } = editing;
   const { control } = form;
   const { type, symbol, currency, accountId, date } = values;
   const { id, createdAt } = stamp;
-  const isOpening = type === 'buy' && values.opening;
+  const kind = isOpening ? 'opening' : type === 'dividend' ? type : 'trade';
   const held = useMemo(
     () => (type === 'buy' ? undefined : heldBefore(history, { id, createdAt, accountId, date })),
     [type, history, id, createdAt, accountId, date],
   );
   const { prices } = useMarket();
   const splits = useLedger().splits.get(symbol);
-  const quote = type !== 'dividend' && !isOpening && isDay(date) ? prices.quoteOn(symbol, currency, date) : undefined;
-  const known = quote && !isStale(quote.date, date) && priceOn(date, quote, splits).toDecimalPlaces(PRICE_PLACES);
+  const known = kind === 'trade' ? priceAround(prices, values, splits) : undefined;
+  const move = moveFrom(known?.price, values.price);
 
   return (
     <>
       <Column gap="none">
-        <Inline>
+        <FieldPair>
           <AmountField
-            grow
             control={control}
             name="quantity"
             label={t('transactions.field.quantity')}
             hint={symbol && held?.isZero() ? t('transactions.hint.noneHeld') : undefined}
           />
-          <AmountField
-            grow
-            control={control}
-            name="price"
-            currency={currency}
-            label={t(
-              isOpening
-                ? 'assets.figure.avgCost'
-                : type === 'dividend'
-                  ? 'transactions.field.perShare'
-                  : 'transactions.field.price',
-            )}
-          />
-        </Inline>
+          <AmountField control={control} name="price" currency={currency} label={t(PRICE_LABELS[kind])} />
+        </FieldPair>
         <Inline wrap justify="space-between" gap="none">
           {held?.gt(0) && (
             <Chip
@@ -63,47 +56,45 @@ export function TradeFields({ editing: { form, values, history, stamp, fill } }:
               onPress={() => fill({ quantity: decimalText(held) })}
             />
           )}
-          {quote && known && (
+          {known && (
             <Chip
               label={t('transactions.usePrice', {
-                price: format.price(known, currency),
-                date: format.dayShort(quote.date),
+                price: format.price(known.price, currency),
+                date: format.dayShort(known.date),
               })}
-              onPress={() => fill({ price: decimalText(known) })}
+              onPress={() => fill({ price: decimalText(known.price) })}
             />
           )}
         </Inline>
       </Column>
-      {(!isOpening || values.fee !== '') && (
-        <AmountField
-          optional
-          control={control}
-          name="fee"
-          currency={currency}
-          label={t(type === 'dividend' ? 'transactions.field.tax' : 'transactions.field.fee')}
-          hint={type === 'dividend' ? t('transactions.hint.dividend') : undefined}
-        />
+      <FieldPair>
+        {(!isOpening || values.fee !== '') && <FeeField editing={editing} />}
+        <TransactionDateField editing={editing} />
+      </FieldPair>
+      {move?.isSurprising && (
+        <Text variant="caption" color="warning">
+          {t('transactions.hint.farFromMarket', { percent: format.percent(move.pct, { signed: true, places: 0 }) })}
+        </Text>
+      )}
+      {kind === 'dividend' && (
+        <Text variant="caption" color="textSecondary">
+          {t('transactions.hint.dividend')}
+        </Text>
       )}
     </>
   );
 }
 
-export function TradeSwitches({ editing: { form, values, fill } }: Props) {
+export function TradeSwitches({ editing: { form, values, isOpening, fill } }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const ledger = useLedger();
   const { control } = form;
   const { type, accountId, currency, settlesCash } = values;
-  const isOpening = type === 'buy' && values.opening;
-  const balances = ledger.cash
-    .filter((cash) => cash.accountId === accountId)
-    .map((cash) => ({ currency: cash.currency, amount: cashBalanceOf(ledger, accountId, cash.currency) }))
-    .filter(({ amount }) => !amount.isZero())
-    .map((cash) => format.money(cash.amount, cash.currency));
+  const balances = cashHeldIn(useLedger(), accountId).map((cash) => format.money(cash.amount, cash.currency));
   const unchanged =
     balances.length > 0 ? t('transactions.hint.cashUnchanged', { cash: balances.join(', ') }) : undefined;
   return (
-    <>
+    <Card>
       {(!isOpening || settlesCash) && (
         <SwitchField
           control={control}
@@ -121,7 +112,7 @@ export function TradeSwitches({ editing: { form, values, fill } }: Props) {
           onChanged={(opening) => opening && fill({ settlesCash: false })}
         />
       )}
-    </>
+    </Card>
   );
 }
 
@@ -129,16 +120,11 @@ export function TradeSwitches({ editing: { form, values, fill } }: Props) {
 export function SymbolTraits({ editing: { form, values, history } }: Props) {
   const { t } = useTranslation();
   if (!values.symbol) return null;
+  const isFirst = history.trades.size === 0;
   return (
-    <Inline>
-      <SelectField
-        grow
-        control={form.control}
-        name="assetClass"
-        label={t('transactions.field.assetClass')}
-        options={SECURITY_CLASSES.map((value) => ({ value, label: t(`common.assetClass.${value}`) }))}
-      />
-      {history.trades.size === 0 && <CurrencyField grow control={form.control} />}
-    </Inline>
+    <FieldPair>
+      {isFirst && <CurrencyField control={form.control} />}
+      <AssetClassField control={form.control} hint={isFirst ? undefined : t('transactions.hint.assetClass')} />
+    </FieldPair>
   );
 }

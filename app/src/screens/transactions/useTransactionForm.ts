@@ -1,4 +1,4 @@
-import { CREATED_LAST, guessedInstrument, isCashType, lastSettledCash, likelyAccount } from '@fire/core';
+import { CREATED_LAST, formFieldsOf, guessedInstrument, isCashType, lastSettledCash, likelyAccount } from '@fire/core';
 import { symbolHistoryOf, TRANSACTION_TYPES, transactionFormSchema } from '@fire/core';
 import type { Account, Instrument, Transaction, TransactionForm, TransactionType } from '@fire/core';
 import { useMemo, useState } from 'react';
@@ -43,17 +43,12 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
       type: TRANSACTION_TYPES.find((type) => type === asked.type) ?? 'buy',
       accountId: account?.id ?? '',
       symbol,
-      date: today,
+      // A split left on today by oversight would also scale every buy since the real one.
+      date: asked.type === 'split' ? '' : today,
       settlesCash: !initial && asked.type !== 'opening' && !!account && lastSettledCash(records, account.id),
       opening: asked.type === 'opening',
     };
-    const stored = Object.entries(initial ?? {}).filter(([field, value]) => {
-      const isImplied = value === undefined || (field === 'fee' && value === '0');
-      return (
-        field in blank && !isImplied && !(initial?.symbol === undefined && ['assetClass', 'price'].includes(field))
-      );
-    });
-    return { ...blank, ...Object.fromEntries(stored) };
+    return { ...blank, ...(initial && formFieldsOf(initial)) };
   });
   const form = useSchemaForm(transactionFormSchema, defaults);
   const values = useWatch({ control: form.control }) as TransactionForm;
@@ -75,6 +70,7 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
     values,
     history,
     fill,
+    isOpening: values.type === 'buy' && values.opening,
     /** Where the transaction stands among those of its day. */
     stamp: { id, createdAt: initial?.createdAt ?? CREATED_LAST },
     /** The row as the ledger has it now. */
@@ -82,6 +78,8 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
 
     typeChanged(type: TransactionType) {
       form.clearErrors();
+      if (!initial && type === 'split' && !form.getFieldState('date').isDirty) form.setValue('date', '');
+      if (type !== 'split' && values.date === '') form.setValue('date', today);
       if (isCashType(type) === isCashType(values.type)) return;
       const account = records.accounts.get(values.accountId);
       const ofSymbol = chosenTraits ?? traitsOf(values.symbol, account);

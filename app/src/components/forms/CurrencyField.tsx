@@ -1,15 +1,16 @@
 import { useState } from 'react';
 import type { Control, FieldValues, Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { SelectInput, TextInput, useField } from '../../components/forms';
+import type { FrameProps } from './FieldFrame';
+import { useField } from './fields';
+import { SelectInput } from './SelectInput';
+import { TextInput } from './TextInput';
 
 const LISTED = ['KRW', 'USD', 'EUR', 'JPY', 'GBP', 'CNY', 'HKD', 'CAD', 'AUD', 'CHF', 'SGD'] as const;
 const OTHER = '';
 
-interface CurrencyFieldProps<Values extends FieldValues, Output> {
+interface CurrencyFieldProps<Values extends FieldValues, Output> extends Pick<FrameProps, 'hint'> {
   control: Control<Values, object, Output>;
-  hint?: string;
-  grow?: boolean;
 }
 
 /** The form's `currency`: one of the common ones, or any three-letter code. */

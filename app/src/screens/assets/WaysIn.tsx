@@ -1,14 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { Column, Row, Sheet } from '../../components/common';
+import { Column, Row } from '../../components/common';
 import { useAppNavigation } from '../../navigation/hooks';
 
-interface AddSheetProps {
-  open: boolean;
-  accountId?: string;
-  onClose: () => void;
-}
-
-export function AddSheet({ open, accountId, onClose }: AddSheetProps) {
+/** Every way to record what one owns. */
+export function WaysIn({ accountId, onLeave }: { accountId?: string; onLeave?: () => void }) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const place = accountId ? { accountId } : {};
@@ -20,23 +15,21 @@ export function AddSheet({ open, accountId, onClose }: AddSheetProps) {
     { way: 'file', icon: 'cloud-upload-outline', go: () => navigate('ImportTransactions') },
   ] as const;
   return (
-    <Sheet open={open} title={t('assets.add.title')} onClose={onClose}>
-      <Column gap="none">
-        {ways.map(({ way, icon, go }) => (
-          <Row
-            key={way}
-            bare
-            chevron
-            icon={icon}
-            title={t(`assets.add.${way}`)}
-            subtitle={t(`assets.add.${way}Hint`)}
-            onPress={() => {
-              onClose();
-              go();
-            }}
-          />
-        ))}
-      </Column>
-    </Sheet>
+    <Column gap="none">
+      {ways.map(({ way, icon, go }) => (
+        <Row
+          key={way}
+          bare
+          chevron
+          icon={icon}
+          title={t(`assets.add.${way}`)}
+          subtitle={t(`assets.add.${way}Hint`)}
+          onPress={() => {
+            onLeave?.();
+            go();
+          }}
+        />
+      ))}
+    </Column>
   );
 }
