@@ -25,6 +25,15 @@
       #root {
         display: flex;
       }
+      /* A screen out of view keeps its layout, so that coming back does not measure and draw all of it again. */
+      @supports (content-visibility: hidden) {
+        :is([aria-hidden='true'], [style*='z-index: -1'])[style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+          opacity: 0;
+          pointer-events: none !important;
+        }
+      }
     </style>
   </head>
   <body>

@@ -2,12 +2,14 @@ import { localDayOf, type Day } from '@fire/core';
 import { QueryClientContext } from '@tanstack/react-query';
 import { createContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useWhileVisible } from '../hooks/useWhileVisible';
+import { Pause } from '../services/pause';
 import { platform } from '../services/platform';
 import { Session } from '../services/session/session';
 import type { Workspace } from '../services/session/workspace';
 
 export const SessionContext = createContext<Session | undefined>(undefined);
 export const WorkspaceContext = createContext<Workspace | undefined>(undefined);
+export const PauseContext = createContext(new Pause());
 export const TodayContext = createContext<Day | undefined>(undefined);
 
 const MINUTE_MS = 60_000;

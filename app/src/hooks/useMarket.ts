@@ -15,23 +15,26 @@ export function useMarket(): Market {
 }
 
 export interface MarketStatus {
-  /** When prices were last fetched. */
-  asOf: string | undefined;
+  /** This device has had an answer about prices, in this run or an earlier one. */
+  hasPrices: boolean;
   offline: boolean;
   /** Since the app started, the records and their symbols' prices have been fetched, or that has failed. */
   settled: boolean;
-  /** Syncs and fetches all market data again. Never rejects. */
-  refresh: () => Promise<void>;
 }
 
 export function useMarketStatus(): MarketStatus {
   const { market, syncer } = useWorkspace();
-  const asOf = useObserved(market.state, (feed) => feed.asOf);
+  const hasPrices = useObserved(market.state, (feed) => feed.asOf !== undefined);
   const failed = useObserved(market.state, (feed) => feed.failed);
   const settled = useObserved(market.state, (feed) => feed.settled);
   const online = useObserved(syncer.connection, (connection) => connection.online);
   const hasTried = useObserved(syncer.connection, (connection) => connection.hasTried);
-  return { asOf, offline: failed || !online, settled: settled && hasTried, refresh: market.refresh };
+  return { hasPrices, offline: failed || !online, settled: settled && hasTried };
+}
+
+/** When prices were last fetched. It changes with every refresh, so only what shows it should ask. */
+export function useFetchTime(): string | undefined {
+  return useObserved(useWorkspace().market.state, (feed) => feed.asOf);
 }
 
 export function useRefreshOnFocus() {

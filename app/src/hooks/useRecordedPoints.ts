@@ -11,8 +11,8 @@ import { useToday } from './useToday';
 /** This device has never had an answer about prices, and something held would be valued at cost for want of one. */
 export function useLacksFirstPrices(): boolean {
   const { holdings } = usePortfolio();
-  const { asOf } = useMarketStatus();
-  return asOf === undefined && holdings.some(({ isOpen, quote }) => isOpen && !quote);
+  const { hasPrices } = useMarketStatus();
+  return !hasPrices && holdings.some(({ isOpen, quote }) => isOpen && !quote);
 }
 
 /** What today's snapshot would hold now. There is none with no accounts, or while a needed rate is missing. */

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWorkspace } from './useWorkspace';
 
-/** For hooks with calls of their own: `sync` before one that reads the records, `refresh` after one that changes them. */
+/** `sync` goes before a call that reads the records. `refresh` goes after one that changes them, or on the user's pull. */
 export function useServer() {
   const workspace = useWorkspace();
   return useMemo(

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useMarketStatus } from './useMarket';
 import { useLiveValuation } from './useRecordedPoints';
 import { useSave } from './useSave';
+import { useServer } from './useServer';
 import { useSnapshots } from './useSnapshots';
 import { useToday } from './useToday';
 
@@ -12,7 +13,8 @@ const WRITE_DELAY_MS = 300;
 /** Records and prices have been fetched today, or could not be. An app left open overnight fetches them again. */
 function useCaughtUp(): boolean {
   const today = useToday();
-  const { settled, refresh } = useMarketStatus();
+  const { settled } = useMarketStatus();
+  const { refresh } = useServer();
   const [refreshedOn, setRefreshedOn] = useState(today);
   useEffect(() => {
     if (refreshedOn !== today) void refresh().then(() => setRefreshedOn(today));

@@ -1,5 +1,5 @@
-import { useContext, useSyncExternalStore } from 'react';
-import { WorkspaceContext } from '../contexts/DataProvider';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+import { PauseContext, WorkspaceContext } from '../contexts/DataProvider';
 import type { Observable } from '../services/observable';
 import type { Workspace } from '../services/session/workspace';
 
@@ -10,7 +10,9 @@ export function useWorkspace(): Workspace {
   return workspace;
 }
 
-/** Renders again only when the selected part is another value. */
+/** Renders again only when the selected part is another value, and in a screen only while that is on view. */
 export function useObserved<T extends object, Part>(observable: Observable<T>, select: (state: T) => Part): Part {
-  return useSyncExternalStore(observable.subscribe, () => select(observable.get()));
+  const pause = useContext(PauseContext);
+  const subscribe = useCallback((listener: () => void) => pause.subscribe(observable, listener), [pause, observable]);
+  return useSyncExternalStore(subscribe, () => select(pause.read(observable)));
 }

@@ -5,6 +5,7 @@ import { IconButton } from '../components/common/IconButton';
 import { FONT_FAMILY, typography } from '../constants/theme';
 import { useColors } from '../hooks/useTheme';
 import { useAppNavigation } from './hooks';
+import { PausedOutOfView } from './PausedOutOfView';
 import type { ScreenEntry } from './types';
 
 export const Stack = createNativeStackNavigator();
@@ -33,6 +34,7 @@ export function useStackScreens(entries: ScreenEntry[]) {
       key={name}
       name={name}
       component={component}
+      layout={({ children }) => <PausedOutOfView>{children}</PausedOutOfView>}
       options={{
         title: t(title),
         headerShown: !ownHeader,

@@ -17,9 +17,9 @@ import {
 import { Sheet, useHeaderActions, useListProps } from '../../components/common';
 import { space } from '../../constants/theme';
 import { useAssetsView, type AssetsView } from '../../hooks/useAssetsView';
-import { useMarketStatus } from '../../hooks/useMarket';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useAccounts, useRecords } from '../../hooks/useRecords';
+import { useServer } from '../../hooks/useServer';
 import { usePart, useStatement } from '../../hooks/useStatement';
 import { useAppNavigation } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
@@ -67,7 +67,7 @@ function useGroups({ grouping, order, showsClosed }: AssetsView) {
 export function AssetsScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const { refresh } = useMarketStatus();
+  const { refresh } = useServer();
   const hasAccounts = useAccounts().length > 0;
   const { view, changeView } = useAssetsView();
   useHeaderActions([

@@ -2,7 +2,7 @@ import { currenciesOf } from '@fire/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chips, Screen, useHeaderTitle } from '../../components/common';
-import { useMarketStatus } from '../../hooks/useMarket';
+import { useServer } from '../../hooks/useServer';
 import { usePart } from '../../hooks/useStatement';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
@@ -23,7 +23,7 @@ export function BreakdownScreen() {
   const { accountId } = scope;
   useHeaderTitle(useScopeNames().titleOf(scope));
   return (
-    <Screen onRefresh={useMarketStatus().refresh}>
+    <Screen onRefresh={useServer().refresh}>
       {currencies.length > 1 && (
         <Chips<string | undefined>
           label={t('assets.currency.label')}

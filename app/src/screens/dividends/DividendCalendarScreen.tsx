@@ -5,7 +5,7 @@ import { Card, Inline, LoadingState, MonthGrid, MonthSwitcher, Notice } from '..
 import { RowGroup, Screen, SectionTitle, Text } from '../../components/common';
 import { useDividendMonth } from '../../hooks/useDividends';
 import { useFormat } from '../../hooks/useFormat';
-import { useMarketStatus } from '../../hooks/useMarket';
+import { useServer } from '../../hooks/useServer';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
@@ -23,7 +23,7 @@ export function DividendCalendarScreen() {
     date && isDay(date) ? { month: monthOf(date), day: date } : { month: monthOf(today) },
   );
   const { data, loading, problem, refetch } = useDividendMonth(month);
-  const { refresh } = useMarketStatus();
+  const { refresh } = useServer();
 
   const dividendsOn = (cell: Day) => data.days.get(cell) ?? [];
   const listed = day ? dividendsOn(day) : data.dividends;

@@ -15,8 +15,8 @@ import {
 } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useLiveGoal, type LiveGoal } from '../../hooks/useGoalStanding';
-import { useMarketStatus } from '../../hooks/useMarket';
 import { useGoal } from '../../hooks/useRecords';
+import { useServer } from '../../hooks/useServer';
 import { useSimulation } from '../../hooks/useSimulation';
 import { useAppNavigation } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
@@ -44,7 +44,7 @@ export function GoalScreen() {
 function Timeline({ goal }: { goal: Goal }) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
-  const { refresh } = useMarketStatus();
+  const { refresh } = useServer();
   const live = useLiveGoal(goal);
   const wait = monthsToGoal(live.plan);
   const horizon = chartHorizonOf(wait);

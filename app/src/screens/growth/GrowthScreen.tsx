@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Card, EmptyState, LoadingState, Notice, Screen, Segmented } from '../../components/common';
 import { useGrowthReport, type GrowthOptions } from '../../hooks/useGrowthReport';
-import { useMarketStatus, useRefreshOnFocus } from '../../hooks/useMarket';
+import { useRefreshOnFocus } from '../../hooks/useMarket';
 import { useRecords } from '../../hooks/useRecords';
+import { useServer } from '../../hooks/useServer';
 import { useAppNavigation } from '../../navigation/hooks';
 import { ChartHeading } from './ChartHeading';
 import { EstimateCard } from './EstimateCard';
@@ -31,7 +32,7 @@ function NothingYet() {
 
 export function GrowthScreen() {
   const { t } = useTranslation();
-  const { refresh } = useMarketStatus();
+  const { refresh } = useServer();
   useRefreshOnFocus();
   const hasAccounts = useRecords('accounts').size > 0;
   const [options, setOptions] = useState<GrowthOptions>({ view: 'daily', estimating: false, sinceFirstTrade: true });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Column, Screen, Text } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
-import { useMarketStatus } from '../../hooks/useMarket';
 import { useProfile, useRecords } from '../../hooks/useRecords';
+import { useServer } from '../../hooks/useServer';
 import { useToday } from '../../hooks/useToday';
 import { ValuationNotices } from '../assets/ValuationNotices';
 import { UpcomingDividends } from '../dividends/UpcomingDividends';
@@ -29,7 +29,7 @@ function Greeting() {
 }
 
 export function HomeScreen() {
-  const { refresh } = useMarketStatus();
+  const { refresh } = useServer();
   const hasAccounts = useRecords('accounts').size > 0;
   return (
     <Screen band={<Greeting />} onRefresh={refresh}>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, Inline, Text, Touchable } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
-import { useMarketStatus, useRefreshOnFocus } from '../../hooks/useMarket';
+import { useFetchTime, useMarketStatus, useRefreshOnFocus } from '../../hooks/useMarket';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { useAppNavigation } from '../../navigation/hooks';
 
@@ -12,9 +12,10 @@ export function StatusLine({ prices = true }: { prices?: boolean }) {
   const { navigate } = useAppNavigation();
   const market = useMarketStatus();
   const { online, unsentCount, needsAttention } = useSyncStatus();
+  const fetchTime = useFetchTime();
   useRefreshOnFocus();
 
-  const asOf = prices ? market.asOf : undefined;
+  const asOf = prices ? fetchTime : undefined;
   const offline = prices ? market.offline : !online;
   if (!asOf && !offline && unsentCount === 0 && needsAttention.length === 0) return null;
   return (

@@ -5,8 +5,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { CardSlice, EmptyState, Screen, Text, useHeaderActions, useListProps } from '../../components/common';
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
-import { useMarketStatus } from '../../hooks/useMarket';
 import { useRecords } from '../../hooks/useRecords';
+import { useServer } from '../../hooks/useServer';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
@@ -86,7 +86,7 @@ function TransactionList({ opening }: { opening: TransactionFilter }) {
       header={hasAny && <FilterBar filter={filter} onChange={setFilter} count={listed.length} />}
     >
       <FlatList
-        {...useListProps({ onRefresh: useMarketStatus().refresh, roomForAdd: true })}
+        {...useListProps({ onRefresh: useServer().refresh, roomForAdd: true })}
         testID="transaction-list"
         data={listed}
         renderItem={renderRow}
