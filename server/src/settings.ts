@@ -16,8 +16,8 @@ export interface Settings {
   /** Web origins, beside loopback's, whose pages may call the API. */
   allowedOrigins: string[];
   signUpOpen: boolean;
-  /** How many failed attempts an address and an account may make in a window. */
-  attempts: { perAddress: number; perAccount: number; windowSeconds: number };
+  /** How many wrong passwords an address and an account, and how many sign-ups an address, may try in a window. */
+  attempts: { perAddress: number; perAccount: number; signUps: number; windowSeconds: number };
   logLevel: (typeof LOG_LEVELS)[number];
 }
 
@@ -69,6 +69,7 @@ export function readSettings(env: Environment): Settings {
     attempts: {
       perAddress: wholeNumber(env, 'FIRE_ATTEMPTS_PER_ADDRESS', 100, 1),
       perAccount: wholeNumber(env, 'FIRE_ATTEMPTS_PER_ACCOUNT', 10, 1),
+      signUps: wholeNumber(env, 'FIRE_SIGN_UPS_PER_ADDRESS', 10, 1),
       windowSeconds: wholeNumber(env, 'FIRE_ATTEMPTS_WINDOW_SECONDS', 900, 1),
     },
     logLevel: choice(env, 'FIRE_LOG', LOG_LEVELS, 'warn'),

@@ -144,12 +144,21 @@ describe('throttling', () => {
   });
 
   test('sign-ups are limited from afar, while local ones and right passwords never are', async () => {
-    await start({ FIRE_ATTEMPTS_PER_ADDRESS: '2', FIRE_ATTEMPTS_PER_ACCOUNT: '2' });
+    await start({ FIRE_SIGN_UPS_PER_ADDRESS: '2', FIRE_ATTEMPTS_PER_ADDRESS: '2', FIRE_ATTEMPTS_PER_ACCOUNT: '2' });
     for (const [index, status] of [200, 200, 429, 429].entries()) {
       expect((await signUp(`far${index}@example.com`, '192.0.2.9')).status).toBe(status);
       expect((await signUp(`near${index}@example.com`)).status).toBe(200);
       expect((await signIn('near0@example.com', PASSWORD)).status).toBe(200);
     }
+  });
+
+  test('an address learns of at most ten e-mails a window whether they are taken, also in a burst', async () => {
+    await (await start()).signUp({ email });
+    const burst = await Promise.all(Array.from({ length: 14 }, () => signUp(email, '192.0.2.9')));
+    expect(burst.map(({ status }) => status).sort()).toEqual([...Array(10).fill(409), ...Array(4).fill(429)]);
+    const [taken, free] = [await signUp(email, '192.0.2.9'), await signUp('free@example.com', '192.0.2.9')];
+    expect([taken.status, taken.body]).toEqual([429, free.body]);
+    expect((await signIn(email, PASSWORD, '192.0.2.9')).status).toBe(200);
   });
 
   test('a forwarded address counts only when a declared proxy gives it', async () => {

@@ -7,7 +7,7 @@ import { isLoopback } from '../settings';
 import { hashPassword, passwordMatches } from './passwords';
 import { startSession, type User } from './sessions';
 import { accountAllowance, addressAllowance, assertAllowed, countAttempt } from './throttle';
-import { forgetAttempts, throttledGuess } from './throttle';
+import { forgetAttempts, signUpAllowance, throttledGuess } from './throttle';
 
 function findLogin(db: Database, email: string) {
   return db.selectFrom('users').select(['id', 'passwordHash']).where('email', '=', email).executeTakeFirst();
@@ -27,7 +27,7 @@ export async function createLogin(db: Database, { email, password }: Credentials
 export async function signUp(services: Services, credentials: Credentials, address: string): Promise<SignInAnswer> {
   const { db, now, settings } = services;
   if (!settings.signUpOpen) throw refuse('signUpClosed');
-  const allowances = [addressAllowance(services, address)];
+  const allowances = [signUpAllowance(services, address)];
   // Whoever sits at the server's own machine may make any number of logins.
   const isLocal = isLoopback(address);
   await (isLocal ? assertAllowed(services, allowances) : countAttempt(services, allowances));

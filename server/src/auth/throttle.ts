@@ -25,6 +25,11 @@ export function addressAllowance({ settings }: Services, address: string): Allow
   return { keyHash: digestOf(`address ${networkOf(address)}`), limit: settings.attempts.perAddress };
 }
 
+/** Sign-up cannot hide that an e-mail is taken, so it has a limit of its own, too low to work through a list. */
+export function signUpAllowance({ settings }: Services, address: string): Allowance {
+  return { keyHash: digestOf(`sign-up ${networkOf(address)}`), limit: settings.attempts.signUps };
+}
+
 /** Counted whether or not the e-mail has a login, so that being throttled tells nothing. */
 export function accountAllowance({ settings }: Services, email: string): Allowance {
   return { keyHash: accountKey(email), limit: settings.attempts.perAccount };
