@@ -167,3 +167,7 @@ describe('the portfolio', () => {
     });
   });
 });
+
+test.each(['/instruments?limit=2', '/instruments?limit=2&q='])('%s gives the start of the directory', async (path) => {
+  expect(await get(path)).toHaveLength(2);
+});

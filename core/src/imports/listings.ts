@@ -17,7 +17,7 @@ const listingSchema = shape({
   symbol: symbolField().required(REQUIRED),
   name: textField(NAME_LENGTH).required(REQUIRED),
   nameKo: textField(NAME_LENGTH),
-  exchange: textField(40).default(''),
+  exchange: textField(40, 0).default(''),
   currency: currencyField().required(REQUIRED),
 });
 

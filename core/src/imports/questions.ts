@@ -1,6 +1,7 @@
-import { problem, ProblemError, type Problem } from '../problems';
-import { choiceField, currencyField, dayField, shape, textField, validate } from '../records/fields';
+import { invalidFields, problem, ProblemError, type Problem } from '../problems';
+import { choiceField, currencyField, dayField, patternField, shape, textField, validate } from '../records/fields';
 import type { ValidationContext } from '../records/fields';
+import { excerptOf } from './table';
 
 export const ENCODINGS = ['utf-8', 'cp949', 'utf-16le', 'utf-16be', 'windows-1252'] as const;
 export const DATE_ORDERS = ['ymd', 'mdy', 'dmy'] as const;
@@ -46,7 +47,15 @@ export function currencyQuestion(option: string, subject: string): QuestionError
   return new QuestionError({ option, problem: problem('whichCurrency', { subject }), choices, open: true });
 }
 
+const YES = ['true', '1', 'yes'];
+const switchField = () => choiceField([...YES, 'false', '0', 'no']).lowercase();
+
 const answersSchema = shape({
+  dryRun: switchField(),
+  skipErrors: switchField(),
+  replace: switchField(),
+  settlesCash: switchField(),
+  expectAdded: patternField((text) => /^\d{1,9}$/.test(text), 'notWholeNumber'),
   encoding: choiceField(ENCODINGS),
   dateOrder: choiceField(DATE_ORDERS),
   decimal: choiceField(DECIMAL_MARKS),
@@ -58,8 +67,17 @@ const answersSchema = shape({
   fileName: textField(255),
 });
 
-/** Without blank answers, and with the fixed ones checked. Throws a ProblemError that names the bad one. */
+const FREE_OPTION = /^(sheet|symbol|type)$|^(account|cash|column|currency|ratio|symbol|type)\./;
+
+/**
+ * Without blank answers, and with the fixed ones checked. Throws a ProblemError that names the bad one. A misspelt
+ * option is refused too: passing over `dryrun` would save the file.
+ */
 export function parseAnswers(input: Record<string, unknown>, context: ValidationContext): Answers {
+  const unknown = Object.keys(input).find(
+    (option) => !Object.hasOwn(answersSchema.fields, option) && !FREE_OPTION.test(option),
+  );
+  if (unknown !== undefined) throw new ProblemError(invalidFields({ [excerptOf(unknown)]: problem('unknownOption') }));
   const given = Object.entries(input).flatMap(([option, value]) => {
     const text = value === undefined ? '' : String(value).trim();
     return text === '' ? [] : [[option, text] as const];
@@ -68,7 +86,7 @@ export function parseAnswers(input: Record<string, unknown>, context: Validation
   return { ...answers, ...validate(answersSchema, answers, context) };
 }
 
-export const isSet = (answer: string | undefined) => answer !== undefined && !/^(false|0|no)$/i.test(answer);
+export const isSet = (answer: string | undefined) => YES.includes(answer ?? '');
 
 export interface RowProblem extends Problem {
   row: number;

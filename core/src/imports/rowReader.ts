@@ -2,7 +2,6 @@ import type { Day } from '../dates';
 import { likelyAssetClass, normaliseSymbol, type SecurityClass } from '../market/symbols';
 import { problem, ProblemError } from '../problems';
 import type { Account } from '../records/account';
-import { parseRecord } from '../records/kinds';
 import type { Transaction } from '../records/transaction';
 import { AccountBook, type AccountCells } from './accountBook';
 import { cellError, type CellReader } from './cellReader';
@@ -14,6 +13,7 @@ import { currencyQuestion, isSet } from './questions';
 import { figuresOf, type Figures } from './rowFigures';
 import { SymbolBook, type KnownSymbol } from './symbolCells';
 import type { Row } from './table';
+import { transactionParser } from './transactionParser';
 import { assetClassOfWord, isOptionContract, TypeWords } from './typeWords';
 
 /** A row as far as it can be read alone. A split may still lack its ratio, and a cash move its currency. */
@@ -44,12 +44,14 @@ export class RowReader {
   readonly accounts: AccountBook;
   readonly words: TypeWords;
   private readonly symbols: SymbolBook;
+  private readonly parse: ReturnType<typeof transactionParser>;
 
   constructor(
     readonly cells: CellReader<TransactionField>,
     private readonly context: TransactionContext,
   ) {
     this.accounts = new AccountBook(context);
+    this.parse = transactionParser(context);
     this.words = new TypeWords(context.answers);
     this.symbols = new SymbolBook(context.directory, context.answers, context.records);
   }
@@ -90,7 +92,7 @@ export class RowReader {
 
   candidateOf({ row, account, fields }: Draft, createdAt: string): Candidate {
     const input = { id: this.context.newId(), accountId: account?.id, createdAt, ...fields };
-    return { row, account, transaction: parseRecord('transactions', input, this.context) };
+    return { row, account, transaction: this.parse(input) };
   }
 
   accountCells(row: Row): AccountCells {

@@ -7,6 +7,7 @@ import { isTrade, nextCreatedAt, type Transaction } from '../records/transaction
 import { surveyCells } from './cellReader';
 import { TRANSACTION_COLUMNS, type TransactionField } from './columnNames';
 import type { TransactionContext } from './context';
+import { looksLikeDate } from './dateCells';
 import { withoutStored } from './duplicates';
 import { refusedByHistory } from './historyCheck';
 import { columnQuestion, columnReports, isRemark, layoutOf, NO_COLUMN, type Layout } from './layout';
@@ -16,6 +17,7 @@ import type { PreviewRow, TransactionReport } from './reports';
 import { inTimeOrder } from './rowOrder';
 import { RowReader, type Candidate, type Draft } from './rowReader';
 import { excerptOf, textOf, type Row, type Table } from './table';
+import { isTypeWord } from './typeWords';
 
 export interface TransactionPlan {
   report: TransactionReport;
@@ -61,6 +63,13 @@ function requireColumns(layout: Layout<TransactionField>, { answers }: Transacti
   if ((quantity ?? amount ?? ratio) === undefined) throw columnQuestion(layout, 'quantity');
 }
 
+/** Transactions of another table further up, which must not pass for titles. */
+function rowsAboveHeader({ head }: Table, { headerRow }: Layout<TransactionField>): RowProblem[] {
+  return head
+    .filter(({ number, cells }) => number < headerRow && cells.some(looksLikeDate) && cells.some(isTypeWord))
+    .map(({ number }) => ({ ...problem('rowAboveHeader', { header: headerRow }), row: number }));
+}
+
 class Planner {
   private readonly findings = new Findings();
   private readonly ignored: RowProblem[] = [];
@@ -73,8 +82,9 @@ class Planner {
     this.stored = groupBy(context.records.transactions.values(), ({ symbol }) => symbol);
   }
 
-  async plan(rows: readonly Row[]): Promise<TransactionPlan> {
+  async plan(rows: readonly Row[], unread: RowProblem[]): Promise<TransactionPlan> {
     const { reader, context, findings } = this;
+    findings.errors.push(...unread);
     const start = nextCreatedAt(context.now, context.records.transactions.values());
     const drafts = await this.draftsOf(rows);
     const { order, stamped } = inTimeOrder(drafts, reader, start, context.answers.order as RowOrder | undefined);
@@ -210,7 +220,7 @@ export async function planTransactions(table: Table, context: TransactionContext
     const { date, typedPriceDate, typedPrice } = layout.columns;
     const numbers = [...NUMBER_FIELDS.map((field) => layout.columns[field]), typedPrice];
     const cells = await surveyCells(table, layout, { dates: [date, typedPriceDate], numbers }, context.answers);
-    return await new Planner(new RowReader(cells, context), context).plan(rows);
+    return await new Planner(new RowReader(cells, context), context).plan(rows, rowsAboveHeader(table, layout));
   } catch (error) {
     if (!(error instanceof QuestionError)) throw error;
     return { changes: [], report: { ...blockedTransactionReport(error), columns: columnReports(layout) } };

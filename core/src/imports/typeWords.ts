@@ -40,6 +40,8 @@ const ASSET_CLASS_WORDS = vocabulary<AssetClass>({
 /** Words such as "equity" leave the class to the directory. */
 export const assetClassOfWord = (cell: Cell) => ASSET_CLASS_WORDS.get(wordKey(cell));
 
+export const isTypeWord = (cell: Cell) => MEANINGS.has(wordKey(cell));
+
 export const isOptionContract = (symbol: string) =>
   /^[A-Z.]{1,6}\s{0,6}(\d{6}[CP]\d{8}|\d\d\/\d\d\/\d{4} [\d.]+ [CP])$/i.test(symbol);
 

@@ -2,6 +2,12 @@ export const FILE_MESSAGES = {
   fileEmpty: 'The file has no rows to import.',
   fileTooLarge: 'The file is over the limit of {{megabytes}} MB.',
   fileUnpacksTooLarge: 'The workbook unpacks to more than the limit of {{megabytes}} MB.',
+  tooManyUploads: 'Over {{megabytes}} MB of your files are waiting to be read. Try again when they are done.',
+  tooManyMarketValues:
+    'One user can upload up to {{max}} closes, rates and dividends. Nothing of this file was stored.',
+  tooManyMarketSymbols: 'One user can upload up to {{max}} symbols. Nothing of this file was stored.',
+  unknownOption: 'There is no such option.',
+  rowAboveHeader: 'This row stands above the header in row {{header}}. Import each table of the file on its own.',
   fileNotATable: 'This is not a CSV, TSV or xlsx file. Save it as one of those and try again.',
   fileNotOpened: 'The file cannot be opened on this device.',
   fileNotSaved: 'The file cannot be saved or shared on this device.',

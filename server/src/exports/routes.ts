@@ -6,7 +6,7 @@ import type { Database } from '../db/schema';
 import { recentImports } from '../imports/pastImports';
 import { timeSharing } from '../imports/pause';
 import { storedCloses } from '../market/store';
-import { readRecords, readRecordSet } from '../records/read';
+import { readKinds, readRecords, SYNCED_KINDS } from '../records/read';
 import type { Services } from '../services';
 
 const CSV_KINDS: Kind[] = ['accounts', 'transactions', 'own-instruments', 'typed-prices'];
@@ -18,7 +18,11 @@ const withoutOwner = <T extends { ownerId: string }>({ ownerId, ...row }: T) => 
 async function* everythingAsJson(db: Database, user: User, now: Date): AsyncGenerator<string> {
   const member = (name: string, value: unknown) => `${JSON.stringify(name)}:${JSON.stringify(value)},\n`;
   yield `{${member('version', FORMAT_VERSION)}${member('exportedAt', now)}${member('email', user.email)}`;
-  for (const kind of KIND_NAMES) yield member(kind, await readRecords(db, user.id, { kind }));
+  const synced = await readKinds(db, user.id, SYNCED_KINDS);
+  for (const kind of KIND_NAMES) {
+    const records = SYNCED_KINDS.includes(kind) ? [...synced[kind].values()] : await readRecords(db, user.id, { kind });
+    yield member(kind, records);
+  }
   yield member('imports', await recentImports(db, user.id, Number.MAX_SAFE_INTEGER));
 
   const dividends = await db.selectFrom('dividends').selectAll().where('ownerId', '=', user.id).execute();
@@ -41,11 +45,7 @@ export const exportRoutes: FastifyPluginAsync<Services> = async (app, { db, now 
   const attachment = (name: string) => ['content-disposition', `attachment; filename="${name}"`] as const;
 
   app.get('/exports/transactions.csv', async ({ user }, reply) => {
-    const records = await readRecordSet(
-      db,
-      user.id,
-      CSV_KINDS.map((kind) => ({ kind })),
-    );
+    const records = await readKinds(db, user.id, CSV_KINDS);
     return reply
       .type('text/csv; charset=utf-8')
       .header(...attachment('transactions.csv'))

@@ -20,6 +20,7 @@ const STATUS_OF: Partial<Record<ProblemCode, number>> = {
   accountGainedTransactions: 409,
   bodyTooLarge: 413,
   tooManyAttempts: 429,
+  tooManyUploads: 429,
   serverError: 500,
 };
 

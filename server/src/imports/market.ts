@@ -9,9 +9,10 @@ import { OPERATOR, type CloseRow, type Database, type DividendRow } from '../db/
 import { wholeDirectory } from '../market/instruments';
 import { deleteCloses, storeCloses, storedCloses, storeDividends, storeInstruments } from '../market/store';
 import { ownersSeenBy } from '../market/viewer';
-import { readRecordSet } from '../records/read';
+import { readKinds } from '../records/read';
 import { withUserLock } from '../records/userLock';
 import type { Services } from '../services';
+import { refuseOverQuota, storedCounts } from './marketQuota';
 import { timeSharing } from './pause';
 import { readTable } from './readTable';
 import { isRefused } from './refusal';
@@ -115,6 +116,7 @@ function storeForUser(db: Database, user: User, plan: MarketPlan) {
   return withUserLock(db, user, async ({ trx }) => {
     await storeInstruments(trx, user.id, plan.listings);
     await storeSeries(trx, user.id, plan.series, plan);
+    refuseOverQuota(await storedCounts(trx, user.id));
   });
 }
 
@@ -132,12 +134,14 @@ export async function importMarket(
     const plan = await planMarket(table, {
       answers,
       directory: await wholeDirectory(db, ownerId),
-      records: user && (await readRecordSet(db, user.id, [{ kind: 'transactions' }, { kind: 'own-instruments' }])),
+      records: user && (await readKinds(db, user.id, ['transactions', 'own-instruments'])),
       latestDay: latestDayOnEarth(now()),
       pause: timeSharing(),
     });
     report = Object.assign(plan.report, { encoding: table.encoding });
     if (isRefused(report, answers)) return isSet(answers.dryRun) ? report : { ...report, added: 0 };
+    const listings = plan.listings.length;
+    if (user) refuseOverQuota({ values: report.added - listings, series: plan.series.length, listings });
     report.replaced = await contradicted(db, ownerId, plan, answers);
     if (!isSet(answers.dryRun)) await (user ? storeForUser(db, user, plan) : storeForEveryone(db, plan));
     return report;

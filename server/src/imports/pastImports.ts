@@ -2,7 +2,7 @@ import { undoChanges, type Kind, type MadeRecords, type PastImport, type Transac
 import type { User } from '../auth/sessions';
 import type { Database } from '../db/schema';
 import { refuse } from '../http/errors';
-import { readRecordSet } from '../records/read';
+import { readKinds } from '../records/read';
 import { withUserLock, type LockedUser } from '../records/userLock';
 
 interface Summary {
@@ -47,11 +47,7 @@ export function undoImport(db: Database, user: User, id: string): Promise<number
   return withUserLock(db, user, async (locked) => {
     const row = await importsOf(locked.trx, user.id).select('made').where('id', '=', id).executeTakeFirst();
     if (!row) throw refuse('importMissing');
-    const records = await readRecordSet(
-      locked.trx,
-      user.id,
-      KINDS_UNDONE.map((kind) => ({ kind })),
-    );
+    const records = await readKinds(locked.trx, user.id, KINDS_UNDONE);
     const changes = undoChanges(records, JSON.parse(row.made) as MadeRecords);
     await locked.write(changes, records);
     await locked.trx.deleteFrom('imports').where('userId', '=', user.id).where('id', '=', id).execute();

@@ -6,7 +6,7 @@ import type { User } from '../auth/sessions';
 import type { Database } from '../db/schema';
 import { refuse } from '../http/errors';
 import { wholeDirectory } from '../market/instruments';
-import { readRecordSet } from '../records/read';
+import { readKinds } from '../records/read';
 import { withUserLock, type LockedUser } from '../records/userLock';
 import type { Services } from '../services';
 import { rememberImport, repeatedImport } from './pastImports';
@@ -51,11 +51,7 @@ async function planAndSave({ db, now }: Services, user: User, bytes: Buffer, ans
   const planOn = async (source: Database): Promise<TransactionPlan> => {
     const { report, changes } = await planTransactions(table, {
       answers,
-      records: await readRecordSet(
-        source,
-        user.id,
-        KINDS_READ.map((kind) => ({ kind })),
-      ),
+      records: await readKinds(source, user.id, KINDS_READ),
       directory: await wholeDirectory(source, user.id),
       now: now(),
       latestDay: latestDayOnEarth(now()),

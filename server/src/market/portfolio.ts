@@ -1,14 +1,14 @@
 import { BASE_CURRENCIES, buildLedger, portfolioReport, PriceBook, profileOf, RateBook } from '@fire/core';
 import { rateSymbolsFor, valuePortfolio, type Day, type PortfolioReport } from '@fire/core';
-import { readRecords, readRecordSet } from '../records/read';
+import { readKinds } from '../records/read';
 import { newestQuotes, quotesAround } from './quotes';
 import type { Viewer } from './viewer';
 
 /** Reads only the newest close of each symbol. Rates go back to the first trade, for the currency gain. */
 export async function readPortfolio(viewer: Viewer, day: Day): Promise<PortfolioReport> {
   const { db, userId } = viewer;
-  const ledger = buildLedger(await readRecords(db, userId, { kind: 'transactions' }));
-  const records = await readRecordSet(db, userId, [{ kind: 'profile' }, { kind: 'accounts' }]);
+  const records = await readKinds(db, userId, ['profile', 'accounts', 'transactions']);
+  const ledger = buildLedger([...records.transactions.values()]);
   const baseCurrency = profileOf(records)?.baseCurrency ?? BASE_CURRENCIES[0];
 
   const symbols = ledger.positions.map(({ symbol }) => symbol);

@@ -30,7 +30,7 @@ const fxSchema = shape({
 });
 const historySchema = rangeQuerySchema.shape({ symbol, currency: currencyField() });
 const dividendsSchema = dayRangeSchema.shape({ symbols });
-const searchSchema = shape({ q: textField(100).default(''), limit: wholeNumberField(1, 100).default(20) });
+const searchSchema = shape({ q: textField(100, 0).default(''), limit: wholeNumberField(1, 100).default(20) });
 
 /** A close has a date and no time, so `asOf` is the start of that date. */
 function priceAnswerOf({ symbol, currency, date, price, adjustedThrough, source }: Quote): PriceAnswer {

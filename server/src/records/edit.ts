@@ -1,12 +1,13 @@
 import { applyChanges, effectsOf, invalidFields, latestDayOnEarth, normaliseSymbol, parseRecord } from '@fire/core';
-import { NO_RECORDS, problem, ProblemError, recordsNeededFor, refusalOf, stalenessOf, withDefaults } from '@fire/core';
+import { NO_RECORDS, problem, ProblemError, putChange, recordsNeededFor, refusalOf } from '@fire/core';
+import { stalenessOf, withDefaults } from '@fire/core';
 import type { Edit, EditAnswer, Kind, Problem, RecordQuery, RecordSet } from '@fire/core';
 import type { User } from '../auth/sessions';
 import { compiledOnce } from '../db/compiledOnce';
 import { refuse } from '../http/errors';
 import { findInstruments } from '../market/instruments';
 import type { Services } from '../services';
-import { readRecordSet, readRow } from './read';
+import { readRecords, readRow } from './read';
 import { withUserLock, type LockedUser } from './userLock';
 
 /** An edit as it arrives: `input` is unchecked and may lack whatever has a default. Null deletes. */
@@ -28,8 +29,13 @@ function recordGatherer({ trx, userId }: LockedUser) {
   return async (queries: RecordQuery[]): Promise<RecordSet> => {
     for (const query of queries) {
       const key = JSON.stringify([query.kind, query.where?.field, [...new Set(query.where?.values)]]);
-      if (!asked.has(key)) records = await readRecordSet(trx, userId, [query], records);
+      if (asked.has(key)) continue;
       asked.add(key);
+      const found = await readRecords(trx, userId, query);
+      records = applyChanges(
+        records,
+        found.map((record) => putChange(query.kind, record)),
+      );
     }
     return records;
   };

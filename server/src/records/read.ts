@@ -8,7 +8,7 @@ import { FIRST_DAY, LAST_DAY, type Database, type RecordRow } from '../db/schema
 
 export const PAGE_SIZE = 2000;
 
-const SYNCED_KINDS = KIND_NAMES.filter((kind) => !KINDS[kind].fetchedApart);
+export const SYNCED_KINDS = KIND_NAMES.filter((kind) => !KINDS[kind].fetchedApart);
 
 function changeOf({ kind, id, revision, data }: Pick<RecordRow, 'kind' | 'id' | 'revision' | 'data'>): StoredChange {
   return { kind, id, revision, record: data === null ? null : JSON.parse(data) } as StoredChange;
@@ -27,6 +27,10 @@ const rowById = compiledOnce((db, userId: string, kind: Kind, id: string) =>
 );
 
 const dataOfKind = compiledOnce((db, userId: string, kind: Kind) => liveRowsOf(db, userId, kind).select('data'));
+
+const rowsOfKinds = compiledOnce((db, userId: string, kinds: Kind[]) =>
+  rowsOf(db, userId).where('kind', 'in', kinds).where('data', 'is not', null).select(['kind', 'data']),
+);
 
 const dataWhere = (field: NonNullable<RecordQuery['where']>['field']) =>
   compiledOnce((db, userId: string, kind: Kind, values: string[]) =>
@@ -65,17 +69,13 @@ export async function readRecords<K extends Kind>(db: Database, userId: string, 
   return rows.map(({ data }) => JSON.parse(data!) as RecordTypes[K]);
 }
 
-/** `known`, with the records that the queries find. */
-export async function readRecordSet(db: Database, userId: string, queries: RecordQuery[], known = NO_RECORDS) {
-  let records: RecordSet = known;
-  for (const query of queries) {
-    const found = await readRecords(db, userId, query);
-    records = applyChanges(
-      records,
-      found.map((record) => putChange(query.kind, record)),
-    );
-  }
-  return records;
+/** Whole kinds, in one statement and so as of one moment: no transaction comes without its account. */
+export async function readKinds(db: Database, userId: string, kinds: Kind[]): Promise<RecordSet> {
+  const rows = await rowsOfKinds(db, userId, kinds);
+  return applyChanges(
+    NO_RECORDS,
+    rows.map(({ kind, data }) => putChange(kind, JSON.parse(data!))),
+  );
 }
 
 /** Rows above the revision that the user had when the call began wait for the next call, so none is ever skipped. */

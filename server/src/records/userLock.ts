@@ -10,6 +10,7 @@ import type { Database, RecordRow } from '../db/schema';
 import { committed } from '../db/sharedCommit';
 import { upsertInto } from '../db/upsert';
 import { refuse } from '../http/errors';
+import { oneAtATime } from '../oneAtATime';
 
 function* rowsOf(userId: string, changes: StoredChange[]): Generator<RecordRow> {
   for (const { kind, id, revision, record } of changes) {
@@ -72,16 +73,8 @@ export class LockedUser {
   }
 }
 
-const lastInLine = new Map<string, Promise<unknown>>();
-
 /** A user's writes wait here and not in the database, where they could use up the connections that others need. */
-function inLine<T>(userId: string, task: () => Promise<T>): Promise<T> {
-  const result = (lastInLine.get(userId) ?? Promise.resolve()).then(task, task).finally(() => {
-    if (lastInLine.get(userId) === result) lastInLine.delete(userId);
-  });
-  lastInLine.set(userId, result);
-  return result;
-}
+const inLine = oneAtATime();
 
 /** Runs `work` in one transaction, which a throw undoes. Refuses if the user's data was deleted since `epoch`. */
 export function withUserLock<T>(
