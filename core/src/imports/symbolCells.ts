@@ -22,7 +22,8 @@ export function tidySymbol(text: string): string {
 /** The symbols that an import can recognise: the directory's, and over them the user's own. */
 export class SymbolBook {
   private readonly known = new Map<string, KnownSymbol>();
-  private readonly byName = new Map<string, Set<string>>();
+  private readonly instruments: Instrument[];
+  private names?: Map<string, Set<string>>;
   private readonly tidy = remembered(tidySymbol);
 
   constructor(
@@ -30,14 +31,19 @@ export class SymbolBook {
     private readonly answers: Answers,
     records?: RecordSet,
   ) {
-    for (const instrument of [...directory, ...(records?.['own-instruments'].values() ?? [])]) {
-      const { symbol, name, nameKo }: Instrument = instrument;
-      this.known.set(symbol, instrument);
-      for (const key of [name, nameKo ?? name].map(nameKey)) {
-        this.byName.set(key, (this.byName.get(key) ?? new Set<string>()).add(symbol));
-      }
-    }
+    this.instruments = [...directory, ...(records?.['own-instruments'].values() ?? [])];
+    for (const instrument of this.instruments) this.known.set(instrument.symbol, instrument);
     for (const trade of records?.transactions.values() ?? []) if (isTrade(trade)) this.known.set(trade.symbol, trade);
+  }
+
+  /** Built on first use: a directory can hold thousands, and most files give symbols. */
+  private get byName(): Map<string, Set<string>> {
+    if (this.names) return this.names;
+    const names = new Map<string, Set<string>>();
+    for (const { symbol, name, nameKo = name } of this.instruments) {
+      for (const key of [name, nameKo].map(nameKey)) names.set(key, (names.get(key) ?? new Set<string>()).add(symbol));
+    }
+    return (this.names = names);
   }
 
   get(symbol: string): KnownSymbol | undefined {

@@ -4,7 +4,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import type { User } from '../auth/sessions';
 import type { Database } from '../db/schema';
 import { recentImports } from '../imports/pastImports';
-import { timeSharing } from '../imports/pause';
+import { timeSharing } from '../timeSharing';
 import { storedCloses } from '../market/store';
 import { readKinds, readRecords, SYNCED_KINDS } from '../records/read';
 import type { Services } from '../services';

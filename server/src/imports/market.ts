@@ -13,7 +13,7 @@ import { readKinds } from '../records/read';
 import { withUserLock } from '../records/userLock';
 import type { Services } from '../services';
 import { refuseOverQuota, storedCounts } from './marketQuota';
-import { timeSharing } from './pause';
+import { timeSharing } from '../timeSharing';
 import { readTable } from './readTable';
 import { isRefused } from './refusal';
 

@@ -14,7 +14,7 @@ import iconv, { type Encoding } from 'iconv-lite';
 import { detect } from 'jschardet';
 import Papa from 'papaparse';
 import { refuse } from '../http/errors';
-import { timeSharing } from './pause';
+import { timeSharing } from '../timeSharing';
 
 const PIECE_BYTES = 32 * 1024;
 const LONGEST_ROW = 256 * 1024;

@@ -10,7 +10,7 @@ import { readKinds } from '../records/read';
 import { withUserLock, type LockedUser } from '../records/userLock';
 import type { Services } from '../services';
 import { rememberImport, repeatedImport } from './pastImports';
-import { timeSharing } from './pause';
+import { timeSharing } from '../timeSharing';
 import { readTable } from './readTable';
 import { isRefused } from './refusal';
 

@@ -2,7 +2,7 @@ import { extname } from 'node:path';
 import { HEAD_ROWS, LIMITS, literalChoices, problem, QuestionError, type Row, type Table } from '@fire/core';
 import { Piscina } from 'piscina';
 import { refuse } from '../http/errors';
-import { timeSharing } from './pause';
+import { timeSharing } from '../timeSharing';
 import type { WorkbookSheet, WorkbookTask } from './workbook.worker';
 
 const READING_MS = 60_000;

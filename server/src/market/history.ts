@@ -1,6 +1,7 @@
 import { byDate, bySource, monthOf, RateBook, ratePairOf, rateSymbol, rateSymbolsFor } from '@fire/core';
 import type { Day, HistoryRow, Quote, RangeQuery } from '@fire/core';
 import { FIRST_DAY } from '../db/schema';
+import { timeSharing } from '../timeSharing';
 import { quotesAround, quotesWithin, seriesOf } from './quotes';
 import type { Viewer } from './viewer';
 
@@ -10,10 +11,12 @@ export interface HistoryQuery extends RangeQuery {
 }
 
 /** The pair's rate on each day that brings a new one: direct, inverted or crossed. */
-function rateSeries(base: string, quote: string, legs: Quote[]): Quote[] {
+async function rateSeries(base: string, quote: string, legs: Quote[]): Promise<Quote[]> {
+  const pause = timeSharing();
   const rates = new RateBook(legs);
   const byDay = new Map<Day, Quote>();
   for (const day of [...new Set(legs.map(({ date }) => date))].sort()) {
+    await pause();
     const rate = rates.rateOn(base, quote, day);
     if (!rate || byDay.has(rate.date)) continue;
     const { date } = rate;
@@ -36,7 +39,7 @@ export async function readHistory(viewer: Viewer, query: HistoryQuery): Promise<
   const symbols = pair ? rateSymbolsFor([pair.base, pair.quote]) : [query.symbol];
   // A crossed rate can rest on a leg from before the range.
   const quotes = await (pair || query.lead ? quotesAround : quotesWithin)(viewer, symbols, query.from, query.to);
-  return (pair ? [rateSeries(pair.base, pair.quote, quotes)] : seriesOf(quotes))
+  return (pair ? [await rateSeries(pair.base, pair.quote, quotes)] : seriesOf(quotes))
     .flatMap((series) => narrowed(series, query))
     .filter(({ currency }) => currency === (query.currency ?? currency))
     .sort(byDate)

@@ -10,14 +10,19 @@ import { ownersSeenBy, type Viewer } from './viewer';
 const CANDIDATES = 300;
 
 function directoryOf(db: Database, userId: string) {
-  return db.selectFrom('instruments').selectAll().where('ownerId', 'in', ownersSeenBy(userId));
+  return db
+    .selectFrom('instruments')
+    .select(['ownerId', 'symbol', 'name', 'nameKo', 'exchange', 'assetClass', 'currency'])
+    .where('ownerId', 'in', ownersSeenBy(userId));
 }
 
 /** The user's own rows before the operator's, so that they win. */
-function instrumentsOf(rows: Tables['instruments'][]): Instrument[] {
+function instrumentsOf(rows: Omit<Tables['instruments'], 'searchText'>[]): Instrument[] {
   return rows
     .toSorted((a, b) => Number(a.ownerId === OPERATOR) - Number(b.ownerId === OPERATOR))
-    .map(({ ownerId, searchText, nameKo, ...instrument }) => ({ ...instrument, nameKo: nameKo ?? undefined }));
+    .map(({ symbol, name, nameKo, exchange, assetClass, currency }) => {
+      return { symbol, name, nameKo: nameKo ?? undefined, exchange, assetClass, currency };
+    });
 }
 
 /** What the built-in and imported directories know of these symbols. */
