@@ -6,6 +6,7 @@ export * from './grouping';
 export * from './holdingChart';
 export * from './pastedPrices';
 export * from './preview';
+export * from './priceDates';
 export * from './priceList';
 export * from './quickEntries';
 export * from './returns';

@@ -1,5 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { moveFrom, priceAround, priceGapsOf, priceNeedsOf, readPastedPrices, usualRateSymbol } from '../../src';
+import {
+  moveFrom,
+  priceAround,
+  priceDatesOf,
+  priceGapsOf,
+  priceNeedsOf,
+  readPastedPrices,
+  usualRateSymbol,
+} from '../../src';
 import { buy, deposit, marketOf, portfolioOf, quote, sell, split } from '../support';
 
 describe('the list of prices to update', () => {
@@ -39,6 +47,14 @@ describe('the list of prices to update', () => {
 
   test('tells the unpriced from those over seven days old', () => {
     expect(priceGapsOf(portfolio, rates)).toEqual({ unpriced: ['NONE'], stale: ['OLD', 'USD/KRW'] });
+  });
+
+  test('spans the dates of the prices and rates in use, and not those of closed or private holdings', () => {
+    const more = [...quotes, quote('GONE', '2026-02-05', 1), quote('HOME', '2026-01-05', 1)];
+    const home = buy('2026-01-05', 1, 1, { symbol: 'HOME', assetClass: 'private' });
+    const dates = priceDatesOf(portfolioOf([...history, home], more, 'KRW'), rates);
+    expect(dates).toEqual({ from: '2026-06-01', to: '2026-12-24' });
+    expect(priceDatesOf(portfolioOf(history, [], 'KRW'), marketOf([]).rates)).toBeUndefined();
   });
 
   test('asks for a rate the way round that people read it', () => {
