@@ -1,6 +1,6 @@
 import { useObserved, useWorkspace } from './useWorkspace';
 
-export type { AttentionItem } from '../services/sync/localData';
+export type { DamagedItem, RefusedItem } from '../services/sync/attention';
 
 export function useSyncStatus() {
   const { local, syncer } = useWorkspace();

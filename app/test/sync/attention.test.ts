@@ -186,6 +186,41 @@ describe('a stale copy', () => {
     await phone.app.workspace.saver.retry(firstItem(phone.app).id);
     expect(await onServer('transactions')).toEqual([]);
   });
+
+  test.each([
+    ['was refused for another reason', ({ app }) => app.put('accounts', main('Renamed'))],
+    ['named fewer of them', ({ app }) => app.put('transactions', trade('buy', 1))],
+  ])('of an account asks again before it deletes transactions, where the deletion %s', async (_, interfere) => {
+    const { phone, laptop, onServer } = await household(server());
+    await phone.connect(down);
+    await phone.app.remove('accounts', 'main');
+    await interfere(laptop);
+    await phone.connect();
+    await laptop.app.put('transactions', trade('buy', 5));
+    await phone.app.sync();
+
+    const { length: count } = await onServer('transactions');
+    expect((await phone.app.workspace.saver.retry(firstItem(phone.app).id)).ok).toBe(false);
+    expect(firstItem(phone.app).problem).toMatchObject({ code: 'accountGainedTransactions', params: { count } });
+    expect(await onServer('transactions')).toHaveLength(count);
+    await phone.app.workspace.saver.retry(firstItem(phone.app).id);
+    expect(await onServer('accounts')).toEqual([]);
+  });
+
+  test('that cannot be kept as it is can then be fixed', async () => {
+    const { phone, laptop, onServer } = await household(server());
+    await phone.connect(down);
+    await phone.app.put('transactions', trade('buy', 5, { id: 'first' }));
+    await laptop.app.put('transactions', trade('buy', 11, { id: 'first' }));
+    await laptop.app.put('transactions', trade('sell', 8));
+    await phone.connect();
+    await phone.app.workspace.saver.retry(firstItem(phone.app).id);
+    expect(firstItem(phone.app)).toMatchObject({ isConflict: false, problem: { code: 'laterSellNeedsShares' } });
+
+    const editor = phone.app.edit('transactions', { fixEditId: firstItem(phone.app).id });
+    expect((await editor.save(trade('buy', 9))).ok).toBe(true);
+    expect(await onServer('transactions')).toContainEqual(expect.objectContaining({ id: 'first', quantity: '9' }));
+  });
 });
 
 describe('an editor', () => {

@@ -1,11 +1,14 @@
 export const sync = {
-  asOf: 'Prices as of {{time}}',
+  pricesAsOf: 'Prices as of {{days}}',
+  checked: 'last checked {{time}}',
+  asOf: 'As of {{time}}',
   unsent_one: '{{count}} unsent edit',
   unsent_other: '{{count}} unsent edits',
   needAttention_one: '{{count}} edit needs attention',
   needAttention_other: '{{count}} edits need attention',
   title: 'Needs attention',
-  intro: 'The server did not accept these edits. They stay on this device, outside your totals, until you decide.',
+  intro:
+    'These edits could not be saved on the server. They stay on this device, outside your totals, until you decide.',
   waiting_one: '{{count}} later edit depends on these, and is waiting.',
   waiting_other: '{{count}} later edits depend on these, and are waiting.',
   empty: {
@@ -15,6 +18,7 @@ export const sync = {
     unsent_other: '{{count}} edits are stored on this device, and will be sent when the server can be reached.',
   },
   action: { added: 'Added {{time}}', changed: 'Changed {{time}}', deleted: 'Deleted {{time}}' },
+  damaged: { title: 'Damaged edit', remains: 'What is left of it', nothing: 'Nothing of it is left.' },
   mine: 'Mine',
   theirs: 'Other device',
   fix: 'Fix',

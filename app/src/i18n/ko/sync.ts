@@ -2,11 +2,13 @@ import type { sync as english } from '../en/sync';
 import type { Translation } from '../translation';
 
 export const sync: Translation<typeof english> = {
-  asOf: '{{time}} 기준 시세',
+  pricesAsOf: '{{days}} 기준 시세',
+  checked: '마지막 확인 {{time}}',
+  asOf: '{{time}} 기준',
   unsent_other: '전송 대기 {{count}}건',
   needAttention_other: '확인 필요 {{count}}건',
   title: '확인 필요',
-  intro: '서버가 받지 않은 변경 사항입니다. 처리할 때까지 이 기기에 보관되며 합계에는 반영되지 않습니다.',
+  intro: '서버에 저장하지 못한 변경 사항입니다. 처리할 때까지 이 기기에 보관되며 합계에는 반영되지 않습니다.',
   waiting_other: '이어지는 변경 {{count}}건이 함께 기다리고 있습니다.',
   empty: {
     title: '확인할 항목이 없습니다',
@@ -14,6 +16,7 @@ export const sync: Translation<typeof english> = {
     unsent_other: '변경 {{count}}건이 이 기기에 저장되어 있으며, 서버에 연결되면 전송됩니다.',
   },
   action: { added: '{{time}}에 추가', changed: '{{time}}에 수정', deleted: '{{time}}에 삭제' },
+  damaged: { title: '손상된 변경 사항', remains: '남아 있는 내용', nothing: '남아 있는 내용이 없습니다.' },
   mine: '내 변경',
   theirs: '다른 기기',
   fix: '수정',

@@ -2,15 +2,15 @@ import type { Kind } from '@fire/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Inline, Notice, Row } from '../../components/common';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useToast } from '../../contexts/ToastContext';
 import { useAttentionActions } from '../../hooks/useAttentionActions';
 import { useFormat } from '../../hooks/useFormat';
 import { useProblemText } from '../../hooks/useProblemText';
 import { useRecords } from '../../hooks/useRecords';
-import type { AttentionItem } from '../../hooks/useSyncStatus';
+import type { RefusedItem } from '../../hooks/useSyncStatus';
 import { useAppNavigation } from '../../navigation/hooks';
 import type { RouteName } from '../../navigation/types';
+import { DiscardButton } from './DiscardButton';
 import { EditDetails } from './EditDetails';
 
 const EDITORS = {
@@ -31,18 +31,17 @@ const EDITORS = {
 const ICONS = { added: 'add', changed: 'create-outline', deleted: 'trash-outline' } as const;
 
 /** What sending the edit once more would mean. */
-function retryWords({ edit, problem, isConflict }: AttentionItem) {
+function retryWords({ edit, problem, isConflict }: RefusedItem) {
   if (!isConflict) return 'common.retry';
   if (!edit.record) return 'sync.deleteAnyway';
   return problem.code === 'deletedElsewhere' ? 'sync.addAgain' : 'sync.keepMine';
 }
 
-export function AttentionCard({ item }: { item: AttentionItem }) {
+export function AttentionCard({ item }: { item: RefusedItem }) {
   const { id, edit, madeOn, problem, isConflict, queuedAt } = item;
   const { t } = useTranslation();
   const format = useFormat();
   const problemText = useProblemText();
-  const confirm = useConfirm();
   const toast = useToast();
   const { navigate } = useAppNavigation();
   const actions = useAttentionActions();
@@ -53,17 +52,11 @@ export function AttentionCard({ item }: { item: AttentionItem }) {
   const mine = edit.record ?? madeOn ?? current;
   const action = !edit.record ? 'deleted' : madeOn ? 'changed' : 'added';
   const editor = edit.record && !isConflict ? EDITORS[edit.kind] : undefined;
-  const discardWords = t(theirs ? 'sync.keepTheirs' : 'sync.discard');
 
   const retry = async () => {
     setBusy(true);
     const result = await actions.retry(id).finally(() => setBusy(false));
     toast(result.ok ? t('common.saved') : problemText(result.problem));
-  };
-
-  const discard = async () => {
-    const question = { title: t('sync.discardTitle'), message: t('sync.discardMessage'), destructive: true };
-    if (await confirm({ ...question, confirmLabel: t('sync.discard') })) await actions.discard(id);
   };
 
   return (
@@ -80,7 +73,7 @@ export function AttentionCard({ item }: { item: AttentionItem }) {
       <Inline wrap>
         {editor && <Button compact label={t('sync.fix')} onPress={() => navigate(editor, { fixEditId: id })} />}
         <Button compact variant="secondary" label={t(retryWords(item))} busy={busy} onPress={retry} />
-        <Button compact variant={theirs ? 'secondary' : 'dangerPlain'} label={discardWords} onPress={discard} />
+        <DiscardButton id={id} keepsTheirs={!!theirs} />
       </Inline>
     </Card>
   );

@@ -5,6 +5,7 @@ import { space } from '../../constants/theme';
 import { useServer } from '../../hooks/useServer';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { AttentionCard } from './AttentionCard';
+import { DamagedCard } from './DamagedCard';
 
 export function NeedsAttentionScreen() {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function NeedsAttentionScreen() {
         {...listProps}
         contentContainerStyle={[contentContainerStyle, { gap: space.md }]}
         data={needsAttention}
-        renderItem={({ item }) => <AttentionCard item={item} />}
+        renderItem={({ item }) => ('edit' in item ? <AttentionCard item={item} /> : <DamagedCard item={item} />)}
         ListHeaderComponent={header || null}
         ListEmptyComponent={
           <EmptyState

@@ -1,7 +1,7 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import type { QueryClient } from '@tanstack/react-query';
 import { persistQueryClientRestore, persistQueryClientSave } from '@tanstack/react-query-persist-client';
-import type { PersistedClient, PersistedQueryClientSaveOptions } from '@tanstack/react-query-persist-client';
+import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { DeviceStore } from '../storage/deviceStore';
 import { KEPT } from './queries';
 
@@ -30,9 +30,7 @@ function serialize({ clientState, ...client }: PersistedClient): string {
 }
 
 /** Restores the market data, however old, and stores each new answer. Resolves to the way to stop. */
-export async function keepOnDevice(client: QueryClient, store: DeviceStore): Promise<() => void> {
-  // The persister is typed against its own copy of React Query's core.
-  const queryClient = client as unknown as PersistedQueryClientSaveOptions['queryClient'];
+export async function keepOnDevice(queryClient: QueryClient, store: DeviceStore): Promise<() => void> {
   const persister = createAsyncStoragePersister({
     key: 'queries',
     throttleTime: 0,

@@ -21,7 +21,11 @@ export const device: Device = {
   },
   vault: {
     read: async () => localStorage.getItem(SIGN_IN_KEY) ?? undefined,
-    write: async (secret) => localStorage.setItem(SIGN_IN_KEY, secret),
+    async write(secret) {
+      localStorage.setItem(SIGN_IN_KEY, secret);
+      // Unless asked not to, a browser that is short of room may clear a site's storage, unsent edits included.
+      void navigator.storage.persist();
+    },
     clear: async () => localStorage.removeItem(SIGN_IN_KEY),
   },
   tabs: {

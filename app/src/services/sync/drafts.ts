@@ -7,9 +7,10 @@ import type { QueuedEdit } from './queue';
 export type RemovalOptions = Pick<Edit, 'reassignTo' | 'transactionCount'>;
 
 /** What a screen asks for: a form's values, or the id of a row to delete. */
-export type Draft = { kind: Kind; input: object } | ({ kind: Kind; remove: string } & RemovalOptions);
+export type Draft =
+  { kind: Kind; input: object } | ({ kind: Kind; remove: string } & RemovalOptions & Pick<QueuedEdit, 'movedTo'>);
 
-export type CheckedEdit = Pick<QueuedEdit, 'edit' | 'madeOn'>;
+export type CheckedEdit = Pick<QueuedEdit, 'edit' | 'madeOn' | 'movedTo'>;
 
 type Surroundings = Pick<Platform, 'now' | 'newId'>;
 
@@ -38,6 +39,6 @@ export function checkDrafts(shown: RecordSet, drafts: readonly Draft[], surround
     if (refusal) throw new ProblemError(refusal);
     const madeOn = records[edit.kind].get(edit.id) ?? null;
     if (index < drafts.length - 1) records = applyChanges(records, effectsOf(records, edit));
-    return { edit, madeOn };
+    return { edit, madeOn, movedTo: 'remove' in draft ? draft.movedTo : undefined };
   });
 }

@@ -1,25 +1,14 @@
-import { NO_RECORDS, problem, ProblemError, type Edit, type Problem, type RecordSet } from '@fire/core';
+import { NO_RECORDS, problem, ProblemError, type RecordSet } from '@fire/core';
 import { takeTurns } from '../inTurn';
 import { Observable } from '../observable';
 import type { Platform } from '../platform/types';
 import type { UserStorage } from '../storage/userStorage';
-import { isConflict } from './conflicts';
+import { itemOfDamaged, itemOfRefused, type AttentionItem } from './attention';
 import { isSameRow, sameContent } from './content';
 import type { CheckedEdit } from './drafts';
-import { latestEditOf, overlayOf, type Overlay } from './overlay';
+import { afterFix, overlayOf, type Overlay } from './overlay';
 import { EditQueue, type QueuedEdit } from './queue';
 import { RecordCache } from './recordCache';
-
-export interface AttentionItem {
-  /** An editor's `fixEditId`. */
-  id: string;
-  /** The user's latest version of the row. */
-  edit: Edit;
-  madeOn: Edit['record'];
-  problem: Problem;
-  isConflict: boolean;
-  queuedAt: string;
-}
 
 export interface LocalState {
   records: RecordSet;
@@ -30,6 +19,8 @@ export interface LocalState {
   waitingCount: number;
   needsAttention: readonly AttentionItem[];
 }
+
+const SNAPSHOT_PREFIX = 'snapshot-';
 
 export const isSnapshot = ({ edit }: CheckedEdit) => edit.kind === 'snapshots';
 
@@ -77,15 +68,13 @@ export class LocalData {
       const entries = checked.map((edit, index) => this.entryFor(edit, this.queue.nextOrder + index));
       const fix = refused && (entries.find(({ edit }) => isSameRow(edit, refused.entry.edit)) ?? entries[0]);
       if (fix) fix.id = refused.entry.id;
-      // What waited for the refused edit goes after its fix.
-      const moved = (refused ? this.overlay.waiting : [])
-        .filter((entry) => !refused?.followers.includes(entry))
-        .map((entry, index) => ({ ...entry, order: this.queue.nextOrder + entries.length + index }));
+      const { behind = [], needless = [] } = fix ? afterFix(this.overlay, refused, fix) : {};
+      const moved = behind.map((entry, index) => ({ ...entry, order: this.queue.nextOrder + entries.length + index }));
 
       const write = () => this.queue.put([...moved, ...entries]);
       // A snapshot is not worth the records that the app needs offline.
       await this.storage.makingRoom(write, entries.every(isSnapshot) ? [] : undefined);
-      await this.queue.remove(refused?.followers ?? []);
+      await this.queue.remove(needless);
       for (const entry of entries) if (!isSnapshot(entry)) this.awaited.add(entry.id);
       return entries;
     });
@@ -102,17 +91,19 @@ export class LocalData {
     return this.changeQueue(() => this.queue.remove(entries.filter((entry) => this.queue.holds(entry))));
   }
 
+  dropDamaged(id: string): Promise<void> {
+    return this.changeQueue(() => this.queue.remove(this.queue.damaged.filter((entry) => entry.id === id)));
+  }
+
   publish() {
     const { replica } = this.cache;
     this.overlay = overlayOf(replica.records, this.queue.entries, this.overlay.records);
     const { records, sendable, waiting, refused } = this.overlay;
     const before = this.state.get().needsAttention;
-    const items = refused
-      .filter(({ entry }) => !this.awaited.has(entry.id))
-      .map((item): AttentionItem => {
-        const { id, madeOn, refusal, queuedAt } = item.entry;
-        return { id, edit: latestEditOf(item), madeOn, problem: refusal, isConflict: isConflict(refusal), queuedAt };
-      });
+    const items = [
+      ...refused.filter(({ entry }) => !this.awaited.has(entry.id)).map(itemOfRefused),
+      ...this.queue.damaged.filter(({ id }) => !id.startsWith(SNAPSHOT_PREFIX)).map(itemOfDamaged),
+    ];
     this.state.update({
       records,
       isLoaded: replica.cursor !== undefined,
@@ -137,7 +128,7 @@ export class LocalData {
     const beneath = this.overlay.sendable.find((entry) => isSameRow(entry.edit, edit));
     const entry: QueuedEdit = {
       ...checked,
-      id: isSnapshot(checked) ? `snapshot-${edit.id}` : editId,
+      id: isSnapshot(checked) ? SNAPSHOT_PREFIX + edit.id : editId,
       editId,
       order,
       epoch: this.epoch,

@@ -60,7 +60,24 @@ function keepingUnchanged(records: RecordSet, shown: RecordSet): RecordSet {
 
 export const latestEditOf = ({ entry, followers }: RefusedEdit): Edit => (followers.at(-1) ?? entry).edit;
 
-/** An edit waits if it was made on a held edit's row, or if it can stand only with the held edits in place. */
+/** Whether `entry` deletes a row only because `saved` stores it under another id. */
+export const endsMoveTo = (entry: QueuedEdit, saved: QueuedEdit) =>
+  entry.edit.kind === saved.edit.kind && entry.movedTo === saved.edit.id;
+
+/** Of the waiting edits, those that go behind a refused edit's fix, and those that the fix makes needless. */
+export function afterFix({ waiting }: Overlay, { entry: refused, followers }: RefusedEdit, fix: QueuedEdit) {
+  const isMovedBack = (entry: QueuedEdit) => endsMoveTo(entry, refused) && isSameRow(entry.edit, fix.edit);
+  const needless = [...followers, ...waiting.filter(isMovedBack)];
+  const behind = waiting
+    .filter((entry) => !needless.includes(entry))
+    .map((entry) => (endsMoveTo(entry, refused) ? { ...entry, movedTo: fix.edit.id } : entry));
+  return { behind, needless };
+}
+
+/**
+ * An edit waits if it was made on a held edit's row, if it ends a held edit's move, or if it can stand only with the
+ * held edits in place.
+ */
 export function overlayOf(stored: RecordSet, queue: readonly QueuedEdit[], shown: RecordSet): Overlay {
   const applied = new WorkingCopy(stored, shown);
   const overlay: Omit<Overlay, 'records'> = { sendable: [], refused: [], waiting: [] };
@@ -70,7 +87,8 @@ export function overlayOf(stored: RecordSet, queue: readonly QueuedEdit[], shown
     const { edit, refusal, madeOn } = entry;
     const isMadeOn = (held: Edit) => isSameRow(held, edit) && sameContent(held.record, madeOn);
     const needsHeld = (records: RecordSet) =>
-      overlay.waiting.some((held) => isMadeOn(held.edit)) ||
+      overlay.refused.some((held) => endsMoveTo(entry, held.entry)) ||
+      overlay.waiting.some((held) => isMadeOn(held.edit) || endsMoveTo(entry, held)) ||
       (refusalOf(applied.records, edit) !== undefined && refusalOf(records, edit) === undefined);
     const leader = overlay.refused.find((refused) => isMadeOn(latestEditOf(refused)));
 

@@ -15,16 +15,39 @@ export interface QueuedEdit {
   madeOn: Edit['record'];
   /** The server's revision of the row when the edit, or the first of those beneath it, was made. */
   baseRevision: number | null;
+  /** On the deletion that ends a move: the id under which the row was saved again. */
+  movedTo?: string;
   refusal?: Problem;
 }
 
-const isSound = ({ id, editId, order, edit }: Partial<QueuedEdit>) =>
-  !!id && !!editId && Number.isInteger(order) && !!edit?.id && edit.kind in KINDS && edit.record !== undefined;
+/** What is stored under one of the queue's keys, where that is not an edit. */
+export interface DamagedEntry {
+  id: string;
+  text: string;
+}
+
+const isEdit = ({ kind, id, record }: Edit) => kind in KINDS && !!id && (record === null || record.id === id);
+
+function entryUnder(key: string, text: string): QueuedEdit | undefined {
+  return parseStored<QueuedEdit>(
+    text,
+    ({ id, editId, order, epoch, edit }) =>
+      id === key && !!editId && Number.isInteger(order) && Number.isInteger(epoch) && !!edit && isEdit(edit),
+  );
+}
+
+type Keyed = Pick<QueuedEdit, 'id'>;
+
+function without<T extends Keyed>(entries: readonly T[], unwanted: readonly Keyed[]): T[] {
+  const ids = new Set(unwanted.map(({ id }) => id));
+  return entries.filter(({ id }) => !ids.has(id));
+}
 
 /** Edits that the server has not accepted, each under a key of its own. Memory changes only after the disk has. */
 export class EditQueue {
   /** In the order in which they were made. */
   entries: readonly QueuedEdit[] = [];
+  damaged: readonly DamagedEntry[] = [];
 
   constructor(private readonly store: DeviceStore) {}
 
@@ -37,25 +60,29 @@ export class EditQueue {
     return this.entries.some((entry) => entry.editId === editId);
   }
 
-  /** One unreadable entry is left where it is, and costs none of the others. */
+  /** An unreadable entry is left where it is, and costs none of the others. */
   async read() {
-    const texts = await this.store.read(await this.store.keys());
-    this.keep(texts.flatMap((text) => parseStored<QueuedEdit>(text, isSound) ?? []));
+    const keys = await this.store.keys();
+    const texts = await this.store.read(keys);
+    const stored = keys.flatMap((id, index) => {
+      const text = texts[index];
+      // Another tab has just removed it.
+      return text === undefined ? [] : { id, text, entry: entryUnder(id, text) };
+    });
+    this.keep(stored.flatMap(({ entry }) => entry ?? []));
+    this.damaged = stored.filter(({ entry }) => !entry);
   }
 
   async put(entries: readonly QueuedEdit[]) {
     await this.store.write(entries.map((entry) => [entry.id, JSON.stringify(entry)]));
-    this.keep([...this.without(entries), ...entries]);
+    this.keep([...without(this.entries, entries), ...entries]);
+    this.damaged = without(this.damaged, entries);
   }
 
-  async remove(entries: readonly QueuedEdit[]) {
+  async remove(entries: readonly Keyed[]) {
     await this.store.remove(entries.map(({ id }) => id));
-    this.keep(this.without(entries));
-  }
-
-  private without(entries: readonly QueuedEdit[]): QueuedEdit[] {
-    const ids = new Set(entries.map(({ id }) => id));
-    return this.entries.filter(({ id }) => !ids.has(id));
+    this.keep(without(this.entries, entries));
+    this.damaged = without(this.damaged, entries);
   }
 
   private keep(entries: QueuedEdit[]) {

@@ -34,7 +34,9 @@ export class RecordEditor<K extends Kind> {
     { id, fixEditId }: EditorParams = {},
   ) {
     const { records, needsAttention } = workspace.local.state.get();
-    const fixing = needsAttention.find((item) => item.id === fixEditId && item.edit.kind === kind);
+    const fixing = needsAttention
+      .filter((item) => 'edit' in item)
+      .find(({ id, edit }) => id === fixEditId && edit.kind === kind);
     this.id = fixing?.edit.id ?? id ?? (KINDS[kind].singleton ? SINGLETON_ID : workspace.platform.newId());
     const stored = this.rowIn(records);
     this.initial = (fixing?.edit.record as RecordTypes[K] | undefined) ?? stored;
@@ -51,7 +53,7 @@ export class RecordEditor<K extends Kind> {
     const draft = { kind, input: { createdAt, ...input, id } };
     const parsed = await attempt(async () => editOfDraft(this.records, draft, workspace.platform));
     if (!parsed.ok) return parsed;
-    const movedFrom = parsed.id !== id && this.rowIn(this.records) ? [{ kind, remove: id }] : [];
+    const movedFrom = parsed.id !== id && this.rowIn(this.records) ? [{ kind, remove: id, movedTo: parsed.id }] : [];
     this.known.push(parsed.record);
     return this.submit([...before, { kind, input: parsed.record! }, ...movedFrom, ...after], false);
   };

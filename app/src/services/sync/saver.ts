@@ -1,11 +1,11 @@
-import { problem, ProblemError, type Edit, type RecordSet } from '@fire/core';
+import { problem, ProblemError, type Edit, type Problem, type RecordSet } from '@fire/core';
 import { attempt, type Outcome } from '../outcome';
 import type { Platform } from '../platform/types';
-import { isConflict } from './conflicts';
+import { isConflict, transactionCountIn } from './conflicts';
 import { sameContent } from './content';
 import { checkDrafts, type Draft } from './drafts';
 import { isSnapshot, type LocalData } from './localData';
-import { latestEditOf } from './overlay';
+import { endsMoveTo, latestEditOf } from './overlay';
 import type { QueuedEdit } from './queue';
 import type { Syncer } from './syncer';
 
@@ -55,23 +55,35 @@ export class Saver {
     if (!refused) return { ok: false, problem: problem('alreadyResolved') };
     const { entry } = refused;
     const edit = latestEditOf(refused);
-    if (isConflict(entry.refusal))
-      return this.save([draftOf({ ...edit, transactionCount: undefined })], { replaces: id });
-
-    const current = this.local.overlay.records[edit.kind].get(edit.id);
-    if (sameContent(current, entry.madeOn)) return this.save([draftOf(edit)], { replaces: id });
-    return attempt(async () => {
-      const refusal = problem(current ? 'staleCopy' : 'deletedElsewhere');
-      await this.local.amend(entry, { refusal });
-      throw new ProblemError(refusal);
-    });
+    const current = this.local.overlay.records[edit.kind].get(edit.id) ?? null;
+    if (!isConflict(entry.refusal) && !sameContent(current, entry.madeOn)) {
+      return this.refuseAnew(entry, { refusal: problem(current ? 'staleCopy' : 'deletedElsewhere') });
+    }
+    // "Delete anyway" agrees to the loss of the transactions that the user was told of, and of no others.
+    const transactionCount = transactionCountIn(entry.refusal) ?? edit.transactionCount;
+    const result = await this.save([draftOf({ ...edit, transactionCount })], { replaces: id });
+    if (result.ok || result.problem.code === 'deviceFull') return result;
+    return this.refuseAnew(entry, { refusal: result.problem, madeOn: current });
   }
 
-  /** Edits of other rows that waited for it are then sent, and each is accepted or needs attention in its turn. */
+  /**
+   * A row that it would have moved stays where it is. Other edits that waited for it are then sent, and each is
+   * accepted or needs attention in its turn.
+   */
   async discard(id: string): Promise<void> {
     const refused = this.refused(id);
-    if (refused) await this.local.drop([...refused.followers, refused.entry]);
+    if (!refused) return this.local.dropDamaged(id);
+    const endsOfMove = this.local.overlay.waiting.filter((entry) => endsMoveTo(entry, refused.entry));
+    await this.local.drop([...endsOfMove, ...refused.followers, refused.entry]);
     void this.syncer.sync();
+  }
+
+  /** The item then shows the reason that stands now, with the choices that go with that. */
+  private refuseAnew(entry: QueuedEdit, change: Partial<QueuedEdit> & { refusal: Problem }): Promise<SaveResult> {
+    return attempt(async () => {
+      await this.local.amend(entry, change);
+      throw new ProblemError(change.refusal);
+    });
   }
 
   private refused(id: string) {

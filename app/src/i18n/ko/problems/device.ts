@@ -9,6 +9,7 @@ export const device: Translation<typeof DEVICE_MESSAGES> = {
   unknownAnswer: '서버의 응답을 이해할 수 없습니다({{status}}). 서버 주소를 확인해 주세요.',
   newerStorage: '이 기기에서 더 새로운 버전의 앱을 사용한 적이 있습니다. 앱을 업데이트해 주세요.',
   changedWhileOpen: '편집하는 동안 다른 기기에서 내용이 바뀌었습니다. 다시 저장하면 지금 내용으로 덮어씁니다.',
+  damagedEdit: '이 기기에 저장된 변경 사항이 손상되어 전송할 수 없습니다. 빠진 내용이 있다면 다시 입력해 주세요.',
   alreadyResolved: '이미 수정했거나 삭제한 변경 사항입니다.',
   unexpected: '문제가 생겼습니다. 다시 시도해 주세요.',
 };
