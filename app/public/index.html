@@ -25,9 +25,13 @@
       #root {
         display: flex;
       }
-      /* A screen out of view keeps its layout, so that coming back does not measure and draw all of it again. */
+      /*
+       * A covered screen, and another tab. Each keeps its layout, so that coming back does not measure and draw all of
+       * it again, and is out of the keyboard's reach.
+       */
       @supports (content-visibility: hidden) {
-        :is([aria-hidden='true'], [style*='z-index: -1'])[style*='display: none'] {
+        [aria-hidden='true'][style*='display: none'],
+        [style*='z-index: -1'] > [aria-hidden='true'] {
           display: flex !important;
           content-visibility: hidden;
           opacity: 0;

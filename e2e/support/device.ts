@@ -1,4 +1,6 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import { expect, type BrowserContext, type Page } from '@playwright/test';
+
+const QUOTA_BYTES = 5_000_000;
 
 const isApi = ({ pathname }: URL) => !pathname.startsWith('/app');
 
@@ -8,8 +10,8 @@ export async function cutOffApi(context: BrowserContext) {
   return () => context.unroute(isApi);
 }
 
-/** The keys of the app's IndexedDB store in one folder. With `overwrite`, their values become that text. */
-export function storedKeys(page: Page, folder: 'queue' | 'records' | 'market', overwrite?: string): Promise<string[]> {
+/** The texts in one folder of the app's IndexedDB store, by key. With `overwrite`, they then become that text. */
+export function stored(page: Page, folder: 'queue' | 'records' | 'market', overwrite?: string) {
   return page.evaluate(
     async ({ folder, overwrite }) => {
       const resultOf = (request: IDBRequest) =>
@@ -17,28 +19,48 @@ export function storedKeys(page: Page, folder: 'queue' | 'records' | 'market', o
       const database: IDBDatabase = await resultOf(indexedDB.open('fire-asset-tracker'));
       const transaction = database.transaction('device', 'readwrite');
       const store = transaction.objectStore('device');
-      const keys = (await resultOf(store.getAllKeys())).filter((key: string) => key.includes(`/${folder}/`));
-      if (overwrite !== undefined) for (const key of keys) store.put(overwrite, key);
+      const texts: Record<string, string> = {};
+      for (const key of await resultOf(store.getAllKeys())) {
+        if (!key.includes(`/${folder}/`)) continue;
+        texts[key.split('/').at(-1)] = await resultOf(store.get(key));
+        if (overwrite !== undefined) store.put(overwrite, key);
+      }
       await new Promise((resolve) => (transaction.oncomplete = resolve));
       database.close();
-      return keys;
+      return texts;
     },
     { folder, overwrite },
   );
 }
 
-/** Aborts every write, as a browser over its quota does: for good, or until the stored records have been removed. */
-export function fillStore(page: Page, until: 'records go' | 'reload') {
-  return page.evaluate((until) => {
-    const { put, delete: remove } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = function (...args) {
-      const request = put.apply(this, args);
-      request.onsuccess = () => this.transaction.abort();
-      return request;
+/** What is on screen reaches the disk a moment later, and only then can the app start without the server. */
+export async function expectStoredForOffline(page: Page) {
+  await expect.poll(async () => (await stored(page, 'market')).queries ?? '').toContain('"latest"');
+  await expect.poll(async () => Object.keys(await stored(page, 'records'))).toContain('manifest');
+}
+
+/** Must come before the site's first write, as the browser then remembers for a while how much room there was. */
+export async function limitStore(page: Page, origin: string) {
+  const session = await page.context().newCDPSession(page);
+  const setQuota = (quotaSize: number) => session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
+  await setQuota(QUOTA_BYTES);
+  return setQuota;
+}
+
+/** Stores rubbish, in a database of its own, until the browser refuses even a few bytes. */
+export function fillStore(page: Page) {
+  return page.evaluate(async () => {
+    const opening = indexedDB.open('rubbish');
+    opening.onupgradeneeded = () => opening.result.createObjectStore('rubbish', { autoIncrement: true });
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const fits = (bytes: number) => {
+      const transaction = opening.result.transaction('rubbish', 'readwrite');
+      transaction.objectStore('rubbish').add(crypto.getRandomValues(new Uint8Array(bytes)));
+      return new Promise((resolve) => {
+        transaction.oncomplete = () => resolve(true);
+        transaction.onabort = () => resolve(false);
+      });
     };
-    IDBObjectStore.prototype.delete = function (key) {
-      if (until === 'records go' && String(key).includes('/records/')) IDBObjectStore.prototype.put = put;
-      return remove.call(this, key);
-    };
-  }, until);
+    for (const bytes of [32_768, 1024, 32]) while (await fits(bytes));
+  });
 }
