@@ -33,6 +33,7 @@ test('check 9: a 50,000 Food expense is in the list, 100% of the stats, and on t
   await openBudget(page, user);
   await expect(page.getByText('No entries this month')).toBeVisible();
   await typeEntry(page, '50000', 'Food');
+  await expect(page.getByText('Entry saved for')).toBeVisible();
 
   await expect(page.getByTestId('budget-entry')).toContainText(/Food.*-₩50,000/);
   await expect(page.getByTestId('budget-expense')).toContainText('₩50,000');

@@ -120,6 +120,12 @@ test.describe('in dollars', () => {
   });
 });
 
+test('while a rate is missing, the report says why today is not on it', async ({ page, user }) => {
+  await reportOn(page, user, { [WED]: 100 });
+  await expect(page.getByText('$1,000.00 not included').filter({ visible: true })).toBeVisible();
+  await expect(page.getByTestId('growth-total')).toBeHidden();
+});
+
 test('a switch from won to dollars leaves no cliff and rewrites no earlier day', async ({ page, user }) => {
   await holdTenShares(user);
   await recordTenShares(user, MON, 100, 1400);

@@ -2,6 +2,8 @@ import { simulateGoal, type GoalPlan, type Simulation } from '@fire/core';
 import { useEffect, useState } from 'react';
 
 const SLICE_MS = 5;
+/** Lets the screen that asked for a run be painted first. */
+const HEAD_START_MS = 50;
 
 /** Runs in short slices between frames. Until a run ends, `simulation` is the one before it. */
 export function useSimulation(plan: GoalPlan, volatilityPct: number, bandMonths: readonly number[]) {
@@ -16,7 +18,7 @@ export function useSimulation(plan: GoalPlan, volatilityPct: number, bandMonths:
       if (step.done) setLast({ plan, volatilityPct, simulation: step.value });
       else timer = setTimeout(work);
     };
-    let timer = setTimeout(work);
+    let timer = setTimeout(work, HEAD_START_MS);
     return () => clearTimeout(timer);
   }, [plan, volatilityPct, bandMonths]);
 

@@ -4,7 +4,7 @@ import { monthsIn, shiftMonth, type Month } from '../dates';
 import { dec, sumOf, type Dec } from '../money';
 import { budgetTotalsOf, type EntriesByMonth } from './month';
 
-export const SPENDING_TREND_MONTHS = 6;
+const SPENDING_TREND_MONTHS = 6;
 
 export interface CategorySpending {
   categoryId: string;

@@ -32,7 +32,7 @@ export function monthlyNeeded(plan: GoalPlan, months: number, currency: string):
 }
 
 /** The least return, to a tenth of a percent and no lower than the plan's, that reaches the target in time. */
-export function returnNeeded(plan: GoalPlan, months: number): number | undefined {
+function returnNeeded(plan: GoalPlan, months: number): number | undefined {
   for (let tenths = Math.ceil(plan.returnPct * 10); tenths <= RETURN_PCT_RANGE.max * 10; tenths++) {
     if (reachesWithin({ ...plan, returnPct: tenths / 10 }, months)) return tenths / 10;
   }
@@ -64,7 +64,7 @@ export interface SliderScale {
   step: number;
 }
 
-const SLIDER_STEPS = 60;
+const SLIDER_STEPS = 80;
 
 /** From nothing to twice the saved amount or more, in round steps. With nothing saved, the target sets the scale. */
 export function monthlyScaleOf(plan: GoalPlan, currency: string, reaching = 0): SliderScale {

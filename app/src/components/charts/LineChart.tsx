@@ -23,6 +23,8 @@ export interface LineSeries<X> {
 
 export interface Band<X> {
   label: string;
+  /** What the read-out calls its edges. */
+  edges: { low: string; high: string };
   color: string;
   points: readonly { x: X; low: number; high: number }[];
   /** Cut off at the chart's edges, rather than stretching the value axis to fit. */
@@ -123,7 +125,12 @@ function lineContent(axis: Axis, data: LineData<string | number>): ChartContent 
       const range = bandSamples.find(here);
       return [
         ...onLines,
-        ...(band && range ? [{ label: band.label, text: `${valueText(range.base)}\n– ${valueText(range.y)}` }] : []),
+        ...(band && range
+          ? [
+              { label: band.edges.high, text: valueText(range.y) },
+              { label: band.edges.low, text: valueText(range.base) },
+            ]
+          : []),
         ...markers
           .filter(here)
           .slice(0, MOST_MARKERS_READ)

@@ -2,61 +2,51 @@ import { ScrollView, View } from 'react-native';
 import { radius, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
 import { Icon, type IconName } from './Icon';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-export interface Option<Value> {
-  value: Value;
-  label: string;
-}
-
-export interface ChoiceProps<Value> {
-  /** Names the group for screen readers. */
-  label: string;
-  options: readonly Option<Value>[];
-  value: Value | undefined;
-  onChange: (value: Value) => void;
-}
-
-interface ChipProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'aria-label' | 'testID'> {
+interface FaceProps {
   label: string;
   selected?: boolean;
   /** After the label, such as a chevron on a filter that opens a sheet. */
   icon?: IconName;
+}
+
+function Face({ label, selected, icon }: FaceProps) {
+  const styles = useStyles();
+  const color = selected ? 'onBrand' : 'textOnTint';
+  return (
+    <View style={[styles.chip, selected && styles.selected]}>
+      <Text variant="label" color={color} numberOfLines={1} style={styles.words}>
+        {label}
+      </Text>
+      {icon && <Icon name={icon} size={14} color={color} />}
+    </View>
+  );
+}
+
+const faceOf = ({ label }: { label: string }, chosen: boolean) => <Face label={label} selected={chosen} />;
+
+interface ChipProps extends FaceProps, Pick<TouchableProps, 'aria-label' | 'testID'> {
   onPress: () => void;
 }
 
 export function Chip({ label, selected, icon, onPress, ...props }: ChipProps) {
-  const styles = useStyles();
-  const color = selected ? 'onBrand' : 'textOnTint';
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.target} {...props}>
-      <View style={[styles.chip, selected && styles.selected]}>
-        <Text variant="label" color={color} numberOfLines={1} style={styles.words}>
-          {label}
-        </Text>
-        {icon && <Icon name={icon} size={14} color={color} />}
-      </View>
+    <Touchable aria-label={label} onPress={() => onPress()} style={useStyles().target} {...props}>
+      <Face label={label} selected={selected} icon={icon} />
     </Touchable>
   );
 }
 
 /** One of several. They scroll sideways, or with `wrap` take more lines. */
-export function Chips<Value>({ label, options, value, onChange, wrap }: ChoiceProps<Value> & { wrap?: boolean }) {
+export function Chips<Value>({ wrap, ...choice }: ChoiceProps<Value> & { wrap?: boolean }) {
   const styles = useStyles();
   const chips = (
-    <View role="radiogroup" aria-label={label} style={[styles.row, wrap && styles.wrap]}>
-      {options.map((option) => (
-        <Chip
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          selected={option.value === value}
-          label={option.label}
-          onPress={() => onChange(option.value)}
-        />
-      ))}
-    </View>
+    <RadioGroup {...choice} style={[styles.row, wrap && styles.wrap]} optionStyle={styles.target}>
+      {faceOf}
+    </RadioGroup>
   );
   if (wrap) return chips;
   return (
@@ -71,10 +61,22 @@ export function Chips<Value>({ label, options, value, onChange, wrap }: ChoicePr
   );
 }
 
+/** One of several, three to a line while they fit. */
+export function ChipGrid<Value>(choice: ChoiceProps<Value>) {
+  const styles = useStyles();
+  return (
+    <RadioGroup {...choice} style={styles.grid} optionStyle={[styles.target, styles.cell]}>
+      {faceOf}
+    </RadioGroup>
+  );
+}
+
 const useStyles = themedStyles((colors) => ({
   lane: { flexGrow: 0, flexShrink: 0 },
   row: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
+  cell: { minWidth: '33.3%', paddingHorizontal: space.xs },
   target: { maxWidth: 260 },
   words: { flexShrink: 1 },
   chip: {

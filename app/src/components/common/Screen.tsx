@@ -10,7 +10,7 @@ import { Touchable } from './Touchable';
 const ADD_BUTTON_SIZE = 56;
 
 /** The home bar's height, except where the tab bar already clears it. */
-export function useBottomInset(): number {
+function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
   return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
 }

@@ -1,35 +1,22 @@
 import { View } from 'react-native';
 import { radius, space } from '../../constants/theme';
 import { themedStyles } from '../../hooks/useTheme';
-import type { ChoiceProps } from './Chips';
 import { FitText } from './FitText';
-import { Touchable } from './Touchable';
+import { RadioGroup, type ChoiceProps } from './RadioGroup';
 
 /** One of two to four, side by side. For more, use Chips. */
-export function Segmented<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
+export function Segmented<Value>(choice: ChoiceProps<Value>) {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => {
-        const chosen = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={chosen}
-            aria-label={option.label}
-            onPress={() => onChange(option.value)}
-            style={styles.target}
-          >
-            <View style={[styles.segment, chosen && styles.chosen]}>
-              <FitText variant="label" tabular={false} color={chosen ? 'onBrand' : 'textOnTint'}>
-                {option.label}
-              </FitText>
-            </View>
-          </Touchable>
-        );
-      })}
-    </View>
+    <RadioGroup {...choice} style={styles.track} optionStyle={styles.target}>
+      {({ label }, chosen) => (
+        <View style={[styles.segment, chosen && styles.chosen]}>
+          <FitText variant="label" tabular={false} color={chosen ? 'onBrand' : 'textOnTint'}>
+            {label}
+          </FitText>
+        </View>
+      )}
+    </RadioGroup>
   );
 }
 

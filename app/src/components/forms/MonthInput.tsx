@@ -11,11 +11,13 @@ import { PickerButton, type InputProps } from './FieldFrame';
 export interface MonthInputProps extends InputProps<Month> {
   min?: Month;
   max?: Month;
+  /** Where the sheet opens while nothing is picked. By default, this year. */
+  near?: Month;
 }
 
 const JUMPS = [-10, -5, 5, 10];
 
-export function MonthInput({ value, onChange, min = '1900-01', max = '2999-12', ...frame }: MonthInputProps) {
+export function MonthInput({ value, near, onChange, min = '1900-01', max = '2999-12', ...frame }: MonthInputProps) {
   const format = useFormat();
   const [year, setYear] = useState<number>();
   const close = () => setYear(undefined);
@@ -28,7 +30,7 @@ export function MonthInput({ value, onChange, min = '1900-01', max = '2999-12', 
         {...frame}
         text={value && format.monthShort(value)}
         icon="calendar-outline"
-        onPress={() => showYear(yearOf(value || localDayOf(new Date())))}
+        onPress={() => showYear(yearOf(value || near || localDayOf(new Date())))}
       />
       {year !== undefined && (
         <Sheet open title={frame.label} onClose={close}>

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
-import { Chip, type ChoiceProps, type Option } from '../common/Chips';
+import { ChipGrid } from '../common/Chips';
 import { Icon } from '../common/Icon';
+import { RadioGroup, type Option } from '../common/RadioGroup';
 import { Segmented } from '../common/Segmented';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 import { FieldFrame, PickerButton, type InputProps } from './FieldFrame';
 
 type SheetOption<Value> = Option<Value> & { hint?: string };
@@ -23,37 +23,29 @@ interface OptionSheetProps<Value> {
 
 /** A list to pick one from. Picking closes it. */
 export function OptionSheet<Value>({ options, value, onChange, ...sheet }: OptionSheetProps<Value>) {
+  const pick = (picked: Value) => {
+    sheet.onClose();
+    onChange(picked);
+  };
   return (
     <Sheet {...sheet}>
-      <View role="radiogroup" aria-label={sheet.title}>
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Touchable
-              key={String(option.value)}
-              role="radio"
-              aria-checked={chosen}
-              style={styles.option}
-              onPress={() => {
-                sheet.onClose();
-                onChange(option.value);
-              }}
-            >
-              <View style={styles.words}>
-                <Text variant={chosen ? 'strong' : 'body'} color={chosen ? 'link' : 'text'}>
-                  {option.label}
+      <RadioGroup label={sheet.title} options={options} value={value} onChange={pick} optionStyle={styles.option}>
+        {({ label, hint }, chosen) => (
+          <>
+            <View style={styles.words}>
+              <Text variant={chosen ? 'strong' : 'body'} color={chosen ? 'link' : 'text'}>
+                {label}
+              </Text>
+              {!!hint && (
+                <Text variant="small" color="textSecondary">
+                  {hint}
                 </Text>
-                {!!option.hint && (
-                  <Text variant="small" color="textSecondary">
-                    {option.hint}
-                  </Text>
-                )}
-              </View>
-              {chosen && <Icon name="checkmark" color="link" />}
-            </Touchable>
-          );
-        })}
-      </View>
+              )}
+            </View>
+            {chosen && <Icon name="checkmark" color="link" />}
+          </>
+        )}
+      </RadioGroup>
     </Sheet>
   );
 }
@@ -87,24 +79,6 @@ export interface SegmentedInputProps<Value> extends InputProps<Value> {
 
 const MOST_SEGMENTS = 4;
 
-function ChipGrid<Value>({ label, options, value, onChange }: ChoiceProps<Value>) {
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.grid}>
-      {options.map((option) => (
-        <View key={String(option.value)} style={styles.cell}>
-          <Chip
-            role="radio"
-            aria-checked={option.value === value}
-            selected={option.value === value}
-            label={option.label}
-            onPress={() => onChange(option.value)}
-          />
-        </View>
-      ))}
-    </View>
-  );
-}
-
 /** All options in sight: segments while they fit, and beyond that chips, three to a line. */
 export function SegmentedInput<Value>({ options, value, onChange, ...frame }: SegmentedInputProps<Value>) {
   const choice = { label: frame.label, options, value, onChange };
@@ -118,6 +92,4 @@ export function SegmentedInput<Value>({ options, value, onChange, ...frame }: Se
 const styles = StyleSheet.create({
   option: { flexDirection: 'row', alignItems: 'center', gap: space.sm, minHeight: 52, paddingVertical: space.sm },
   words: { flex: 1 },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -space.xs },
-  cell: { minWidth: '33.3%', paddingHorizontal: space.xs },
 });

@@ -21,6 +21,7 @@ export const budget = {
     add: 'Add entry',
     edit: 'Edit entry',
     remove: 'Delete entry',
+    saved: 'Entry saved for {{day}}',
     removed: 'Entry deleted',
     type: 'Type',
     amount: 'Amount',

@@ -52,6 +52,8 @@ export const goal = {
     putIn: 'Put in',
     growth: 'Growth',
     band: 'Simulated range',
+    bandHigh: 'Simulated high',
+    bandLow: 'Simulated low',
     goal: 'Goal',
     target: 'Target {{amount}}',
     targetLine: 'Target',

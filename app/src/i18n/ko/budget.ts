@@ -22,6 +22,7 @@ export const budget: Translation<typeof english> = {
     add: '내역 추가',
     edit: '내역 수정',
     remove: '내역 삭제',
+    saved: '{{day}} 내역을 저장했습니다',
     removed: '내역을 삭제했습니다',
     type: '구분',
     amount: '금액',

@@ -75,7 +75,7 @@ function SymbolsField({ form }: { form: Form<BacktestRequest> }) {
   const [searching, setSearching] = useState(false);
   return (
     <FieldFrame label={t('backtest.symbols')} hint={t('backtest.symbolsHint')} error={error}>
-      <Inline wrap>
+      <Inline wrap style={{ rowGap: 0 }}>
         {symbols.map((symbol) => (
           <Chip
             key={symbol}

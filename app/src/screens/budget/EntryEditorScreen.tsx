@@ -1,12 +1,13 @@
-import { BUDGET_KINDS, budgetEntrySchema, categoriesOfKind, isDay } from '@fire/core';
+import { BUDGET_KINDS, budgetEntrySchema, categoriesOfKind, isDay, type BudgetEntry } from '@fire/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Chips, useHeaderTitle } from '../../components/common';
+import { Button, Card, Chips, useHeaderTitle, useToast } from '../../components/common';
 import { AmountField, DateField, Editor, FieldFrame, SegmentedField, SelectField } from '../../components/forms';
 import { TextField, useField, useSchemaForm } from '../../components/forms';
 import { useCategoryName } from '../../hooks/useBudget';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useEditor } from '../../hooks/useEditor';
+import { useFormat } from '../../hooks/useFormat';
 import { useAccounts, useBaseCurrency, useRecords } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
@@ -16,6 +17,8 @@ const schema = budgetEntrySchema.omit(['id']);
 export function EntryEditorScreen() {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
+  const toast = useToast();
+  const format = useFormat();
   const params = useParams<'EntryEditor'>();
   const editor = useEditor('budget-entries', params);
   const { initial } = editor;
@@ -42,11 +45,18 @@ export function EntryEditorScreen() {
   const [type = 'expense', currency = base] = useWatch({ control, name: ['type', 'currency'] });
   const category = useField({ control, name: 'categoryId' });
 
+  // The screen underneath may be Home, or another month, where the entry does not show.
+  const save = async (values: Omit<BudgetEntry, 'id'>) => {
+    const result = await editor.save(values);
+    if (result.ok) toast(t('budget.entry.saved', { day: format.day(values.date) }));
+    return result;
+  };
+
   return (
     <Editor
       record={editor}
       form={form}
-      onSave={(values) => editor.save(values)}
+      onSave={save}
       remove={
         stored && !editor.isNew ? { label: t('budget.entry.remove'), onPress: () => deleteWithUndo(stored) } : undefined
       }

@@ -1,6 +1,6 @@
 import { chartHorizonOf, chartMonthsOf, monthsToGoal, projectionAt, USUAL_VOLATILITY_PCT } from '@fire/core';
 import type { Goal, Simulation } from '@fire/core';
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -52,13 +52,15 @@ function Timeline({ goal }: { goal: Goal }) {
   const [volatilityPct, setVolatilityPct] = useState(USUAL_VOLATILITY_PCT);
   const { simulation, running } = useSimulation(live.plan, volatilityPct, months);
   const isAhead = wait !== 0;
+  // What is below the fold is drawn after the date and its chart.
+  const showsRest = useDeferredValue(true, false);
 
   return (
     <Screen onRefresh={refresh}>
       <GoalNotices live={live} />
       <Headline live={live} months={months} band={isAhead ? simulation?.band : undefined} />
       <MilestonesCard live={live} />
-      {isAhead && (
+      {isAhead && showsRest && (
         <>
           <SectionTitle title={t('goal.whatIf.title')} />
           {/* Tried amounts mean nothing in another currency. */}

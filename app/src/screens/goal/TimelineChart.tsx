@@ -61,6 +61,7 @@ export function TimelineChart({ plan, currency, months, band }: TimelineChartPro
   const range = useMemo(
     () => ({
       label: t('goal.chart.band'),
+      edges: { low: t('goal.chart.bandLow'), high: t('goal.chart.bandHigh') },
       color: seriesColor(colors, 7),
       clipped: true,
       // A run for an earlier plan may reach further than this chart.

@@ -1,5 +1,5 @@
 import { dateShiftOf, MAX_GOAL_MONTHS, monthAfter, monthlyScaleOf, monthsToGoal, remediesOf } from '@fire/core';
-import { returnScaleOf, type DateShift, type Month } from '@fire/core';
+import { returnScaleOf, type DateShift, type Month, type Wait } from '@fire/core';
 import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Divider, FitText, Inline, Slider, Text } from '../../components/common';
@@ -72,7 +72,7 @@ export const WhatIfCard = memo(function WhatIfCard({ live }: { live: LiveGoal })
           onChange={setReturn}
         />
       </Column>
-      <WantedDate wanted={trial.wanted} currency={currency} onPick={aimFor} />
+      <WantedDate wanted={trial.wanted} planned={saved.wait} currency={currency} onPick={aimFor} />
       <Inline>
         <Column grow>
           <SteadyButton variant="secondary" label={t('common.reset')} disabled={!isChanged} onPress={reset} />
@@ -87,11 +87,12 @@ export const WhatIfCard = memo(function WhatIfCard({ live }: { live: LiveGoal })
 
 interface WantedDateProps {
   wanted: Trial['wanted'];
+  planned: Wait;
   currency: string;
   onPick: (month: Month) => void;
 }
 
-const WantedDate = memo(function WantedDate({ wanted, currency, onPick }: WantedDateProps) {
+const WantedDate = memo(function WantedDate({ wanted, planned, currency, onPick }: WantedDateProps) {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
@@ -103,6 +104,7 @@ const WantedDate = memo(function WantedDate({ wanted, currency, onPick }: Wanted
         label={t('goal.whatIf.wanted')}
         min={monthAfter(today, 1)}
         max={monthAfter(today, MAX_GOAL_MONTHS)}
+        near={monthAfter(today, planned ?? 1)}
         value={wanted?.month}
         onChange={onPick}
       />

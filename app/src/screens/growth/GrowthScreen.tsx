@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Card, EmptyState, LoadingState, Notice, Screen, Segmented } from '../../components/common';
 import { useGrowthReport, type GrowthOptions } from '../../hooks/useGrowthReport';
-import { useRefreshOnFocus } from '../../hooks/useMarket';
 import { useRecords } from '../../hooks/useRecords';
 import { useServer } from '../../hooks/useServer';
 import { useAppNavigation } from '../../navigation/hooks';
+import { MissingRateNotices } from '../assets/ValuationNotices';
+import { StatusLine } from '../sync/StatusLine';
 import { ChartHeading } from './ChartHeading';
 import { EstimateCard } from './EstimateCard';
 import { FiguresTable } from './FiguresTable';
@@ -33,7 +34,6 @@ function NothingYet() {
 export function GrowthScreen() {
   const { t } = useTranslation();
   const { refresh } = useServer();
-  useRefreshOnFocus();
   const hasAccounts = useRecords('accounts').size > 0;
   const [options, setOptions] = useState<GrowthOptions>({ view: 'daily', estimating: false, sinceFirstTrade: true });
   const change = (changed: Partial<GrowthOptions>) => setOptions({ ...options, ...changed });
@@ -45,7 +45,8 @@ export function GrowthScreen() {
   const selected = report.slots.find(({ key, point }) => key === selectedKey && point);
   // The cursor keeps up with the finger, and the cards below follow when they can.
   const detailed = useDeferredValue(selected);
-  const tabled = useDeferredValue(growth.loading ? null : report, null);
+  // What is below the fold is drawn after the charts.
+  const below = useDeferredValue(growth.loading ? null : report, null);
   const scroll = useRef<ScrollView>(null);
   const clear = useCallback(() => select(undefined), []);
   const selectAndShow = useCallback((key: string) => {
@@ -78,6 +79,7 @@ export function GrowthScreen() {
               action={{ label: t('common.retry'), onPress: snapshots.refetch }}
             />
           )}
+          <MissingRateNotices />
           {isStarting && estimateCard}
           {hasPoints && (
             <Card>
@@ -90,10 +92,11 @@ export function GrowthScreen() {
           )}
           {selected && detailed && <StepCard view={view} slot={detailed} onClose={clear} />}
           {!isStarting && estimateCard}
-          {report.summary && <SummaryCard view={view} summary={report.summary} onSelect={selectAndShow} />}
-          {hasPoints && tabled && <FiguresTable report={tabled} onSelect={selectAndShow} />}
+          {below?.summary && <SummaryCard view={below.period.view} summary={below.summary} onSelect={selectAndShow} />}
+          {hasPoints && below && <FiguresTable report={below} onSelect={selectAndShow} />}
         </>
       )}
+      <StatusLine />
     </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { themedStyles } from '../../hooks/useTheme';
 import { usePartColors } from './partColors';
 
 /** The parts have equal room, until one's amount is longer than this. */
-const LEAST_LETTERS = 14;
+const LEAST_LETTERS = 11;
 
 /** A change's three parts side by side, in the colours of their bars. Each test id starts with `name`. */
 export function PartStrip({ of: change, name }: { of: Change | undefined; name: string }) {
@@ -22,7 +22,7 @@ export function PartStrip({ of: change, name }: { of: Change | undefined; name: 
   // Figures shrink and never wrap, so that the bars below stay under a moving finger.
   const [Strip, Part] = isStacked ? [Column, Inline] : [Inline, Column];
   return (
-    <Strip gap="xs" style={styles.strip}>
+    <Strip style={styles.strip}>
       {CHANGE_PARTS.map((part) => {
         const amount = format.money(change?.rounded[part], currency, { signed: true });
         const layout = isStacked ? styles.line : { flex: Math.max(amount.length, LEAST_LETTERS) };

@@ -30,7 +30,7 @@ export const SummaryCard = memo(function SummaryCard({ view, summary, onSelect }
     const key = slotKeyOf(view, step.to.date);
     return (
       <Touchable testID={`summary-${name}`} onPress={() => onSelect(key)} style={styles.extreme}>
-        <Text variant="caption" color="textOnTint">
+        <Text variant="caption" color="textSecondary">
           {t(`growth.summary.${name}.${view}`)}
         </Text>
         <Percent signed variant="strong" value={step.returnPct} />
@@ -61,6 +61,7 @@ const useStyles = themedStyles((colors) => ({
     gap: 2,
     padding: space.sm + space.xs,
     borderRadius: radius.control,
-    backgroundColor: colors.well,
+    borderWidth: 1,
+    borderColor: colors.border,
   },
 }));
