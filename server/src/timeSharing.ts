@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const SLICE_MS = 5;
+const SLICE_MS = 2;
 
 /** Await the result often during a long job: every few milliseconds it lets the requests of others be served. */
 export function timeSharing(): () => Promise<void> {
