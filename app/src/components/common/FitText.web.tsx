@@ -3,38 +3,48 @@ import { Text, type TextProps } from './Text';
 
 const SAFETY = 0.97;
 
-function shrinkToFit(content: HTMLElement | null) {
-  const line = content?.parentElement;
-  if (!content || !line) return;
-  if (content.style.fontSize) content.style.fontSize = '';
-  const { clientWidth, scrollWidth } = line;
-  if (clientWidth > 0 && scrollWidth > clientWidth)
-    content.style.fontSize = `${(SAFETY * clientWidth) / scrollWidth}em`;
+const mounted = new Set<HTMLElement>();
+const waiting = new Set<HTMLElement>();
+
+const contentOf = (line: HTMLElement) => line.firstElementChild as HTMLElement;
+
+/** All are measured before any is changed, so that the lines of a list share one layout pass. */
+function fitWaiting() {
+  const lines = [...waiting];
+  waiting.clear();
+  for (const { style } of lines.map(contentOf)) if (style.fontSize) style.fontSize = '';
+  const measured = lines.map((line) => ({ line, room: line.clientWidth, needed: line.scrollWidth }));
+  for (const { line, room, needed } of measured) {
+    if (room > 0 && needed > room) contentOf(line).style.fontSize = `${(SAFETY * room) / needed}em`;
+  }
 }
+
+function fitInNextFrame(line: HTMLElement) {
+  if (waiting.size === 0) requestAnimationFrame(fitWaiting);
+  waiting.add(line);
+}
+
+// `onLayout` would do, but it walks up the whole page for each line.
+const sizes = new ResizeObserver((entries) => entries.forEach(({ target }) => fitInNextFrame(target as HTMLElement)));
+const fitAll = () => mounted.forEach(fitInNextFrame);
+document.fonts.addEventListener('loadingdone', fitAll);
+window.addEventListener('resize', fitAll);
 
 /** Browsers have no `adjustsFontSizeToFit`, so the line is measured. */
 export function FitText({ children, style, ...props }: TextProps) {
   const content = useRef<HTMLSpanElement>(null);
   useLayoutEffect(() => {
-    const fit = () => shrinkToFit(content.current);
-    // Waiting for the frame lets all the lines of a list share one layout pass.
-    const frame = requestAnimationFrame(fit);
-    document.fonts.addEventListener('loadingdone', fit);
-    window.addEventListener('resize', fit);
+    const line = content.current!.parentElement!;
+    mounted.add(line);
+    sizes.observe(line);
     return () => {
-      cancelAnimationFrame(frame);
-      document.fonts.removeEventListener('loadingdone', fit);
-      window.removeEventListener('resize', fit);
+      mounted.delete(line);
+      sizes.unobserve(line);
     };
-  }, [children]);
+  }, []);
+  useLayoutEffect(() => fitInNextFrame(content.current!.parentElement!), [children]);
   return (
-    <Text
-      tabular
-      numberOfLines={1}
-      style={[{ flexShrink: 1 }, style]}
-      onLayout={() => shrinkToFit(content.current)}
-      {...props}
-    >
+    <Text tabular numberOfLines={1} style={[{ flexShrink: 1 }, style]} {...props}>
       <span ref={content}>{children}</span>
     </Text>
   );
