@@ -25,7 +25,6 @@ export function TabBar() {
       detachInactiveScreens
       screenOptions={{
         headerShown: false,
-        freezeOnBlur: true,
         tabBarHideOnKeyboard: true,
         tabBarAllowFontScaling: false,
         tabBarActiveTintColor: colors.link,

@@ -17,9 +17,11 @@ export class Pause {
     return () => stops.forEach((stop) => stop());
   }
 
-  /** Returns the way to resume. */
-  begin(): () => void {
+  begin() {
     this.state.update({ held: new Map([...this.seen].map((observable) => [observable, observable.get()])) });
-    return () => this.state.update({ held: undefined });
+  }
+
+  end() {
+    this.state.update({ held: undefined });
   }
 }

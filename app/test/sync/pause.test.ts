@@ -9,10 +9,10 @@ test('a pause holds every observable at one moment, and tells its listeners when
   let heard = read();
   pause.subscribe(trades, () => (heard = read()));
 
-  const resume = pause.begin();
+  pause.begin();
   prices.update({ count: 2 });
   trades.update({ count: 2 });
   expect(heard).toEqual([1, 1]);
-  resume();
+  pause.end();
   expect(heard).toEqual([2, 2]);
 });
