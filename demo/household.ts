@@ -52,7 +52,7 @@ export async function furnishHousehold(user: ApiUser, today: Day) {
     months.forEach((month, index) => {
       const date = firstDayOf(month);
       const price = Number(prices.quoteOn(symbol, currency, date).price);
-      const sells = index % 20 === 19;
+      const sells = index % 20 === 15 - account;
       const quantity = (sells ? held / 12 : monthly / price).toFixed(sharePlaces);
       held += sells ? -quantity : +quantity;
       const fee = (monthly / 1000).toFixed(moneyPlaces);
