@@ -54,18 +54,19 @@ export function useGrowthReport({ view, estimating, sinceFirstTrade }: GrowthOpt
   );
   const snapshots = useRecordedPoints(period);
   const { history, status: historyStatus } = usePriceHistory(ledger, period, estimating);
-  const recorded = snapshots.points;
-  const report = useMemo(
-    () => growthReport(period, { ledger, baseCurrency, recorded, history }),
-    [period, ledger, baseCurrency, recorded, history],
-  );
+  const { points } = snapshots;
   // The device may hold only the period's end. That is drawn if the server is slow, but not flashed before its answer.
-  const mayBePartial = snapshots.loading && !recorded.some(({ date }) => date < period.from);
-  const awaited = useBriefWait(mayBePartial) || (snapshots.loading && recorded.length < 2);
+  const mayBePartial = snapshots.loading && !points.some(({ date }) => date < period.from);
+  const awaited = useBriefWait(mayBePartial) || (snapshots.loading && points.length < 2);
+  // Turning the estimate on widens the period, and must not take its own switch off the screen.
+  const loading = awaited && !estimating;
+  const report = useMemo(
+    () => growthReport(period, { ledger, baseCurrency, recorded: loading ? [] : points, history }),
+    [period, ledger, baseCurrency, loading, points, history],
+  );
   return {
     report,
-    // Turning the estimate on widens the period, and must not take its own switch off the screen.
-    loading: awaited && !estimating,
+    loading,
     snapshots,
     historyStatus,
     canReachBack: view === 'monthly' && lastMonths(today, ledger.firstDate).from < lastMonths(today).from,
