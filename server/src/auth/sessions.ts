@@ -63,7 +63,7 @@ const liveSessions = compiledOnce((db, tokenHashes: string[], instant: string) =
  * On PostgreSQL each query of a request takes a turn of the event loop, and a write has a dozen. Letting few requests
  * in at a turn keeps the turns short, so that under load a write waits hardly longer than a read.
  */
-const LET_IN_EACH_TURN = 6;
+const LET_IN_EACH_TURN = 4;
 
 /** Every request is checked against the database, so an ended token stops at once, on every server. */
 function tokenChecker({ db, now }: Services) {
