@@ -24,16 +24,17 @@ function Screens() {
   );
 }
 
+/** The data comes first, as the providers below it each wait for an answer before they draw their children. */
 export function App() {
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <DataProvider onError={reportError}>
+    <DataProvider onError={reportError}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
           <PreferencesProvider>
             <Screens />
           </PreferencesProvider>
-        </DataProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </DataProvider>
   );
 }

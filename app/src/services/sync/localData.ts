@@ -2,6 +2,7 @@ import { NO_RECORDS, problem, ProblemError, type RecordSet } from '@fire/core';
 import { takeTurns } from '../inTurn';
 import { Observable } from '../observable';
 import type { Platform } from '../platform/types';
+import { rememberLast } from '../rememberLast';
 import type { UserStorage } from '../storage/userStorage';
 import { itemOfDamaged, itemOfRefused, type AttentionItem } from './attention';
 import { isSameRow, sameContent } from './content';
@@ -39,6 +40,9 @@ export class LocalData {
   readonly awaited = new Set<string>();
   private readonly queue: EditQueue;
   private readonly inTurn = takeTurns();
+  private readonly applyQueue = rememberLast((stored: RecordSet, queue: readonly QueuedEdit[]) =>
+    overlayOf(stored, queue, this.overlay.records),
+  );
 
   constructor(
     private readonly platform: Platform,
@@ -97,7 +101,7 @@ export class LocalData {
 
   publish() {
     const { replica } = this.cache;
-    this.overlay = overlayOf(replica.records, this.queue.entries, this.overlay.records);
+    this.overlay = this.applyQueue(replica.records, this.queue.entries);
     const { records, sendable, waiting, refused } = this.overlay;
     const before = this.state.get().needsAttention;
     const items = [

@@ -1,5 +1,6 @@
 import { compareText, KINDS, type Edit, type Problem } from '@fire/core';
 import { parseStored, type DeviceStore } from '../storage/deviceStore';
+import { sameContent } from './content';
 
 export interface QueuedEdit {
   /** Its key on the device. A fix, or a day's next snapshot, takes over the key and so replaces it in one write. */
@@ -85,7 +86,9 @@ export class EditQueue {
     this.damaged = without(this.damaged, entries);
   }
 
+  /** The list stays the same object while its content is the same, so that it is not applied again. */
   private keep(entries: QueuedEdit[]) {
-    this.entries = entries.sort((a, b) => a.order - b.order || compareText(a.id, b.id));
+    entries.sort((a, b) => a.order - b.order || compareText(a.id, b.id));
+    if (!sameContent(entries, this.entries)) this.entries = entries;
   }
 }
