@@ -36,7 +36,7 @@ test('a cold start after 30 days with the API unreachable shows 20,000 trades an
   const later = await context.newPage();
   await later.goto('/app/');
   await expect(netWorth(later)).toHaveText('$2,004,110.00');
-  await expect(status(later)).toContainText(/as of 3 Jun 2024.*checked.*offline.*1 unsent edit/);
+  await expect(status(later)).toContainText(/as of 3 Jun 2024.*Checked.*offline.*1 unsent edit/);
   await reconnect();
   await later.reload();
   await expect(status(later)).not.toContainText(/offline|unsent/);
@@ -88,6 +88,7 @@ test('a corrupt cache is fetched again, and costs no queued edit', async ({ page
   for (const folder of ['records', 'market'] as const) expect(await stored(page, folder, '{"cut')).not.toEqual({});
   await page.reload();
   await expect(page.getByText('The server cannot be reached')).toBeVisible();
+  await expect(page.getByText('1 edit is stored on this device')).toBeVisible();
   await reconnect();
   await expect(netWorth(page)).toHaveText('$1,800.00');
   await expectOnServer(user, 2);

@@ -13,9 +13,7 @@ test('an offline edit counts at once, survives a reload, and is sent when the ne
   const reconnect = await queueTrade(page, user, 'buy', 5);
   await page.reload();
   await expect(netWorth(page)).toHaveText('$1,800.00');
-  await expect(status(page)).toContainText(
-    /Prices as of 3 Jun 2024 · last checked .*\d\d:\d\d.*offline.*1 unsent edit/,
-  );
+  await expect(status(page)).toContainText(/Prices as of 3 Jun 2024.*Checked .*\d\d:\d\d.*offline.*1 unsent edit/);
   await expectNothingBroken(page);
 
   await context.setOffline(true);

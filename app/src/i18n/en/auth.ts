@@ -10,6 +10,7 @@ export const auth = {
   forgotten: 'Forgot your password? Whoever runs this server can reset it.',
   signIn: { title: 'Welcome back', action: 'Sign in', other: 'New here? Sign up' },
   signUp: { title: 'Create your login', action: 'Sign up', other: 'Have a login? Sign in' },
+  fetching: 'Bringing your records to this device',
   onboarding: {
     title: 'Welcome',
     tagline: 'You can change these later in Settings.',

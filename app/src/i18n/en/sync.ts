@@ -1,6 +1,6 @@
 export const sync = {
   pricesAsOf: 'Prices as of {{days}}',
-  checked: 'last checked {{time}}',
+  checked: 'Checked {{time}}',
   asOf: 'As of {{time}}',
   unsent_one: '{{count}} unsent edit',
   unsent_other: '{{count}} unsent edits',

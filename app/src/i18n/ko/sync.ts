@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 
 export const sync: Translation<typeof english> = {
   pricesAsOf: '{{days}} 기준 시세',
-  checked: '마지막 확인 {{time}}',
+  checked: '{{time}} 확인',
   asOf: '{{time}} 기준',
   unsent_other: '전송 대기 {{count}}건',
   needAttention_other: '확인 필요 {{count}}건',

@@ -28,7 +28,11 @@ const EDITORS = {
   feedback: 'Feedback',
 } as const satisfies Record<Kind, RouteName | undefined>;
 
+const GROW = { flexGrow: 1 };
+
 const ICONS = { added: 'add', changed: 'create-outline', deleted: 'trash-outline' } as const;
+
+const subjectOf = (record: object) => ('symbol' in record ? record.symbol : 'name' in record && record.name);
 
 /** What sending the edit once more would mean. */
 function retryWords({ edit, problem, isConflict }: RefusedItem) {
@@ -65,14 +69,16 @@ export function AttentionCard({ item }: { item: RefusedItem }) {
         bare
         icon={ICONS[action]}
         iconColor="warning"
-        title={t(`sync.kind.${edit.kind}`)}
+        title={[t(`sync.kind.${edit.kind}`), mine && subjectOf(mine)].filter(Boolean).join(' · ')}
         subtitle={t(`sync.action.${action}`, { time: format.time(queuedAt) })}
       />
       <Notice tone="warning" message={problemText(problem)} />
       {mine && <EditDetails kind={edit.kind} mine={mine} theirs={theirs} />}
       <Inline wrap>
-        {editor && <Button compact label={t('sync.fix')} onPress={() => navigate(editor, { fixEditId: id })} />}
-        <Button compact variant="secondary" label={t(retryWords(item))} busy={busy} onPress={retry} />
+        {editor && (
+          <Button compact style={GROW} label={t('sync.fix')} onPress={() => navigate(editor, { fixEditId: id })} />
+        )}
+        <Button compact variant="secondary" style={GROW} label={t(retryWords(item))} busy={busy} onPress={retry} />
         <DiscardButton id={id} keepsTheirs={!!theirs} />
       </Inline>
     </Card>

@@ -13,5 +13,13 @@ export function DiscardButton({ id, keepsTheirs }: { id: string; keepsTheirs?: b
     if (await confirm({ ...question, confirmLabel: t('sync.discard') })) await discard(id);
   };
   const label = t(keepsTheirs ? 'sync.keepTheirs' : 'sync.discard');
-  return <Button compact variant={keepsTheirs ? 'secondary' : 'dangerPlain'} label={label} onPress={ask} />;
+  return (
+    <Button
+      compact
+      variant={keepsTheirs ? 'secondary' : 'dangerPlain'}
+      style={{ flexGrow: 1 }}
+      label={label}
+      onPress={ask}
+    />
+  );
 }

@@ -1,4 +1,4 @@
-import { isStale, priceDatesOf, yearOf, type Day } from '@fire/core';
+import { isStale, priceDatesOf, yearOf } from '@fire/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../components/common';
@@ -17,16 +17,19 @@ export function PriceAge({ offline }: { offline: boolean }) {
   const dates = useMemo(() => priceDatesOf(portfolio, rates), [portfolio, rates]);
   const fetchTime = useFetchTime();
 
-  const dayText = (day: Day) => (yearOf(day) === yearOf(today) ? format.dayShort(day) : format.day(day));
-  const days = dates && [...new Set([dates.from, dates.to])].map(dayText).join(' – ');
-  const parts = [
-    days && t('sync.pricesAsOf', { days }),
-    offline && fetchTime && t(days ? 'sync.checked' : 'sync.asOf', { time: format.time(fetchTime) }),
-  ].filter(Boolean);
-  if (parts.length === 0) return null;
+  const dayText = dates && yearOf(dates.from) === yearOf(today) ? format.dayShort : format.day;
   return (
-    <Text variant="caption" color={dates && isStale(dates.from, today) ? 'warning' : 'textSecondary'}>
-      {parts.join(' · ')}
-    </Text>
+    <>
+      {dates && (
+        <Text variant="caption" color={isStale(dates.from, today) ? 'warning' : 'textSecondary'}>
+          {t('sync.pricesAsOf', { days: [...new Set([dates.from, dates.to])].map(dayText).join(' – ') })}
+        </Text>
+      )}
+      {offline && fetchTime && (
+        <Text variant="caption" color="textSecondary">
+          {t(dates ? 'sync.checked' : 'sync.asOf', { time: format.time(fetchTime) })}
+        </Text>
+      )}
+    </>
   );
 }
