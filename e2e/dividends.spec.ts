@@ -95,8 +95,8 @@ test('a symbol with no data says so, and its dividend is added, moved and delete
   await expect(page).toHaveURL(/import-market\?symbol=SPY&currency=USD/);
   await button(page, 'Back').click();
 
-  await context.setOffline(true);
   await button(page, 'Add a dividend for SPY').click();
+  await context.setOffline(true);
   await field(page, 'Ex-date').fill(dayIn(0, 20));
   await field(page, 'Amount per share').fill('1.75');
   await button(page, 'Save').click();
