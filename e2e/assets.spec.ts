@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { button, expect, importHousehold, radio, REFERENCE_DIR, signIn, test, utcToday, type ApiUser } from './support';
 import { choose, expectFigureNear, expectFigures, field, fillFields, holdSpy, open } from './support/assets';
 import { pickSymbol, saveAndClose, shown } from './support/assets';
-import { cutOffApi } from './support/device';
+import { cutOffApi, storedKeys } from './support/device';
 
 const total = (page: Page) => shown(page, 'assets-total');
 const groups = (page: Page) => shown(page, 'asset-group');
@@ -62,7 +62,7 @@ test('an account needs a name of its own, and the quick ways fill it', async ({ 
   await field(page, 'Name').fill(' main ');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toHaveText('You already have an account with this name.');
-  expect(await user.list('accounts')).toHaveLength(1);
+  await expect.poll(() => user.list('accounts')).toHaveLength(1);
 });
 
 test('check 6: offline, values stay with the label and the time', async ({ page, user, context }) => {
@@ -245,8 +245,8 @@ for (const [kind, path, label, refused, mended, property] of [
   }) => {
     await holdSpy(user);
     await user.put('own-instruments', { id: 'ZZYX', symbol: 'ZZYX', name: 'Old', assetClass: 'etf', currency: 'USD' });
-    await open(page, user, 'assets');
-    await expect(shown(page, 'asset-SPY')).toBeVisible();
+    await signIn(page, user);
+    await expect.poll(() => storedKeys(page, 'market')).toHaveLength(1);
     const reconnect = await cutOffApi(context);
     await page.goto(`/app/${path}`);
     await field(page, label).fill(refused);

@@ -1,10 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { furnishHousehold } from '../demo/household';
 import { expect, signIn, test, utcToday } from './support';
-import { expectNothingBroken } from './support/screens';
+import { expectAccessible, expectNothingBroken } from './support/screens';
 
 const SCREENS_FOLDER = join(import.meta.dirname, '../app/src/screens');
 const QUERIES = {
@@ -26,14 +25,7 @@ async function inspect(page: Page, name: string, variant: string) {
   await page.getByRole('heading').first().waitFor();
   await page.waitForLoadState('networkidle');
   await expectNothingBroken(page);
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect
-    .soft(
-      serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-      name,
-    )
-    .toEqual([]);
+  await expectAccessible(page, name);
   if (process.env.SCREENSHOT_DIR)
     await page.screenshot({ path: join(process.env.SCREENSHOT_DIR, variant, `${name}.png`) });
 }

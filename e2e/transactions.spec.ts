@@ -153,12 +153,17 @@ test('the dividend editor’s search offers no coin', async ({ page, user }) => 
   await expect(shown(page, 'symbol-BTC-USD')).toBeHidden();
 });
 
-test('a long amount stays beside its title', async ({ page, user }) => {
+test('a long amount stays beside its title, and whole in its field', async ({ page, user }) => {
   const { id: accountId } = await user.addAccount({ currency: 'KRW' });
   await user.addTransaction({ accountId, type: 'buy', symbol: '005930', quantity: 20_000, price: 70_000 });
   await open(page, user, 'assets/transactions');
   const topOf = async (text: string) => (await shown(page, 'transaction').getByText(text).boundingBox())!.y;
-  expect(Math.abs((await topOf('₩1,400,000,000')) - (await topOf('Samsung Electronics')))).toBeLessThan(4);
+  const drop = async () => (await topOf('₩1,400,000,000')) - (await topOf('Samsung Electronics'));
+  await expect.poll(drop).toBeLessThan(4);
+
+  await shown(page, 'transaction').click();
+  await field(page, 'Price').fill('1500000000');
+  await expect.poll(() => field(page, 'Price').evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
 });
 
 test('editing keeps the place in the day, and a trade can become a deposit', async ({ page, user }) => {
@@ -228,11 +233,11 @@ test('a buy that a later sell needs cannot be deleted, and the sell is named', a
 test('the list filters by account, type, date and text', async ({ page, user }) => {
   const { trade } = await holdSpy(user);
   const bank = await user.addAccount({ name: 'Savings' });
-  await trade({ type: 'sell', quantity: 1, date: '2025-03-05' });
+  await trade({ type: 'sell', quantity: 1, price: 130, date: '2025-03-05' });
   await user.addTransaction({ accountId: bank.id, type: 'deposit', quantity: 5, date: '2025-06-01', note: 'Bonus' });
   await open(page, user, 'assets/transactions');
   const rows = shown(page, 'transaction');
-  await expect(rows).toHaveText([/Deposit/, /Sell/, /Buy/]);
+  await expect(rows).toHaveText([/Deposit/, /Sell.*Realised P\/L \+\$30\.00/, /Buy/]);
 
   await choose(page, 'Account', 'Brokerage');
   await expect(rows).toHaveText([/Sell/, /Buy/]);

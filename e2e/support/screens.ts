@@ -1,3 +1,4 @@
+import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
 /** Picks the month of a `YYYY-MM` or a day in the month field with this label. */
@@ -29,4 +30,16 @@ export async function expectNothingBroken(page: Page) {
       return [...notNumbers, ...spilling.map((text) => text.textContent)];
     });
   await expect.poll(faults).toEqual([]);
+}
+
+/** axe finds no serious violation. The test goes on either way, to report them all. */
+export async function expectAccessible(page: Page, name: string) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect
+    .soft(
+      serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+      name,
+    )
+    .toEqual([]);
 }

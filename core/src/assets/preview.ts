@@ -2,7 +2,7 @@ import { isDay, type Day } from '../dates';
 import { balanceOn } from '../ledger/cash';
 import type { Ledger } from '../ledger/ledger';
 import { averageCostOf, netAmountOf, NOTHING_HELD, positionOn, replayPosition } from '../ledger/position';
-import type { PositionState } from '../ledger/position';
+import type { Position, PositionState } from '../ledger/position';
 import { parseRatio } from '../ledger/splits';
 import { groupBy } from '../collections';
 import { isDecimalText, sumOf, ZERO, type Dec, type Money } from '../money';
@@ -67,17 +67,26 @@ export function canPreview(draft: Transaction): boolean {
 /** Paid or received, after the fee. */
 export const totalOf = (trade: Trade): Dec => (trade.type === 'buy' ? netAmountOf(trade).neg() : netAmountOf(trade));
 
+function realisedIn({ steps }: Position, sell: Trade): Dec | undefined {
+  const index = steps.findIndex(({ transaction }) => transaction.id === sell.id);
+  return steps[index]?.realisedPL.minus(steps[index - 1]?.realisedPL ?? ZERO);
+}
+
+/** What one recorded sell gained or lost. */
+export function realisedBy({ positions }: Ledger, sell: Trade): Dec | undefined {
+  const position = positions.find(({ accountId, symbol }) => accountId === sell.accountId && symbol === sell.symbol);
+  return position && realisedIn(position, sell);
+}
+
 export function previewTrade({ trades, splits }: SymbolHistory, draft: Trade): TradePreview {
   const others = trades.get(draft.accountId) ?? [];
   const total = totalOf(draft);
   const withDraft = replayPosition([...others, draft], splits);
   if (withDraft.oversells.length > 0) return { total };
-  const index = withDraft.steps.findIndex(({ transaction }) => transaction === draft);
-  const realisedBy = (step: number) => withDraft.steps[step]?.realisedPL ?? ZERO;
   return {
     total,
     position: { before: stakeOf(stateAfter(others, splits)), after: stakeOf(positionOn(withDraft)) },
-    realisedPL: draft.type === 'sell' ? realisedBy(index).minus(realisedBy(index - 1)) : undefined,
+    realisedPL: draft.type === 'sell' ? realisedIn(withDraft, draft) : undefined,
   };
 }
 

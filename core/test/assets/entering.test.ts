@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { accountNameRefusal, buildLedger, cashAfter, cashMoveToReach, CREATED_LAST } from '../../src';
 import { filterTransactions, heldBefore, lastSettledCash, likelyAccount, movedAccounts, newestFirst } from '../../src';
 import { parseRecord, previewSplit, previewTrade, privateAssetRecords, privateSymbolFor } from '../../src';
-import { symbolHistoryOf } from '../../src';
+import { realisedBy, symbolHistoryOf } from '../../src';
 import { account, buy, deposit, dividend, portfolioOf, quote, recordSetOf, sell, split } from '../support';
 
 const historyOf = (transactions, editedId?: string) => symbolHistoryOf(recordSetOf({ transactions }), 'ACME', editedId);
@@ -204,4 +204,10 @@ describe('the transaction list', () => {
   ])('filtered by %j', (filter, types) => {
     expect(filterTransactions(list, filter as never, () => 'Acme Anvils').map(({ type }) => type)).toEqual(types);
   });
+});
+
+test('each sell has its own realised P/L, at the average cost of its time', () => {
+  const sells = [sell('2026-02-05', 5, 130, { fee: 2 }), sell('2026-04-05', 5, 100)];
+  const ledger = buildLedger([buy('2026-01-05', 10, 100), buy('2026-03-05', 5, 120), ...sells]);
+  expect(sells.map((each) => String(realisedBy(ledger, each as never)))).toEqual(['148', '-50']);
 });

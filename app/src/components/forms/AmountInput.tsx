@@ -1,11 +1,13 @@
 import { getLocales } from 'expo-localization';
 import { useImperativeHandle, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput as NativeInput } from 'react-native';
+import { type TextInput as NativeInput } from 'react-native';
+import { typography } from '../../constants/theme';
+import { useTextScale } from '../../hooks/useTextScale';
 import { currencySign } from '../../utils/numberFormat';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
-import { editAmount, shownAmount, withOtherSign } from './amountText';
+import { editAmount, shareToFit, shownAmount, withOtherSign } from './amountText';
 import { caretOf, placeCaret } from './caret';
 import { TextInput, type TextInputProps } from './TextInput';
 
@@ -20,6 +22,10 @@ export function AmountInput({ currency, allowNegative, value = '', onChange, ref
   const { t } = useTranslation();
   const input = useRef<NativeInput>(null);
   const [lastEdit, setLastEdit] = useState<{ caret: number }>();
+  const [width, setWidth] = useState(Infinity);
+  const shown = shownAmount(value);
+  const usualSize = typography.body.fontSize;
+  const fontSize = usualSize * shareToFit(shown, width / usualSize / useTextScale());
   useImperativeHandle(ref, () => input.current!, []);
 
   useLayoutEffect(() => {
@@ -49,12 +55,11 @@ export function AmountInput({ currency, allowNegative, value = '', onChange, ref
           </Touchable>
         )
       }
-      style={styles.digits}
+      style={{ fontVariant: ['tabular-nums'], fontSize }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
       {...props}
-      value={shownAmount(value)}
+      value={shown}
       onChange={change}
     />
   );
 }
-
-const styles = StyleSheet.create({ digits: { fontVariant: ['tabular-nums'] } });

@@ -4,6 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProblemText } from '../../hooks/useProblemText';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { useAppNavigation } from '../../navigation/hooks';
 import { Button, type ButtonProps } from '../common/Button';
 import { Inline } from '../common/Layout';
@@ -45,6 +46,8 @@ export function Editor<Output>(props: EditorProps<Output>) {
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const allowLeaving = useLeaveGuard(isDirty);
   const submit = useSubmit(form);
+  // Enlarged, a full footer would leave no room for the fields above the keyboard.
+  const isLarge = useIsTextLarge();
   const [removing, setRemoving] = useState(false);
   if (record?.missing) return <RecordGone />;
 
@@ -59,6 +62,16 @@ export function Editor<Output>(props: EditorProps<Output>) {
     setRemoving(false);
   };
 
+  const second = secondAction && (
+    <Button
+      compact={!isLarge}
+      variant="secondary"
+      label={secondAction.label}
+      disabled={isSubmitting}
+      onPress={() => submit(secondAction.onSave)}
+      style={!isLarge && styles.second}
+    />
+  );
   const footer = (
     <>
       <FormError control={form.control} />
@@ -67,18 +80,9 @@ export function Editor<Output>(props: EditorProps<Output>) {
           {t('problems.invalid')}
         </Text>
       )}
-      {summary}
+      {!isLarge && summary}
       <Inline align="stretch">
-        {secondAction && (
-          <Button
-            compact
-            variant="secondary"
-            label={secondAction.label}
-            disabled={isSubmitting}
-            onPress={() => submit(secondAction.onSave)}
-            style={styles.second}
-          />
-        )}
+        {!isLarge && second}
         <Button
           label={saveLabel ?? t('common.save')}
           variant={saveVariant}
@@ -95,6 +99,8 @@ export function Editor<Output>(props: EditorProps<Output>) {
       <Screen footer={footer}>
         {record?.refusal && <Notice tone="warning" title={t('common.refused')} message={textOf(record.refusal)} />}
         {children}
+        {isLarge && summary}
+        {isLarge && second}
         {remove && (
           <Button
             variant="dangerPlain"

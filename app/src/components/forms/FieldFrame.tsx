@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { FONT_FAMILY, radius, space, typography } from '../../constants/theme';
+import { useIsTextLarge } from '../../hooks/useTextScale';
 import { themedStyles } from '../../hooks/useTheme';
 import { Icon, type IconName } from '../common/Icon';
 import { IconButton } from '../common/IconButton';
@@ -60,12 +61,10 @@ export function FieldFrame({
   );
 }
 
-const STACKED_FROM_TEXT_SCALE = 1.3;
-
 /** Two fields on a line, the second a little wider, or one under the other where the text is enlarged. */
 export function FieldPair({ children: [first, second] }: { children: [ReactNode, ReactNode] }) {
   const styles = useFieldStyles();
-  const isStacked = useWindowDimensions().fontScale >= STACKED_FROM_TEXT_SCALE || !first || !second;
+  const isStacked = useIsTextLarge() || !first || !second;
   return (
     <View style={isStacked ? styles.stacked : styles.pair}>
       {first && <View style={!isStacked && styles.narrower}>{first}</View>}

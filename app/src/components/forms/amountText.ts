@@ -10,6 +10,17 @@ export function shownAmount(value: string): string {
   return PLAIN.test(value) ? groupDigits(value) : value;
 }
 
+/** In ems, with tabular digits. */
+const WIDTHS = { digit: 0.66, mark: 0.28 };
+const SMALLEST_SHARE = 0.6;
+
+/** The share of its usual size at which an amount fits a field that is `ems` wide, so that no digit is out of sight. */
+export function shareToFit(shown: string, ems: number): number {
+  const marks = shown.replace(/[^,.]/g, '').length;
+  const needed = (shown.length - marks) * WIDTHS.digit + marks * WIDTHS.mark;
+  return needed > ems ? Math.max(SMALLEST_SHARE, ems / needed) : 1;
+}
+
 /** Where `after` differs from `before`: the span of `after` that was put in. */
 function insertedSpan(before: string, after: string) {
   const shared = Math.min(before.length, after.length);

@@ -159,6 +159,7 @@ export const assets = {
     since: 'since {{date}}',
     atCost: 'Valued at average cost',
     range: 'Range',
+    closes: 'Price',
     chart: 'Price, average cost and trades',
     historyFailed: 'The price history could not be loaded',
   },

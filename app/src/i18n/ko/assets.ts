@@ -152,6 +152,7 @@ export const assets: Translation<typeof english> = {
     since: '{{date}} 대비',
     atCost: '평균단가로 평가',
     range: '기간',
+    closes: '시세',
     chart: '시세, 평균단가와 매매',
     historyFailed: '과거 시세를 불러오지 못했습니다',
   },

@@ -54,6 +54,7 @@ export const transactions: Translation<typeof english> = {
     cashMoves: '계좌의 {{currency}} 현금에 반영됩니다.',
     opening: '매수일을 모르는, 이미 보유 중인 수량입니다.',
     split: '1주가 10주가 되었다면 분할 전 1, 분할 후 10입니다. 모든 계좌에 적용됩니다.',
+    openingDate: '이 수량을 보유한 기준일입니다. 이후의 거래는 여기에 더해집니다.',
     splitNumbers: '0보다 큰 서로 다른 두 수를 입력해 주세요.',
     farFromMarket: '단가가 그 무렵 시세 대비 {{percent}}입니다. 맞는지 확인해 주세요.',
     assetClass: '종목은 가장 최근 거래의 자산군으로 분류됩니다.',

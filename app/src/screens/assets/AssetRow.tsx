@@ -6,9 +6,13 @@ import { Amount, Column, Inline, Text, Touchable } from '../../components/common
 import { space } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
+import { useIsTextLarge, useTextScale } from '../../hooks/useTextScale';
 import { useAppNavigation } from '../../navigation/hooks';
 import { PartBadges } from './PartBadges';
 import { useScopeNames } from './useScopeNames';
+
+/** The least room for words. An amount that leaves less moves to a line of its own. */
+const [NAME_WIDTH, ABOUT_WIDTH] = [88, 48];
 
 export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part: Part; namedByAccount: boolean }) {
   const { t } = useTranslation();
@@ -16,6 +20,7 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
   const { navigate } = useAppNavigation();
   const { whatOf, whereOf } = useScopeNames();
   const namesOf = useSymbolNames();
+  const textScale = useTextScale();
   const { scope, shares, isClosed } = part;
   const { accountId } = scope;
   const figures = listedFigures(part);
@@ -27,54 +32,50 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
     if (shares) navigate('HoldingDetail', { symbol: shares.symbol, ...(accountId && { accountId }) });
     else navigate('CashBalanceEditor', { accountId, currency: own.currency });
   };
-  const subtitle = isPrivate ? t('common.assetClass.private') : shares && namesOf(shares.symbol).subtitle;
+  const about = isPrivate ? t('common.assetClass.private') : shares && namesOf(shares.symbol).subtitle;
 
   return (
     <Touchable onPress={open} style={styles.row} testID={`asset-${scope.symbol ?? own.currency}`}>
-      <Inline wrap align="flex-start" gap="xs">
-        <Column gap="none" style={styles.names}>
-          <Text variant="strong" numberOfLines={2}>
+      <Column gap="none">
+        <Inline wrap align="flex-start" justify="flex-end" gap="xs">
+          <Text variant="strong" numberOfLines={3} style={[styles.words, { flexBasis: NAME_WIDTH * textScale }]}>
             {namedByAccount ? whereOf(scope) : whatOf(scope)}
           </Text>
-          {!!subtitle && !namedByAccount && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.subtitle}>
-              {subtitle}
+          <Amount signed={isClosed} value={isClosed ? figures.realisedPL : figures.value} currency={figures.currency} />
+        </Inline>
+        <Inline wrap justify="flex-end" gap="xs">
+          {!!about && !namedByAccount && (
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={[styles.words, { flexBasis: ABOUT_WIDTH * textScale }]}
+            >
+              {about}
             </Text>
           )}
-        </Column>
-        <View style={styles.values}>
-          {!isClosed && <Amount value={figures.value} currency={figures.currency} />}
-          {shares && !part.isUnpriced && (
+          {shares && !isClosed && !part.isUnpriced && (
             <Amount
               signed
-              variant={isClosed ? 'strong' : 'small'}
-              value={isClosed ? figures.realisedPL : figures.unrealisedPL}
+              variant="small"
+              value={figures.unrealisedPL}
               currency={figures.currency}
               withPercent={figures.returnPct}
             />
           )}
-          {isClosed && (
-            <Text variant="caption" color="textSecondary">
-              {t('assets.figure.realisedPL')}
-            </Text>
-          )}
-          {!shares && ownValue && (
+          {(isClosed || (!shares && ownValue)) && (
             <Text variant="small" color="textSecondary" tabular>
-              {ownValue}
+              {isClosed ? t('assets.figure.realisedPL') : ownValue}
             </Text>
           )}
-        </View>
-      </Inline>
+        </Inline>
+      </Column>
       {shares && !isClosed && !isPrivate && (
         <Inline wrap align="flex-start" justify="space-between" gap="xs">
-          <Fact label={t('assets.figure.quantity')} value={format.quantity(shares.quantity)} />
+          <Fact align="left" label={t('assets.figure.quantity')} value={format.quantity(shares.quantity)} />
           <Fact label={t('assets.row.avgCost')} value={format.price(shares.avgCost, own.currency)} />
-          <Fact
-            label={t('assets.figure.price')}
-            value={format.price(shares.quote && shares.price, own.currency)}
-            last={!ownValue}
-          />
-          {ownValue && <Fact last label={t('assets.figure.value')} value={ownValue} />}
+          <Fact label={t('assets.figure.price')} value={format.price(shares.quote && shares.price, own.currency)} />
+          {ownValue && <Fact label={t('assets.figure.value')} value={ownValue} />}
         </Inline>
       )}
       <PartBadges part={part} />
@@ -82,14 +83,15 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
   );
 });
 
-function Fact({ label, value, last }: { label: string; value: string; last?: boolean }) {
-  const align = last ? 'right' : undefined;
+function Fact({ label, value, align = 'right' }: { label: string; value: string; align?: 'left' | 'right' }) {
+  const isLarge = useIsTextLarge();
+  const textAlign = isLarge ? 'left' : align;
   return (
-    <View style={styles.fact}>
-      <Text variant="caption" color="textSecondary" align={align}>
+    <View style={isLarge ? styles.largeFact : styles.fact}>
+      <Text variant="caption" color="textSecondary" align={textAlign}>
         {label}
       </Text>
-      <Text variant="caption" tabular align={align}>
+      <Text variant="caption" tabular align={textAlign}>
         {value}
       </Text>
     </View>
@@ -98,9 +100,8 @@ function Fact({ label, value, last }: { label: string; value: string; last?: boo
 
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingVertical: 12, paddingHorizontal: space.md },
+  words: { flexGrow: 1, flexShrink: 1 },
   // Wide enough for most figures, so that the columns line up from row to row.
   fact: { minWidth: '23%' },
-  subtitle: { marginTop: 2 },
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
-  values: { alignItems: 'flex-end', maxWidth: '100%', marginLeft: 'auto' },
+  largeFact: { minWidth: '48%' },
 });

@@ -7,6 +7,7 @@ import { usePart } from '../../hooks/useStatement';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
 import { FigureCards } from './FigureCards';
+import { PartBadges } from './PartBadges';
 import { useScopeNames } from './useScopeNames';
 import { MissingRateNotices } from './ValuationNotices';
 import { YearsCard } from './YearsCard';
@@ -36,7 +37,9 @@ export function BreakdownScreen() {
         />
       )}
       <MissingRateNotices currencies={part.missingRates} />
-      <FigureCards part={part} title={t('assets.worth')} />
+      <FigureCards part={part} title={t('assets.worth')}>
+        <PartBadges part={part} />
+      </FigureCards>
       <YearsCard part={part} />
       {accountId && (
         <Button

@@ -124,7 +124,7 @@ function PriceChart({ chart, currency }: { chart: HoldingChart; currency: string
   const drawn = useMemo(() => {
     const pointOf = ({ date, price }: { date: string; price?: number }) => ({ x: date, y: price ?? null });
     const series = [
-      { label: t('assets.figure.price'), color: colors.brand, fill: true, points: chart.closes.map(pointOf) },
+      { label: t('assets.holding.closes'), color: colors.brand, fill: true, points: chart.closes.map(pointOf) },
       {
         label: t('assets.figure.avgCost'),
         color: colors.textSecondary,

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, Text, useHeaderTitle } from '../../components/common';
 import { AmountField, DateField, Editor, RecordGone, useSchemaForm } from '../../components/forms';
+import { useAfterPause } from '../../hooks/useAfterPause';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { useEditor } from '../../hooks/useEditor';
 import { useMarket } from '../../hooks/useMarket';
@@ -36,11 +37,12 @@ export function PriceEditorScreen() {
   const form = useSchemaForm(priceFormSchema, initial ?? { symbol, currency: need?.currency, date: today, price: '' });
   const { control } = form;
   const { price = '', date = today } = useWatch({ control });
+  const settled = useAfterPause(price);
   const pair = ratePairOf(symbol);
   useHeaderTitle(t(pair ? 'prices.typeRate' : 'prices.type'));
   if (editor.missing || !need) return <RecordGone />;
 
-  const remark = initial ? undefined : words.remarkOn(need, price, date);
+  const remark = initial ? undefined : words.remarkOn(need, settled, date);
   return (
     <Editor
       record={editor}

@@ -5,6 +5,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 import { Column, Inline, Text } from '../../components/common';
 import { AmountInput, FieldPair } from '../../components/forms';
 import { space } from '../../constants/theme';
+import { useAfterPause } from '../../hooks/useAfterPause';
 import { usePriceWords } from './usePriceWords';
 
 interface PriceInputRowProps {
@@ -31,7 +32,8 @@ export const PriceInputRow = memo(function PriceInputRow({
   const words = usePriceWords();
   const title = words.titleOf(need.symbol);
   const pair = ratePairOf(need.symbol);
-  const remark = error ? undefined : words.remarkOn(need, value, date);
+  const settled = useAfterPause(value);
+  const remark = error ? undefined : words.remarkOn(need, settled, date);
   return (
     <Column gap="xs" style={styles.row} testID="price-row">
       <FieldPair>

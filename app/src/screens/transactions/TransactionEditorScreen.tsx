@@ -21,10 +21,8 @@ type TransactionEditor = ReturnType<typeof useEditor<'transactions'>>;
 const TYPES_BY_USE = ['buy', 'sell', 'dividend', 'deposit', 'withdraw', 'split'] as const;
 
 export function TransactionEditorScreen() {
-  const { t } = useTranslation();
   const editor = useEditor('transactions', useParams<'TransactionEditor'>());
   const hasAccount = useAccounts().some(({ archived }) => !archived);
-  useHeaderTitle(t(editor.isNew ? 'transactions.add' : 'transactions.edit'));
   if (editor.missing) return <RecordGone />;
   return hasAccount || editor.initial ? <TransactionFields editor={editor} /> : <AccountNeeded />;
 }
@@ -39,6 +37,9 @@ function TransactionFields({ editor }: { editor: TransactionEditor }) {
   const { control } = form;
   const { type } = values;
   const isTrade = type !== 'split' && !isCashType(type);
+  useHeaderTitle(
+    t(editing.isOpening ? 'transactions.opening' : editor.isNew ? 'transactions.add' : 'transactions.edit'),
+  );
 
   const saveAndStay = async (checked: TransactionForm) => {
     const result = await put('transactions', transactionInputOf(checked));

@@ -1,9 +1,10 @@
-import type { Transaction, TransactionType } from '@fire/core';
+import { realisedBy, type Trade, type Transaction, type TransactionType } from '@fire/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Row, SwipeRow, Text, type IconName } from '../../components/common';
+import { Row, signColor, SwipeRow, Text, type IconName } from '../../components/common';
 import type { ColorName } from '../../constants/theme';
 import { useFormat } from '../../hooks/useFormat';
+import { useLedger } from '../../hooks/usePortfolio';
 import { useRecords } from '../../hooks/useRecords';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useTransactionWords } from './useTransactionWords';
@@ -42,6 +43,16 @@ export function useTransactionRow(transaction: Transaction, { details, unnamed }
   return { row: { dense: true, title, value, footer, ...LOOKS[transaction.type] }, kind, name };
 }
 
+function Realised({ sell }: { sell: Trade }) {
+  const { t } = useTranslation();
+  const written = useFormat().money(realisedBy(useLedger(), sell), sell.currency, { signed: true });
+  return (
+    <Text variant="caption" tabular color={signColor(written) ?? 'textSecondary'}>
+      {`${t('assets.figure.realisedPL')} ${written}`}
+    </Text>
+  );
+}
+
 interface TransactionRowProps {
   transaction: Transaction;
   /** What the list's heading already says. */
@@ -61,9 +72,15 @@ export const TransactionRow = memo(function TransactionRow({ transaction, under,
     unnamed: under === 'symbol',
     details: [[under === 'month' ? format.dayShort(date) : format.day(date), account?.name], [note]],
   });
-  const opening = { ...row, testID: 'transaction', onPress: () => navigate('TransactionEditor', { id }) };
-  if (!onDelete) return <Row {...opening} />;
+  const footer = (
+    <>
+      {row.footer}
+      {transaction.type === 'sell' && <Realised sell={transaction} />}
+    </>
+  );
+  const saved = { ...row, footer, testID: 'transaction', onPress: () => navigate('TransactionEditor', { id }) };
+  if (!onDelete) return <Row {...saved} />;
   const title = name ? t('transactions.rowTitle', { kind, name }) : kind;
   const deleteLabel = t('transactions.deleteRow', { title, date: format.day(date) });
-  return <SwipeRow {...opening} deleteLabel={deleteLabel} onDelete={() => onDelete(transaction)} />;
+  return <SwipeRow {...saved} deleteLabel={deleteLabel} onDelete={() => onDelete(transaction)} />;
 });

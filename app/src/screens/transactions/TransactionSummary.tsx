@@ -1,7 +1,8 @@
-import { draftOf, previewTransaction, type Stake } from '@fire/core';
+import { draftOf, moveFrom, previewTransaction, type Stake } from '@fire/core';
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Column, FigureRow, FitText } from '../../components/common';
+import { Amount, Column, FigureRow, FitText, Text } from '../../components/common';
+import { useAfterPause } from '../../hooks/useAfterPause';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/usePortfolio';
 import type { TransactionEditing } from './useTransactionForm';
@@ -18,6 +19,7 @@ export function TransactionSummary({ editing }: { editing: TransactionEditing })
     () => previewTransaction(ledger, history, draftOf(values, { id, createdAt }), stored),
     [values, id, createdAt, history, ledger, stored],
   );
+  const move = moveFrom(editing.marketPrice?.price, useAfterPause(values.price));
   if (!preview) return null;
 
   const { currency } = values;
@@ -31,6 +33,11 @@ export function TransactionSummary({ editing }: { editing: TransactionEditing })
         });
   return (
     <Column gap="none" testID="transaction-summary">
+      {move?.isSurprising && (
+        <Text variant="caption" color="warning" aria-live="polite">
+          {t('transactions.hint.farFromMarket', { percent: format.percent(move.pct, { signed: true, places: 0 }) })}
+        </Text>
+      )}
       {total && <FigureRow strong label={t('common.total')} value={format.money(total, currency)} />}
       {realisedPL && (
         <FigureRow

@@ -1,10 +1,9 @@
-import { cashHeldIn, decimalText, heldBefore, moveFrom, priceAround } from '@fire/core';
+import { cashHeldIn, decimalText, heldBefore } from '@fire/core';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, Column, Inline, Text } from '../../components/common';
 import { AmountField, CurrencyField, FieldPair, SwitchField } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
-import { useMarket } from '../../hooks/useMarket';
 import { useLedger } from '../../hooks/usePortfolio';
 import { AssetClassField } from '../prices/AssetClassField';
 import { FeeField, TransactionDateField } from './otherFields';
@@ -21,7 +20,7 @@ const PRICE_LABELS = {
 export function TradeFields({ editing }: Props) {
   const { t } = useTranslation();
   const format = useFormat();
-  const { form, values, history, stamp, isOpening, fill } = editing;
+  const { form, values, history, stamp, isOpening, marketPrice: known, fill } = editing;
   const { control } = form;
   const { type, symbol, currency, accountId, date } = values;
   const { id, createdAt } = stamp;
@@ -30,10 +29,6 @@ export function TradeFields({ editing }: Props) {
     () => (type === 'buy' ? undefined : heldBefore(history, { id, createdAt, accountId, date })),
     [type, history, id, createdAt, accountId, date],
   );
-  const { prices } = useMarket();
-  const splits = useLedger().splits.get(symbol);
-  const known = kind === 'trade' ? priceAround(prices, values, splits) : undefined;
-  const move = moveFrom(known?.price, values.price);
 
   return (
     <>
@@ -69,13 +64,8 @@ export function TradeFields({ editing }: Props) {
       </Column>
       <FieldPair>
         {(!isOpening || values.fee !== '') && <FeeField editing={editing} />}
-        <TransactionDateField editing={editing} />
+        <TransactionDateField editing={editing} hint={isOpening ? t('transactions.hint.openingDate') : undefined} />
       </FieldPair>
-      {move?.isSurprising && (
-        <Text variant="caption" color="warning">
-          {t('transactions.hint.farFromMarket', { percent: format.percent(move.pct, { signed: true, places: 0 }) })}
-        </Text>
-      )}
       {kind === 'dividend' && (
         <Text variant="caption" color="textSecondary">
           {t('transactions.hint.dividend')}

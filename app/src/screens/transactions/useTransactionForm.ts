@@ -1,11 +1,12 @@
 import { CREATED_LAST, formFieldsOf, guessedInstrument, isCashType, lastSettledCash, likelyAccount } from '@fire/core';
-import { symbolHistoryOf, TRANSACTION_TYPES, transactionFormSchema } from '@fire/core';
+import { priceAround, symbolHistoryOf, TRANSACTION_TYPES, transactionFormSchema } from '@fire/core';
 import type { Account, Instrument, Transaction, TransactionForm, TransactionType } from '@fire/core';
 import { useMemo, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSchemaForm } from '../../components/forms';
 import { useInstrumentLookup } from '../../hooks/useInstruments';
-import { usePortfolio } from '../../hooks/usePortfolio';
+import { useMarket } from '../../hooks/useMarket';
+import { useLedger, usePortfolio } from '../../hooks/usePortfolio';
 import { useRecordSet } from '../../hooks/useRecords';
 import { useToday } from '../../hooks/useToday';
 
@@ -34,6 +35,9 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
     return { assetClass, currency };
   };
 
+  // A split left on today by oversight would also scale every buy since the real one.
+  const startingDate = (type: Start['type']) => (type === 'split' ? '' : today);
+
   const [defaults] = useState((): TransactionForm => {
     const symbol = initial?.symbol ?? asked.symbol ?? '';
     const account = likelyAccount(records, { accountId: initial?.accountId ?? asked.accountId, symbol });
@@ -43,8 +47,7 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
       type: TRANSACTION_TYPES.find((type) => type === asked.type) ?? 'buy',
       accountId: account?.id ?? '',
       symbol,
-      // A split left on today by oversight would also scale every buy since the real one.
-      date: asked.type === 'split' ? '' : today,
+      date: startingDate(asked.type),
       settlesCash: !initial && asked.type !== 'opening' && !!account && lastSettledCash(records, account.id),
       opening: asked.type === 'opening',
     };
@@ -55,6 +58,11 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
   const history = useMemo(() => symbolHistoryOf(records, values.symbol, id), [records, values.symbol, id]);
   const [accountIsChosen, setAccountIsChosen] = useState(!!(initial?.accountId ?? asked.accountId));
   const [chosenTraits, setChosenTraits] = useState(initial?.symbol ? { currency: defaults.currency } : undefined);
+
+  const { prices } = useMarket();
+  const splits = useLedger().splits.get(values.symbol);
+  const isOpening = values.type === 'buy' && values.opening;
+  const isAtMarket = (values.type === 'buy' || values.type === 'sell') && !isOpening;
 
   const fill = (filled: Partial<TransactionForm>) => {
     const shouldValidate = form.formState.isSubmitted;
@@ -70,7 +78,9 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
     values,
     history,
     fill,
-    isOpening: values.type === 'buy' && values.opening,
+    isOpening,
+    /** To offer as the price, and to hold a typed one against. */
+    marketPrice: isAtMarket ? priceAround(prices, values, splits) : undefined,
     /** Where the transaction stands among those of its day. */
     stamp: { id, createdAt: initial?.createdAt ?? CREATED_LAST },
     /** The row as the ledger has it now. */
@@ -78,8 +88,7 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
 
     typeChanged(type: TransactionType) {
       form.clearErrors();
-      if (!initial && type === 'split' && !form.getFieldState('date').isDirty) form.setValue('date', '');
-      if (type !== 'split' && values.date === '') form.setValue('date', today);
+      if (!initial && values.date === startingDate(values.type)) form.setValue('date', startingDate(type));
       if (isCashType(type) === isCashType(values.type)) return;
       const account = records.accounts.get(values.accountId);
       const ofSymbol = chosenTraits ?? traitsOf(values.symbol, account);
