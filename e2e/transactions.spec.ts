@@ -122,7 +122,8 @@ test('a symbol that search does not know can be added, in its own currency', asy
   await saveAndClose(page);
   await expect(page.getByText('Zzyx Group · Overseas stock')).toBeVisible();
 
-  await button(page, /^Delete Buy ZZYX/).click();
+  await shown(page, 'transaction').click();
+  await saveAndClose(page, 'Delete transaction');
   await expect.poll(() => user.list('transactions')).toEqual([]);
   await page.goto('/app/transaction-editor');
   await button(page, /^Symbol:/).click();
@@ -166,8 +167,12 @@ test('a long amount stays beside its title, and whole in its field', async ({ pa
   await expect.poll(() => field(page, 'Price').evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
 });
 
-test('editing keeps the place in the day, and a trade can become a deposit', async ({ page, user }) => {
+test('editing keeps the place in the day, and a deposit keeps its currency in another account', async ({
+  page,
+  user,
+}) => {
   await holdSpy(user);
+  await user.addAccount({ name: 'Won savings', currency: 'KRW' });
   const [before] = await user.list('transactions');
   await open(page, user, 'assets/transactions');
   await shown(page, 'transaction').click();
@@ -181,6 +186,11 @@ test('editing keeps the place in the day, and a trade can become a deposit', asy
   await radio(page, 'Deposit').click();
   await saveAndClose(page);
   await expect(shown(page, 'transaction')).toContainText('+$10.00');
+
+  await shown(page, 'transaction').click();
+  await choose(page, 'Account', 'Won savings');
+  await saveAndClose(page);
+  await expect(shown(page, 'transaction')).toContainText(/\+\$10\.00.*Won savings/);
 });
 
 test('a missing split is hinted at, and recording it scales the holding', async ({ page, user }) => {

@@ -37,10 +37,12 @@ export async function pickSymbol(page: Page, symbol: string, query = symbol) {
   await page.getByTestId(`symbol-${symbol}`).click();
 }
 
-/** Presses Save and waits for the editor to close. */
-export async function saveAndClose(page: Page) {
-  await button(page, 'Save').click();
-  await expect(button(page, 'Save')).toBeHidden();
+/** Presses a button that closes the editor. The browser goes back a little later, which would undo a `goto`. */
+export async function saveAndClose(page: Page, label = 'Save') {
+  const editorAddress = page.url();
+  await button(page, label).click();
+  await expect(button(page, label)).toBeHidden();
+  await expect(page).not.toHaveURL(editorAddress);
 }
 
 export async function expectFigures(page: Page, figures: Record<string, string | RegExp>) {

@@ -1,6 +1,6 @@
 import { ALLOCATION_BASES, ASSET_ORDERS, GROUPINGS } from '@fire/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { boolean, object, string, type InferType } from 'yup';
 import { reportError } from '../utils/crashReports';
 
@@ -15,6 +15,11 @@ const viewSchema = object({
 
 export type AssetsView = InferType<typeof viewSchema>;
 
+export interface ViewControl {
+  view: AssetsView;
+  changeView: (change: Partial<AssetsView>) => void;
+}
+
 const readView = async () => viewSchema.validate(JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}'));
 
 /** How Assets is grouped and sorted, kept on this device. There is no view until the device has been read. */
@@ -23,10 +28,13 @@ export function useAssetsView() {
   useEffect(() => {
     readView().then(setView, () => setView(viewSchema.getDefault()));
   }, []);
-  const changeView = (change: Partial<AssetsView>) => {
-    const next = viewSchema.cast({ ...view, ...change });
-    setView(next);
-    AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(next)).catch(reportError);
-  };
+  const changeView = useCallback(
+    (change: Partial<AssetsView>) => {
+      const next = viewSchema.cast({ ...view, ...change });
+      setView(next);
+      AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(next)).catch(reportError);
+    },
+    [view],
+  );
   return { view, changeView };
 }

@@ -1,6 +1,7 @@
 import { leadingFigures, performanceOf, type Part, type Performance } from '@fire/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { afterNextPaint } from '../utils/afterNextPaint';
 import { useMarket } from './useMarket';
 import { useStatement } from './useStatement';
 
@@ -10,15 +11,6 @@ interface Measured {
   leading: Performance;
   /** Where that is not the base currency. */
   inBase?: Performance;
-}
-
-function afterNextPaint(task: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const frame = requestAnimationFrame(() => (timer = setTimeout(task)));
-  return () => {
-    cancelAnimationFrame(frame);
-    clearTimeout(timer);
-  };
 }
 
 /** Yearly return and currency gain. They read every trade, so they wait until the screen is drawn and in front. */

@@ -1,35 +1,20 @@
-import { arrangeGroups, groupAssets, GROUPINGS, isAccountEmpty, weightPctOf } from '@fire/core';
+import { arrangeGroups, groupAssets, isAccountEmpty, weightPctOf } from '@fire/core';
 import type { Arrangement, AssetGroup, Grouping, Part } from '@fire/core';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  CardSlice,
-  Chips,
-  Column,
-  EmptyState,
-  IconButton,
-  Inline,
-  Screen,
-} from '../../components/common';
-import { Sheet, useHeaderActions, useListProps } from '../../components/common';
-import { space } from '../../constants/theme';
-import { useAssetsView, type AssetsView } from '../../hooks/useAssetsView';
+import { FlatList } from 'react-native';
+import { CardSlice, EmptyState, Screen, Sheet, useHeaderActions, useListProps } from '../../components/common';
+import { useAssetsView, type AssetsView, type ViewControl } from '../../hooks/useAssetsView';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useAccounts, useRecords } from '../../hooks/useRecords';
 import { useServer } from '../../hooks/useServer';
 import { usePart, useStatement } from '../../hooks/useStatement';
 import { useAppNavigation } from '../../navigation/hooks';
 import { StatusLine } from '../sync/StatusLine';
-import { AllocationCard } from './AllocationCard';
 import { GroupFoot, GroupHead } from './AssetGroupCard';
 import { AssetRow } from './AssetRow';
-import { TotalsCard } from './TotalsCard';
+import { FirstSteps, ListFoot, ListHead } from './listEnds';
 import { useScopeNames } from './useScopeNames';
-import { ValuationNotices } from './ValuationNotices';
-import { ViewSheet } from './ViewSheet';
 import { WaysIn } from './WaysIn';
 
 /** Cards are cut into lines, so that the list mounts only those near the screen however large one account is. */
@@ -74,7 +59,7 @@ export function AssetsScreen() {
     { icon: 'cloud-upload-outline', label: t('assets.importFile'), onPress: () => navigate('ImportTransactions') },
     { icon: 'receipt-outline', label: t('transactions.title'), onPress: () => navigate('Transactions') },
   ]);
-  if (hasAccounts) return view ? <AssetList view={view} onView={changeView} onRefresh={refresh} /> : null;
+  if (hasAccounts) return view ? <AssetList view={view} changeView={changeView} /> : null;
   return (
     <Screen onRefresh={refresh}>
       <StatusLine prices={false} />
@@ -89,18 +74,12 @@ export function AssetsScreen() {
   );
 }
 
-interface AssetListProps {
-  view: AssetsView;
-  onView: (change: Partial<AssetsView>) => void;
-  onRefresh: () => Promise<void>;
-}
-
-function AssetList({ view, onView, onRefresh }: AssetListProps) {
+function AssetList(control: ViewControl) {
+  const { view } = control;
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const whole = usePart({});
   const isStarting = useRecords('transactions').size === 0;
-  const [choosingView, setChoosingView] = useState(false);
   const [adding, setAdding] = useState<{ accountId?: string }>();
   const [opened, setOpened] = useState<Record<string, boolean>>({});
   const grouping = isStarting ? 'account' : view.grouping;
@@ -132,71 +111,18 @@ function AssetList({ view, onView, onRefresh }: AssetListProps) {
   return (
     <Screen scroll={false} add={{ label: t('transactions.add'), onPress: () => navigate('TransactionEditor') }}>
       <FlatList
-        {...useListProps({ onRefresh, roomForAdd: true })}
+        {...useListProps({ onRefresh: useServer().refresh, roomForAdd: true })}
         data={lines}
         renderItem={renderLine}
-        initialNumToRender={12}
-        windowSize={7}
-        ListHeaderComponent={
-          isStarting ? (
-            <Column gap="md" style={styles.start}>
-              <StatusLine prices={false} />
-              <Card title={t('assets.add.first')}>
-                <WaysIn />
-              </Card>
-            </Column>
-          ) : (
-            <Column gap="md" style={styles.header}>
-              <TotalsCard />
-              <ValuationNotices />
-              <Inline gap="none">
-                <Column grow>
-                  <Chips
-                    label={t('assets.view.groupBy')}
-                    options={GROUPINGS.map((value) => ({ value, label: t(`assets.grouping.${value}`) }))}
-                    value={grouping}
-                    onChange={(chosen) => onView({ grouping: chosen })}
-                  />
-                </Column>
-                <IconButton
-                  icon="options-outline"
-                  label={t('assets.view.title')}
-                  onPress={() => setChoosingView(true)}
-                />
-              </Inline>
-            </Column>
-          )
-        }
-        ListFooterComponent={
-          <Column gap="md">
-            <Inline wrap justify="center" gap="none">
-              <Button
-                compact
-                variant="plain"
-                icon="add"
-                label={t('assets.account.add')}
-                onPress={() => navigate('AccountEditor')}
-              />
-              {!isStarting && (
-                <Button
-                  compact
-                  variant="plain"
-                  icon="flash-outline"
-                  label={t('assets.add.quick')}
-                  onPress={() => setAdding({})}
-                />
-              )}
-            </Inline>
-            <AllocationCard basis={view.allocation} onBasis={(allocation) => onView({ allocation })} />
-          </Column>
-        }
+        initialNumToRender={6}
+        maxToRenderPerBatch={6}
+        windowSize={5}
+        ListHeaderComponent={isStarting ? <FirstSteps /> : <ListHead {...control} />}
+        ListFooterComponent={<ListFoot {...control} onAdd={isStarting ? undefined : setAdding} />}
       />
-      <ViewSheet open={choosingView} view={view} onChange={onView} onClose={() => setChoosingView(false)} />
       <Sheet open={!!adding} title={t('assets.add.title')} onClose={stopAdding}>
         <WaysIn accountId={adding?.accountId} onLeave={stopAdding} />
       </Sheet>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ header: { marginBottom: space.sm }, start: { marginBottom: space.md } });

@@ -14,6 +14,7 @@ import { usePart } from '../../hooks/useStatement';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { RecentTransactions } from '../transactions/RecentTransactions';
+import { BelowTheFold } from './BelowTheFold';
 import { FigureCards } from './FigureCards';
 import { PriceCard } from './PriceCard';
 import { useScopeNames } from './useScopeNames';
@@ -89,16 +90,18 @@ function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accoun
       <SplitHintNotice part={part} symbol={symbol} quotes={quotes} />
       <PriceCard part={part} shares={part.shares} quotes={quotes} history={history} />
       <MissingRateNotices currencies={part.missingRates} />
-      <FigureCards part={part} title={holdings.length === 1 ? accounts[0]!.label : t('assets.holding.position')}>
-        {!isPrivate && (
-          <>
-            <PositionRows shares={part.shares} currency={currency} />
-            <Divider />
-          </>
-        )}
-      </FigureCards>
-      <YearsCard part={part} />
-      <RecentTransactions {...place} />
+      <BelowTheFold>
+        <FigureCards part={part} title={holdings.length === 1 ? accounts[0]!.label : t('assets.holding.position')}>
+          {!isPrivate && (
+            <>
+              <PositionRows shares={part.shares} currency={currency} />
+              <Divider />
+            </>
+          )}
+        </FigureCards>
+        <YearsCard part={part} />
+        <RecentTransactions {...place} />
+      </BelowTheFold>
     </Screen>
   );
 }

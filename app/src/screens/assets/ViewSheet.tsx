@@ -2,17 +2,15 @@ import { ASSET_ORDERS } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Divider, Row, Sheet, SwitchRow } from '../../components/common';
 import { SegmentedInput } from '../../components/forms';
-import type { AssetsView } from '../../hooks/useAssetsView';
+import type { ViewControl } from '../../hooks/useAssetsView';
 import { useAppNavigation } from '../../navigation/hooks';
 
-interface ViewSheetProps {
+interface ViewSheetProps extends ViewControl {
   open: boolean;
-  view: AssetsView;
-  onChange: (change: Partial<AssetsView>) => void;
   onClose: () => void;
 }
 
-export function ViewSheet({ open, view, onChange, onClose }: ViewSheetProps) {
+export function ViewSheet({ open, view, changeView, onClose }: ViewSheetProps) {
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   return (
@@ -21,14 +19,14 @@ export function ViewSheet({ open, view, onChange, onClose }: ViewSheetProps) {
         label={t('assets.view.sortBy')}
         options={ASSET_ORDERS.map((value) => ({ value, label: t(`assets.order.${value}`) }))}
         value={view.order}
-        onChange={(order) => onChange({ order })}
+        onChange={(order) => changeView({ order })}
       />
       <Divider />
       <SwitchRow
         label={t('assets.view.showClosed')}
         hint={t('assets.view.showClosedHint')}
         value={view.showsClosed}
-        onChange={(showsClosed) => onChange({ showsClosed })}
+        onChange={(showsClosed) => changeView({ showsClosed })}
       />
       <Divider />
       <Row

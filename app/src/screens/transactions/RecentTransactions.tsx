@@ -5,7 +5,6 @@ import { RowGroup, SectionTitle } from '../../components/common';
 import { useRecords } from '../../hooks/useRecords';
 import { useAppNavigation } from '../../navigation/hooks';
 import { TransactionRow } from './TransactionRow';
-import { useDeleteTransaction } from './useDeleteTransaction';
 
 const SHOWN = 8;
 
@@ -13,7 +12,6 @@ export function RecentTransactions(place: { symbol: string; accountId?: string }
   const { t } = useTranslation();
   const { navigate } = useAppNavigation();
   const transactions = useRecords('transactions');
-  const remove = useDeleteTransaction();
   const { symbol, accountId } = place;
   const recent = useMemo(
     () => filterTransactions(newestFirst(transactions), { symbol, accountId }).slice(0, SHOWN),
@@ -24,7 +22,7 @@ export function RecentTransactions(place: { symbol: string; accountId?: string }
       <SectionTitle title={t('transactions.title')} onSeeAll={() => navigate('Transactions', place)} />
       <RowGroup>
         {recent.map((transaction) => (
-          <TransactionRow key={transaction.id} transaction={transaction} under="symbol" onDelete={remove} />
+          <TransactionRow key={transaction.id} transaction={transaction} under="symbol" />
         ))}
       </RowGroup>
     </>

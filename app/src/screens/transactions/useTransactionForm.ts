@@ -96,10 +96,9 @@ export function useTransactionForm({ id, initial, ...asked }: Start) {
     },
     accountChanged(account: Account) {
       setAccountIsChosen(true);
-      fill({
-        ...cashSwitchOf(account),
-        ...((isCashType(values.type) || !values.symbol) && { currency: account.currency }),
-      });
+      // A recorded $100 that moves to another account must not become ₩100.
+      const followsAccount = !initial && (isCashType(values.type) || !values.symbol);
+      fill({ ...cashSwitchOf(account), ...(followsAccount && { currency: account.currency }) });
     },
     symbolChanged({ symbol, assetClass, currency }: Instrument) {
       setChosenTraits({ currency });
