@@ -5,7 +5,7 @@ import { FitText } from './FitText';
 import type { TextProps } from './Text';
 
 /** The colour of a figure written with its sign. Going by the text keeps a gain that rounds to 0 neutral. */
-function signColor(written: string): ColorName | undefined {
+export function signColor(written: string): ColorName | undefined {
   return written.startsWith('+') ? 'gain' : written.startsWith('-') ? 'loss' : undefined;
 }
 

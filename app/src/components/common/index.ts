@@ -1,6 +1,6 @@
 export { useConfirm } from '../../contexts/ConfirmContext';
 export { useToast } from '../../contexts/ToastContext';
-export { Amount, Percent } from './Amount';
+export { Amount, Percent, signColor } from './Amount';
 export { Badge } from './Badge';
 export { Button } from './Button';
 export { ButtonRow } from './ButtonRow';
