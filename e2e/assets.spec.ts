@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { button, expect, importHousehold, radio, REFERENCE_DIR, signIn, test, utcToday, type ApiUser } from './support';
 import { choose, expectFigureNear, expectFigures, field, fillFields, holdSpy, open } from './support/assets';
 import { pickSymbol, saveAndClose, shown } from './support/assets';
-import { cutOffApi, storedKeys } from './support/device';
+import { cutOffApi, expectStoredForOffline } from './support/device';
 
 const total = (page: Page) => shown(page, 'assets-total');
 const groups = (page: Page) => shown(page, 'asset-group');
@@ -246,7 +246,7 @@ for (const [kind, path, label, refused, mended, property] of [
     await holdSpy(user);
     await user.put('own-instruments', { id: 'ZZYX', symbol: 'ZZYX', name: 'Old', assetClass: 'etf', currency: 'USD' });
     await signIn(page, user);
-    await expect.poll(() => storedKeys(page, 'market')).toHaveLength(1);
+    await expectStoredForOffline(page);
     const reconnect = await cutOffApi(context);
     await page.goto(`/app/${path}`);
     await field(page, label).fill(refused);

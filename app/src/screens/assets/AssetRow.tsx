@@ -72,10 +72,10 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
       </Column>
       {shares && !isClosed && !isPrivate && (
         <Inline wrap align="flex-start" justify="space-between" gap="xs">
-          <Fact align="left" label={t('assets.figure.quantity')} value={format.quantity(shares.quantity)} />
+          <Fact place="first" label={t('assets.figure.quantity')} value={format.quantity(shares.quantity)} />
           <Fact label={t('assets.row.avgCost')} value={format.price(shares.avgCost, own.currency)} />
           <Fact label={t('assets.figure.price')} value={format.price(shares.quote && shares.price, own.currency)} />
-          {ownValue && <Fact label={t('assets.figure.value')} value={ownValue} />}
+          {ownValue && <Fact place="total" label={t('assets.figure.value')} value={ownValue} />}
         </Inline>
       )}
       <PartBadges part={part} />
@@ -83,11 +83,11 @@ export const AssetRow = memo(function AssetRow({ part, namedByAccount }: { part:
   );
 });
 
-function Fact({ label, value, align = 'right' }: { label: string; value: string; align?: 'left' | 'right' }) {
+function Fact({ label, value, place }: { label: string; value: string; place?: 'first' | 'total' }) {
   const isLarge = useIsTextLarge();
-  const textAlign = isLarge ? 'left' : align;
+  const textAlign = isLarge || place === 'first' ? 'left' : 'right';
   return (
-    <View style={isLarge ? styles.largeFact : styles.fact}>
+    <View style={isLarge ? styles.largeFact : place === 'total' ? styles.totalFact : styles.fact}>
       <Text variant="caption" color="textSecondary" align={textAlign}>
         {label}
       </Text>
@@ -102,6 +102,7 @@ const styles = StyleSheet.create({
   row: { gap: space.sm, paddingVertical: 12, paddingHorizontal: space.md },
   words: { flexGrow: 1, flexShrink: 1 },
   // Wide enough for most figures, so that the columns line up from row to row.
-  fact: { minWidth: '23%' },
+  fact: { minWidth: '21%' },
+  totalFact: { minWidth: '29%' },
   largeFact: { minWidth: '48%' },
 });
