@@ -58,12 +58,12 @@ export function currencyPlaces(currency: string): number {
   return WHOLE_UNIT_CURRENCIES.has(currency) ? 0 : 2;
 }
 
-/** Rounds to the currency's smallest unit. For display only. */
 /** The least amount that a currency is written in. */
 export function coinOf(currency: string): number {
   return 10 ** -currencyPlaces(currency);
 }
 
+/** Rounds to the currency's smallest unit. For display only. */
 export function roundMoney(amount: Numeric, currency: string): Dec {
   return dec(amount).toDecimalPlaces(currencyPlaces(currency));
 }
@@ -78,4 +78,9 @@ export function totalsByCurrency(amounts: Iterable<Money>): Money[] {
   const totals = new Map<string, Dec>();
   for (const { amount, currency } of amounts) totals.set(currency, amount.plus(totals.get(currency) ?? ZERO));
   return [...totals].filter(([, amount]) => !amount.isZero()).map(([currency, amount]) => ({ amount, currency }));
+}
+
+/** 1234567.5 as 1,234,567.5. Not by `Intl`, whose first use loads locale data and would slow the app's start. */
+export function groupDigits(plain: string | number): string {
+  return String(plain).replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
 }

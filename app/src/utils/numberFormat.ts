@@ -1,4 +1,4 @@
-import { currencyPlaces, dec, type Numeric } from '@fire/core';
+import { currencyPlaces, dec, groupDigits, type Numeric } from '@fire/core';
 import type { Language } from '../i18n';
 
 export const NO_VALUE = '—';
@@ -17,11 +17,6 @@ export function currencySign(currency: string): string {
 }
 
 const currencyPrefix = (currency: string) => CURRENCY_SIGNS[currency] ?? `${currency}\u00a0`;
-
-/** Puts commas in the whole part of plain decimal text. */
-export function groupDigits(plain: string): string {
-  return plain.replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
-}
 
 interface Style extends SignOption {
   minPlaces?: number;

@@ -1,7 +1,6 @@
-import { isDay, isDecimalText, PROBLEM_MESSAGES, type Problem } from '@fire/core';
+import { groupDigits, isDay, isDecimalText, PROBLEM_MESSAGES, type Problem } from '@fire/core';
 import { translators, type Language } from '../i18n';
 import { formats } from './format';
-import { groupDigits } from './numberFormat';
 
 /** Other params may be names or symbols that only look like figures, such as 005930. */
 const FIGURE_PARAMS = new Set(['min', 'max', 'count', 'quantity']);

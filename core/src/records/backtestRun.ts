@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import { isMonth, monthsBetween, type Month } from '../dates';
+import { groupDigits } from '../money';
 import { problem, type Problem } from '../problems';
 import { currencyField, decimalField, idField, instantField, listField, monthField, refusal } from './fields';
 import { REQUIRED, shape, symbolField } from './fields';
@@ -61,7 +62,7 @@ export const backtestRunSchema = backtestRequestSchema.shape({
     .transform((value: unknown) => value ?? undefined)
     .test(
       'bounded',
-      refusal('resultsTooLarge', { max: resultCharacters.toLocaleString('en-US'), depth: resultDepth }),
+      refusal('resultsTooLarge', { max: groupDigits(resultCharacters), depth: resultDepth }),
       (value) => isNestedWithin(value, resultDepth) && JSON.stringify(value ?? null).length <= resultCharacters,
     ),
   createdAt: instantField().required(REQUIRED),

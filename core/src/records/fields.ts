@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import { addDays, isDay, isMonth, utcDayOf, type Day } from '../dates';
 import { LIMITS } from '../limits';
-import { dec, decimalText, isDecimalText } from '../money';
+import { dec, decimalText, groupDigits, isDecimalText } from '../money';
 import { invalidFields, isProblem, problem, ProblemError } from '../problems';
 import type { Problem, ProblemCode, ProblemParams } from '../problems';
 import { normaliseSymbol } from '../market/symbols';
@@ -119,15 +119,13 @@ export interface DecimalRule {
   places?: number;
 }
 
-const grouped = (limit: number) => limit.toLocaleString('en-US');
-
 export function decimalFault(text: string, rule: DecimalRule): Problem | undefined {
   const { min = 0, max = LIMITS.amount, aboveZero = false, places = 16 } = rule;
   if (!isDecimalText(text)) return problem('notANumber');
   const value = dec(text);
   if (aboveZero && !value.gt(0)) return problem('notAboveZero');
-  if (value.lt(min)) return problem('tooSmall', { min: grouped(min) });
-  if (value.gt(max)) return problem('tooLarge', { max: grouped(max) });
+  if (value.lt(min)) return problem('tooSmall', { min: groupDigits(min) });
+  if (value.gt(max)) return problem('tooLarge', { max: groupDigits(max) });
   return value.decimalPlaces() > places ? problem('tooManyPlaces', { places }) : undefined;
 }
 

@@ -1,6 +1,7 @@
 import { buildLedger, isAccountEmpty } from '../ledger/ledger';
 import { firstHistoryFault } from '../ledger/guard';
 import { LIMITS } from '../limits';
+import { groupDigits } from '../money';
 import { fieldProblem, problem, type Problem } from '../problems';
 import type { Account } from './account';
 import type { BudgetCategory, BudgetEntry } from './budget';
@@ -10,7 +11,7 @@ import { isSplit, type Transaction } from './transaction';
 
 export function transactionCountRefusal(count: number): Problem | undefined {
   const max = LIMITS.transactionsPerUser;
-  return count > max ? problem('tooManyTransactions', { max: max.toLocaleString('en-US') }) : undefined;
+  return count > max ? problem('tooManyTransactions', { max: groupDigits(max) }) : undefined;
 }
 
 function transactionRefusal(records: RecordSet, id: string, edited: Transaction | null): Problem | undefined {

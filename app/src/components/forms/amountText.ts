@@ -1,4 +1,4 @@
-import { groupDigits } from '../../utils/numberFormat';
+import { groupDigits } from '@fire/core';
 
 const PLAIN = /^-?\d*\.?\d*$/;
 const GROUPED = /^-?[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
