@@ -15,7 +15,7 @@ export const accountSchema = shape({
 });
 export type Account = yup.InferType<typeof accountSchema>;
 
-/** Names that differ only in case or in how their letters are composed are one name. */
+/** Names that differ only in case, in width or in how their letters are composed are one name. */
 export function nameKey(name: string): string {
-  return name.trim().normalize('NFC').toLowerCase();
+  return name.trim().normalize('NFKC').toLowerCase();
 }

@@ -83,6 +83,12 @@ describe('repeats', () => {
     });
   });
 
+  test.each(['MAIN', 'Ｍａｉｎ'])('%s names the account Main', async (name) => {
+    await succeeded(world.transactions(file(BUY)));
+    expect((await succeeded(world.transactions(file(BUY.replace('Main', name))))).duplicates).toBe(1);
+    expect(await recordsOf(world.user, 'accounts')).toHaveLength(1);
+  });
+
   test('a retry gets the first answer', async () => {
     const first = await succeeded(world.transactions(file(BUY), { importId: 'one', expectAdded: 1 }));
     expect(await succeeded(world.transactions(file(BUY), { importId: 'one', expectAdded: 1 }))).toEqual(first);
