@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProblemText } from '../../hooks/useProblemText';
 import { useIsTextLarge } from '../../hooks/useTextScale';
+import { useWhilePaused } from '../../hooks/useWhilePaused';
 import { useAppNavigation } from '../../navigation/hooks';
 import { Button, type ButtonProps } from '../common/Button';
 import { Inline } from '../common/Layout';
@@ -46,6 +47,8 @@ export function Editor<Output>(props: EditorProps<Output>) {
   const { isDirty, isSubmitting, errors } = useFormState({ control: form.control });
   const allowLeaving = useLeaveGuard(isDirty);
   const submit = useSubmit(form);
+  // An editor that is about to close need not be drawn again for its own edit.
+  const whilePaused = useWhilePaused();
   // Enlarged, a full footer would leave no room for the fields above the keyboard.
   const isLarge = useIsTextLarge();
   const [removing, setRemoving] = useState(false);
@@ -87,7 +90,7 @@ export function Editor<Output>(props: EditorProps<Output>) {
           label={saveLabel ?? t('common.save')}
           variant={saveVariant}
           busy={isSubmitting}
-          onPress={async () => leaveIf(await submit(onSave))}
+          onPress={() => whilePaused(async () => leaveIf(await submit(onSave)))}
           style={styles.save}
         />
       </Inline>
