@@ -42,6 +42,7 @@ function formatFor(language: Language) {
     language,
     money: numbers.money,
     price: numbers.price,
+    asEntered: numbers.asEntered,
     quantity: numbers.quantity,
     number: numbers.number,
     rate: numbers.rate,

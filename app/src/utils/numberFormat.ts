@@ -51,6 +51,11 @@ export function price(amount: Figure, currency: string, options?: { maxPlaces: n
   return written(amount, { minPlaces, maxPlaces, prefix: currencyPrefix(currency) });
 }
 
+/** An amount that the user entered, with none of its digits rounded away. */
+export function asEntered(amount: Figure, currency: string): string {
+  return price(amount, currency, { maxPlaces: 16 });
+}
+
 export function quantity(value: Figure, options?: SignOption): string {
   return written(value, { ...options, maxPlaces: 8 });
 }

@@ -47,7 +47,7 @@ export function DividendEditorScreen() {
       message: t('dividends.editor.replaceMessage', {
         symbol: other.symbol,
         date: format.day(other.exDate),
-        amount: format.price(other.amountPerShare, other.currency, { maxPlaces: 8 }),
+        amount: format.asEntered(other.amountPerShare, other.currency),
       }),
       confirmLabel: t('dividends.editor.replace'),
     });

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '../../components/common';
 import { useFormat } from '../../hooks/useFormat';
 import { useTransactionRow } from '../transactions/TransactionRow';
-import { AS_ENTERED } from '../transactions/useTransactionWords';
 import { useImportText } from './useImportText';
 
 /** Every field that will be saved, as it was understood. */
 export const TransactionPreview = memo(function TransactionPreview({ item }: { item: PreviewRow }) {
   const { t } = useTranslation();
   const format = useFormat();
-  const fee = !isSplit(item) && item.fee !== '0' && format.price(item.fee, item.currency, AS_ENTERED);
+  const fee = !isSplit(item) && item.fee !== '0' && format.asEntered(item.fee, item.currency);
   const { row, name } = useTransactionRow(item, {
     details: [
       [format.day(item.date), item.account ?? t('imports.lists.allAccounts')],

@@ -42,16 +42,16 @@ export function useFieldText(): (kind: Kind, record: object, field: FieldName) =
       case 'payDate':
         return format.day(text);
       case 'quantity':
-        return fields.assetClass === 'cash' ? format.money(text, currency) : format.quantity(text);
+        return fields.assetClass === 'cash' ? format.asEntered(text, currency) : format.quantity(text);
       case 'price':
       case 'amountPerShare':
-        return fields.assetClass === 'cash' ? undefined : format.price(text, currency);
+        return fields.assetClass === 'cash' ? undefined : format.asEntered(text, currency);
       case 'fee':
       case 'amount':
       case 'targetAmount':
       case 'currentAssetsOverride':
       case 'monthlyContribution':
-        return format.money(text, currency);
+        return format.asEntered(text, currency);
       case 'annualReturnPct':
       case 'inflationPct':
         return format.percent(text, { trim: true });

@@ -3,9 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 
-/** What was entered is shown as it was entered. */
-export const AS_ENTERED = { maxPlaces: 16 };
-
 interface TransactionWords {
   kind: string;
   /** The symbol's. */
@@ -36,8 +33,6 @@ export function useTransactionWords(transaction: Transaction): TransactionWords 
     ...words,
     ...(transaction.opening && { kind: t('transactions.opening') }),
     value: format.money(totalOf(transaction), currency),
-    shares: isOnePrivateUnit
-      ? undefined
-      : `${format.quantity(quantity)} × ${format.price(price, currency, AS_ENTERED)}`,
+    shares: isOnePrivateUnit ? undefined : `${format.quantity(quantity)} × ${format.asEntered(price, currency)}`,
   };
 }
