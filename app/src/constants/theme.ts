@@ -25,7 +25,7 @@ const light = {
   warning: '#92400E',
   danger: '#B91C1C',
   dangerFill: '#DC2626',
-  brandTint: '#EFF6FF',
+  brandTint: '#F3F8FF',
   successTint: '#F0FDF4',
   warningTint: '#FFFBEB',
   dangerTint: '#FEF2F2',

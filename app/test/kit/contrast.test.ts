@@ -18,10 +18,11 @@ function contrast(...colors: string[]) {
 
 const pairs = (texts: string[], grounds: string[]) => texts.flatMap((text) => grounds.map((ground) => [text, ground]));
 
-/** Gains, losses and secondary text stand only on the page and on cards. */
 const TEXT_ON_GROUND = [
   ...pairs(['text', 'textSecondary', 'link', 'gain', 'loss', 'success', 'warning', 'danger'], ['page', 'card']),
   ...pairs(['text', 'textOnTint', 'link'], ['well', 'brandTint', 'successTint', 'warningTint', 'dangerTint']),
+  // A table's marked row.
+  ...pairs(['gain', 'loss', 'textSecondary'], ['brandTint']),
   ...pairs(['onBrand'], ['band', 'action', 'dangerFill', 'toast']),
   ...Object.values(TONES).map(({ text, fill }) => [text, fill]),
   ['onBrandMuted', 'band'],
