@@ -60,14 +60,14 @@ const liveSessions = compiledOnce((db, tokenHashes: string[], instant: string) =
 );
 
 /**
- * On PostgreSQL each query of a request takes a turn of the event loop, and a write has a dozen. Letting few requests
- * in at a turn keeps the turns short, so that under load a write waits hardly longer than a read.
+ * A write takes more turns of the event loop than a read: on PostgreSQL, one for each of its dozen queries. Letting few
+ * requests in at a turn keeps the turns short, so that under load a write waits hardly longer than a read.
  */
-const LET_IN_EACH_TURN = 4;
+const LET_IN_EACH_TURN = { postgres: 4, sqlite: 16 };
 
 /** Every request is checked against the database, so an ended token stops at once, on every server. */
 function tokenChecker({ db, now }: Services) {
-  const pace = { later: setImmediate, most: isPostgres(db) ? LET_IN_EACH_TURN : Infinity };
+  const pace = { later: setImmediate, most: LET_IN_EACH_TURN[isPostgres(db) ? 'postgres' : 'sqlite'] };
   const sessionOf = inOneGo(pace, async (tokenHashes: string[]) => {
     const sessions = await selectInBatches(tokenHashes, (batch) => liveSessions(db, batch, now().toISOString()));
     const byHash = new Map(sessions.map((session) => [session.tokenHash, session]));
