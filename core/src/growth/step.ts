@@ -2,8 +2,9 @@ import { groupBy } from '../collections';
 import { addDays, lastThrough, type DayRange } from '../dates';
 import { balanceOn } from '../ledger/cash';
 import type { Ledger } from '../ledger/ledger';
-import { percentOf, roundMoney, sumOf, ZERO, type Dec } from '../money';
+import { floatOf, percentOf, roundMoney, sumOf, ZERO, type Dec } from '../money';
 import { currenciesInLedger } from './snapshot';
+import { passedThrough } from './passedThrough';
 import type { GrowthPoint } from './point';
 import { symbolMoves } from './symbolMove';
 
@@ -50,8 +51,12 @@ export function changeBetween(from: GrowthPoint, to: GrowthPoint, market: Dec, c
   };
 }
 
+/** Beyond this many times the divisor, money that only passed through earned the gain, and no return is given. */
+const MOST_PASSED_THROUGH = 2;
+
 function workOutStep(ledger: Ledger, from: GrowthPoint, to: GrowthPoint): GrowthStep {
-  const movesByCurrency = groupBy(symbolMoves(ledger, from, to), ({ currency }) => currency);
+  const allMoves = symbolMoves(ledger, from, to);
+  const movesByCurrency = groupBy(allMoves, ({ currency }) => currency);
   const movers: Mover[] = [];
   const unpriced: string[] = [];
   let [currencyPart, startValue, putIn] = [ZERO, ZERO, ZERO];
@@ -76,7 +81,9 @@ function workOutStep(ledger: Ledger, from: GrowthPoint, to: GrowthPoint): Growth
   }
 
   const market = sumOf(movers, ({ amount }) => amount);
-  const returnPct = percentOf(market.plus(currencyPart), putIn.gt(0) ? startValue.plus(putIn) : startValue);
+  const divisor = putIn.gt(0) ? startValue.plus(putIn) : startValue;
+  const isMeasurable = passedThrough(ledger, allMoves, from, to) <= MOST_PASSED_THROUGH * floatOf(divisor);
+  const returnPct = isMeasurable ? percentOf(market.plus(currencyPart), divisor) : undefined;
   return { ...changeBetween(from, to, market, currencyPart), returnPct, movers, unpriced };
 }
 

@@ -13,6 +13,7 @@ export interface SymbolMove {
   currency: string;
   startValue: Dec;
   putIn: Dec;
+  steps: readonly PositionStep[];
   /** Undefined where it had no market price at an end where it was held. */
   gain?: Dec;
 }
@@ -73,7 +74,7 @@ function moveOf(positions: readonly Position[], ledger: Ledger, from: GrowthPoin
 
   const unpriced = (atStart.length > 0 && !startQuote) || (heldAtEnd && !endQuote);
   const gain = unpriced ? undefined : endValue.minus(startValue).minus(putIn).toDecimalPlaces(GAIN_PLACES);
-  return [{ symbol, currency, startValue, putIn, gain }];
+  return [{ symbol, currency, startValue, putIn, steps: between, gain }];
 }
 
 /** Quantities and flows come from the ledger as it is now, prices from the two points. */

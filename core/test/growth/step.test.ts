@@ -91,6 +91,13 @@ describe('what is never a market gain', () => {
 });
 
 describe('the return of a step', () => {
+  test('is not given where the money behind it only passed through', () => {
+    const roundTrip = [buy(TUE, 100, 100), sell(WED, 100, 99)];
+    expect(stepOf(roundTrip, prices(100, 100)).returnPct).toBeUndefined();
+    expect(stepOf([held, ...roundTrip], prices(100, 100)).returnPct).toBeUndefined();
+    expect(stepOf([held, buy(TUE, 10, 110), sell(WED, 10, 110)], prices(100, 110)).returnPct).toBe(10);
+  });
+
   test('counts money put in from the start, and money taken out until the end', () => {
     expect(stepOf([held, deposit(TUE, 1000)], prices(100, 110)).returnPct).toBe(5);
     expect(stepOf([held, sell(TUE, 5, 110)], prices(100, 110)).returnPct).toBe(10);
