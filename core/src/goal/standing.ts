@@ -56,7 +56,10 @@ export function editingViewOf(goal: GoalTerms, setting: GoalSetting): GoalView {
 
 /** Amounts pass through the goal's own currency, so that no date depends on the currency in which it is shown. */
 export function totalInView(amounts: Iterable<Money>, view: GoalView, rates: RateBook, day: Day) {
-  const converted = totalsByCurrency(amounts).map((money) => ({ money, kept: rates.convert(money, view.keptIn, day) }));
+  const converted = totalsByCurrency(amounts).map((money) => ({
+    money,
+    kept: rates.convert(money, view.keptIn, day) ?? rates.convert(money, view.currency, day)?.div(view.rate),
+  }));
   return {
     total: sumOf(converted, ({ kept }) => kept ?? 0).times(view.rate),
     excluded: converted.filter(({ kept }) => !kept).map(({ money }) => money),

@@ -32,6 +32,13 @@ describe('a goal against live holdings', () => {
     expect(excluded.map((money) => `${money.amount} ${money.currency}`)).toEqual(['100000 USD']);
   });
 
+  test('counts what net worth counts, also with no rate into its own currency', () => {
+    const yen = [deposit('2026-01-05', 10_000_000, { currency: 'JPY' })];
+    const setting = settingOf(yen, [...RATE, quote('JPY/KRW', '2026-12-01', 9)], 'KRW');
+    const { plan, excluded } = goalStandingOf({ ...goal, currency: 'USD' }, setting);
+    expect([plan.current, excluded]).toEqual([90_000_000, []]);
+  });
+
   test('leaves out accounts that do not count', () => {
     const withHome = [...savings, deposit('2026-01-05', 5e8, { ...WON, accountId: 'home' })];
     const standing = goalStandingOf(goal, settingOf(withHome, RATE, 'KRW'));
