@@ -56,14 +56,16 @@ export class AccountBook {
     const { records, answers } = this.context;
     const byId = records.accounts.get(stated.id ?? '');
     if (byId) return byId;
-    const name = stated.name ?? answers.account;
+    const name = stated.name ?? answers.account ?? stated.id;
     if (!name) {
       const open = [...records.accounts.values()].filter(({ archived }) => !archived).sort(bySortOrder);
       const choices = literalChoices([...new Set(open.map((account) => account.name))]);
       throw new QuestionError({ option: 'account', problem: problem('whichAccount'), choices, open: true });
     }
     const key = this.keyOf(name);
-    if (stated.id && this.idsInFile.get(key)!.size > 1) return this.create(`id ${stated.id}`, name, stated, stated.id);
+    if (stated.id && stated.name && this.idsInFile.get(key)!.size > 1) {
+      return this.create(`id ${stated.id}`, name, stated, stated.id);
+    }
     return this.named(name) ?? this.create(`name ${key}`, name, stated);
   }
 

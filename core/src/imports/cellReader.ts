@@ -1,10 +1,12 @@
 import type { Day } from '../dates';
+import { dec, decimalText } from '../money';
 import { fieldProblem, invalidFields, problem, ProblemError, type ProblemCode, type ProblemParams } from '../problems';
 import { DateSurvey } from './dateCells';
 import type { Layout } from './layout';
-import { currencyOfUnit, NumberSurvey, readAmount, type Amount } from './numberCells';
+import { NumberSurvey, readAmount, type Amount } from './numberCells';
 import type { Answers, DateOrder, DecimalMark } from './questions';
 import { excerptOf, textOf, vocabulary, wordKey, type Cell, type Row, type Table } from './table';
+import { columnUnitsOf, currencyOfCell, type ColumnUnit } from './units';
 
 const FLAGS = vocabulary({ yes: 'true|yes|y|1|예|네', no: 'false|no|n|0|아니오|아니요' });
 
@@ -15,14 +17,14 @@ export function cellError(field: string, code: ProblemCode, params?: ProblemPara
 
 /** Reads the cells of one file by field, in the date order and with the decimal mark that its whole content proves. */
 export class CellReader<F extends string> {
-  private readonly headerUnits: (string | undefined)[];
+  private readonly units: ColumnUnit[];
 
   constructor(
     readonly layout: Layout<F>,
     readonly dayOf: (cell: Cell) => Day | undefined,
     readonly mark: DecimalMark,
   ) {
-    this.headerUnits = layout.header.map((name) => currencyOfUnit(/[([](.{1,3})[)\]]$/.exec(textOf(name))?.[1] ?? ''));
+    this.units = columnUnitsOf(layout.header);
   }
 
   has(field: F): boolean {
@@ -49,8 +51,21 @@ export class CellReader<F extends string> {
     if (cell === '' || cell === '-') return undefined;
     const amount = readAmount(cell, this.mark);
     if (!amount) throw cellError(field, 'cellNotANumber', { value: excerptOf(cell) });
-    amount.unit ??= this.headerUnits[column];
+    const { unit, scale, currencyColumn } = this.units[column]!;
+    if (scale) amount.value = decimalText(dec(amount.value).times(scale));
+    if (currencyColumn !== undefined) amount.unit = currencyOfCell(row.cells[currencyColumn] ?? '') ?? amount.unit;
+    amount.unit ??= unit;
     return amount;
+  }
+
+  /** Those of every column that holds the field. */
+  amounts(row: Row, field: F): Amount[] {
+    const columns = [this.layout.columns[field], ...(this.layout.furtherColumns?.[field] ?? [])];
+    return columns.flatMap((column) => this.amount(row, field, column) ?? []);
+  }
+
+  currency(row: Row, field: F): string | undefined {
+    return currencyOfCell(this.cell(row, field));
   }
 
   flag(row: Row, field: F): boolean | undefined {

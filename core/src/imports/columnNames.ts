@@ -9,8 +9,13 @@ const SYMBOL = 'symbol|ticker|ticker symbol|종목코드|단축코드|종목번�
 const CURRENCY = 'currency|currency code|ccy|통화|통화코드|거래통화';
 const NAME = 'name|security name|security|company|종목명';
 
+const ALL_TAXES = 'taxes|total tax|제세금|제세금합|제세금합계|세금';
+/** A file may have several of these, which add up. */
+export const SINGLE_TAXES =
+  'tax|withholding tax|foreign tax|stamp duty|stamp duty reserve tax|거래세|증권거래세|농특세|농어촌특별세|소득세|배당소득세|주민세|지방소득세';
+
 export const TRANSACTION_COLUMNS = {
-  date: `${DATE}|transaction date|activity date|run date|date/time|timestamp`,
+  date: `${DATE}|transaction date|activity date|run date|date/time|timestamp|time`,
   account: 'account|account name|계좌|계좌명|계좌이름|portfolio|증권사|account number|계좌번호',
   type: 'action|transaction type|activity type|trans code|side|buy/sell|매매구분|거래구분|거래유형|거래종류|매수/매도|type|구분|유형|종류',
   symbol: SYMBOL,
@@ -21,7 +26,7 @@ export const TRANSACTION_COLUMNS = {
     'price|unit price|price per share|price / share|share price|trade price|단가|거래단가|체결단가|체결가|가격|매수가|평균단가',
   fee: 'fee|fees|fees & comm|수수료|거래수수료',
   commission: 'commission|commissions|comm',
-  tax: 'tax|taxes|withholding tax|세금|제세금|거래세',
+  tax: `${ALL_TAXES}|${SINGLE_TAXES}`,
   amount: 'amount|net amount|total|total amount|금액|거래금액|체결금액|정산금액',
   currency: CURRENCY,
   ratio: 'ratio|split ratio|분할비율|비율',

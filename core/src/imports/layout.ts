@@ -11,6 +11,8 @@ export interface Layout<F extends string> {
   headerRow: number;
   /** The index of each field's column. */
   columns: Partial<Record<F, number>>;
+  /** Of a field that is the sum of several columns, those after the first. */
+  furtherColumns?: Partial<Record<F, number[]>>;
   firstRow?: Row;
 }
 
@@ -69,11 +71,13 @@ export function layoutOf<F extends string>({ head }: Table, names: ColumnNames<F
   return { header, headerRow, columns, firstRow: head.find(({ number }) => number > headerRow) };
 }
 
-export function columnReports<F extends string>({ header, columns, firstRow }: Layout<F>): ColumnReport[] {
+export function columnReports<F extends string>(layout: Layout<F>): ColumnReport[] {
+  const { header, columns, furtherColumns, firstRow } = layout;
+  const holds = (field: F, index: number) => columns[field] === index || furtherColumns?.[field]?.includes(index);
   return header.map((name, index) => ({
     name: excerptOf(name),
     sample: excerptOf(firstRow?.cells[index]),
-    field: (Object.keys(columns) as F[]).find((field) => columns[field] === index),
+    field: (Object.keys(columns) as F[]).find((field) => holds(field, index)),
   }));
 }
 

@@ -28,7 +28,8 @@ export function listingOf(cells: CellReader<MarketField>, row: Row, answers: Ans
   const usExchange = cells.has('nasdaqTier') ? 'NASDAQ' : US_EXCHANGES.get(written);
   const code = tidySymbol(cells.text(row, 'symbol') ?? '');
   const symbol = /^KO(SPI|SDAQ|NEX)/.test(written) && /^\d+$/.test(code) ? code.padStart(6, '0') : code;
-  const currency = cells.text(row, 'currency') ?? (usExchange && 'USD') ?? currencyInSymbol(symbol) ?? answers.currency;
+  const currency =
+    cells.currency(row, 'currency') ?? (usExchange && 'USD') ?? currencyInSymbol(symbol) ?? answers.currency;
   if (!currency) throw currencyQuestion('currency', symbol);
 
   const [name, nameKo] = (['name', 'nameKo'] as const).map((field) => cells.text(row, field)?.slice(0, NAME_LENGTH));

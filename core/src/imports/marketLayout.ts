@@ -4,7 +4,7 @@ import { isColumnName, keysOf, MARKET_COLUMNS, columnKey, type MarketField } fro
 import { columnQuestion, type Layout } from './layout';
 import type { SeriesSummary } from './reports';
 import { tidySymbol, type SymbolBook } from './symbolCells';
-import { textOf, wordKey, type Table } from './table';
+import { textOf, wordKey, type Cell, type Table } from './table';
 
 /** A column of closes or of dividends. It has a symbol of its own where the header gives one. */
 export interface ValueColumn {
@@ -59,7 +59,9 @@ export function valueColumnsOf(layout: Layout<MarketField>, symbols: SymbolBook,
   if (named.length > 0) return named;
   if (date === undefined && symbol !== undefined && (name ?? nameKo) !== undefined) return [];
 
-  const names = layout.header.map((cell) => (isColumnName(cell) ? '' : tidySymbol(textOf(cell))));
+  // LOW, OPEN and PAY are tickers too, unless a High beside them shows a day's range.
+  const isTicker = (cell: Cell) => layout.columns.high === undefined && /^(LOW|OPEN|PAY)$/.test(textOf(cell));
+  const names = layout.header.map((cell) => (isColumnName(cell) && !isTicker(cell) ? '' : tidySymbol(textOf(cell))));
   const isSymbol = (text: string) => text === given || !!fredRate(text) || !!symbols.currencyOf(text);
   const headed = names.flatMap((text, column) => (text && column !== date ? { text, column } : []));
   if (isEuroTable(names)) {

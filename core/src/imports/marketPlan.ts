@@ -13,6 +13,7 @@ import type { MarketReport } from './reports';
 import { frequencyFault, summaryOf, tidiedSeries, type RawSeries, type Series } from './series';
 import { SymbolBook, tidySymbol } from './symbolCells';
 import type { Table } from './table';
+import { usesDollarSign } from './units';
 
 export interface MarketPlan {
   report: MarketReport;
@@ -55,7 +56,7 @@ function knownCurrency(raw: RawSeries, isAlone: boolean, symbols: SymbolBook, { 
   const { symbol } = raw;
   const [formal, given] = [currencyInSymbol(symbol), isAlone ? answers.currency : undefined];
   const currency = formal ?? raw.currency ?? given ?? symbols.currencyOf(symbol) ?? answers.currency;
-  const dollars = raw.hasDollarSign && !currency?.endsWith('D') ? '$' : undefined;
+  const dollars = raw.hasDollarSign && !usesDollarSign(currency ?? '') ? '$' : undefined;
   const rival = [raw.currency, given, dollars].find((stated) => stated && stated !== currency);
   if (currency && rival) throw new ProblemError(problem('currencyContradicted', { symbol, currency, given: rival }));
   return currency;

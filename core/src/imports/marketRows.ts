@@ -59,6 +59,8 @@ export class MarketRows {
     let taken = false;
     for (const value of this.values) taken = this.takeValue(row, day, value) || taken;
     if (!taken) this.skipped += 1;
+    // A row with no value still shows how late the file was downloaded.
+    if (day > this.newestDay && (taken || day <= this.context.latestDay)) this.newestDay = day;
   }
 
   private isRemark(row: Row): boolean {
@@ -95,7 +97,9 @@ export class MarketRows {
     const payDate =
       kind === 'dividends' && !isNothing(cells.cell(row, 'payDate')) ? cells.day(row, 'payDate') : undefined;
     if (payDate && payDate < day) throw cellError('payDate', 'paidBeforeExDate');
-    const currency = this.currencyOf(cells.text(row, 'currency') ?? (amount.unit === '$' ? undefined : amount.unit));
+    const currency = this.currencyOf(
+      cells.currency(row, 'currency') ?? (amount.unit === '$' ? undefined : amount.unit),
+    );
     const series = this.seriesFor(kind, symbol, currency);
     series.hasDollarSign ||= amount.unit === '$';
     if (kind === 'closes' && cells.has('volume')) this.noteVolume(row, series, value);
@@ -103,7 +107,6 @@ export class MarketRows {
     series.values.push(value);
     series.rows.push(row.number);
     series.payDates?.push(payDate);
-    if (day > this.newestDay) this.newestDay = day;
     return true;
   }
 

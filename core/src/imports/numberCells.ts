@@ -2,6 +2,7 @@ import { decimalText } from '../money';
 import { problem } from '../problems';
 import { DECIMAL_MARKS, QuestionError, wordChoices, type DecimalMark } from './questions';
 import { excerptOf, type Cell } from './table';
+import { currencyOfUnit } from './units';
 
 export interface Amount {
   /** Plain decimal text. */
@@ -9,18 +10,6 @@ export interface Amount {
   /** The currency code written beside it, or `$`, which several currencies use. */
   unit?: string;
 }
-
-const UNITS: Record<string, string | undefined> = {
-  $: '$',
-  US$: 'USD',
-  달러: 'USD',
-  '₩': 'KRW',
-  // Korean code pages keep the won sign where ASCII has the backslash.
-  '\\': 'KRW',
-  원: 'KRW',
-  '€': 'EUR',
-  '£': 'GBP',
-};
 
 const LONGEST_NUMBER = 100;
 const PLAIN = /^\d{1,40}(\.\d{1,60})?$/;
@@ -34,11 +23,6 @@ const SHAPES: Record<DecimalMark, RegExp> = {
 
 /** The ways in which files say that there is no value. */
 export const isNothing = (cell: Cell) => typeof cell === 'string' && /^(|-{1,2}|—|\.|null|nan|#?n\/?a|nd)$/i.test(cell);
-
-/** The currency that a sign, a word or a code stands for. */
-export function currencyOfUnit(unit: string): string | undefined {
-  return Object.hasOwn(UNITS, unit) ? UNITS[unit] : /^[A-Z]{3}$/.test(unit) ? unit : undefined;
-}
 
 function undress(written: string) {
   if (written.length > LONGEST_NUMBER) return undefined;

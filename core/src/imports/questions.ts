@@ -7,6 +7,7 @@ export const ENCODINGS = ['utf-8', 'cp949', 'utf-16le', 'utf-16be', 'windows-125
 export const DATE_ORDERS = ['ymd', 'mdy', 'dmy'] as const;
 export const DECIMAL_MARKS = ['point', 'comma'] as const;
 export const ROW_ORDERS = ['oldestFirst', 'newestFirst'] as const;
+export const TRUSTED_FIGURES = ['price', 'amount'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
@@ -60,6 +61,7 @@ const answersSchema = shape({
   dateOrder: choiceField(DATE_ORDERS),
   decimal: choiceField(DECIMAL_MARKS),
   order: choiceField(ROW_ORDERS),
+  trust: choiceField(TRUSTED_FIGURES),
   currency: currencyField(),
   date: dayField(),
   account: textField(40),

@@ -1,4 +1,4 @@
-import { compareText } from '../collections';
+import { compareText, groupBy } from '../collections';
 import { timeOfDay } from './dateCells';
 import type { RowOrder } from './questions';
 import type { Draft, RowReader } from './rowReader';
@@ -6,22 +6,34 @@ import type { Draft, RowReader } from './rowReader';
 /** Room between one day's rows, for a row that is corrected and imported later. */
 const SPACING_MS = 20;
 
-function orderOf(drafts: readonly Draft[], { cells }: RowReader): RowOrder {
-  const timeOf = ({ row }: Draft) => timeOfDay(cells.cell(row, 'date')) ?? 0;
-  let rising = 0;
-  for (let index = 1; index < drafts.length; index++) {
-    const [before, after] = [drafts[index - 1]!, drafts[index]!];
-    rising += compareText(after.fields.date, before.fields.date) || Math.sign(timeOf(after) - timeOf(before));
-  }
+interface Timed {
+  draft: Draft;
+  time: number | undefined;
+}
+
+const byMoment = (a: Timed, b: Timed) =>
+  compareText(a.draft.fields.date, b.draft.fields.date) || Math.sign((a.time ?? 0) - (b.time ?? 0));
+
+const risingIn = (rows: readonly Timed[]) =>
+  rows.reduce((rising, row, index) => rising + byMoment(row, rows[index - 1] ?? row), 0);
+
+/** Judged holding by holding first, as a file may be grouped by account or symbol. */
+function orderOf(rows: readonly Timed[]): RowOrder {
+  const holdings = groupBy(rows, ({ draft }) => `${draft.account?.id} ${draft.fields.symbol}`);
+  const rising = [...holdings.values()].reduce((sum, own) => sum + risingIn(own), 0) || risingIn(rows);
   return rising < 0 ? 'newestFirst' : 'oldestFirst';
 }
 
 /** Oldest first, each with the `createdAt` that keeps its place among the rows of its day. */
-export function inTimeOrder(drafts: readonly Draft[], reader: RowReader, start: string, answer?: RowOrder) {
-  const order = answer ?? orderOf(drafts, reader);
-  const sorted = (order === 'newestFirst' ? [...drafts].reverse() : [...drafts]).sort((a, b) =>
-    compareText(a.fields.date, b.fields.date),
-  );
+export function inTimeOrder(drafts: readonly Draft[], { cells }: RowReader, start: string, answer?: RowOrder) {
+  const rows = drafts.map((draft): Timed => ({ draft, time: timeOfDay(cells.cell(draft.row, 'date')) }));
+  const order = answer ?? orderOf(rows);
+  if (order === 'newestFirst') rows.reverse();
+  rows.forEach((row, index) => {
+    const before = rows[index - 1];
+    if (before?.draft.fields.date === row.draft.fields.date) row.time ??= before.time;
+  });
+  const sorted = rows.sort(byMoment).map(({ draft }) => draft);
   const startMs = Date.parse(start) + SPACING_MS;
   const stamps: string[] = [];
   let place = 0;

@@ -8,20 +8,21 @@ import { cellError, type CellReader } from './cellReader';
 import type { TransactionField } from './columnNames';
 import type { TransactionContext } from './context';
 import { columnQuestion } from './layout';
-import { currencyOfUnit } from './numberCells';
 import { currencyQuestion, isSet } from './questions';
-import { figuresOf, type Figures } from './rowFigures';
+import { RowFigures, type Figures } from './rowFigures';
 import { SymbolBook, type KnownSymbol } from './symbolCells';
 import type { Row } from './table';
+import { isOwnExport } from './transactionLayout';
 import { transactionParser } from './transactionParser';
 import { assetClassOfWord, isOptionContract, TypeWords } from './typeWords';
+import { cashInSymbol, fitsCurrency, usesDollarSign } from './units';
 
 /** A row as far as it can be read alone. A split may still lack its ratio, and a cash move its currency. */
 export interface Draft {
   row: Row;
   account?: Account;
-  unit?: Figures['unit'];
-  fields: Omit<Figures, 'type' | 'unit'> & {
+  units: Figures['units'];
+  fields: Omit<Figures, 'type' | 'units'> & {
     type: Transaction['type'];
     date: Day;
     symbol?: string;
@@ -44,6 +45,7 @@ export class RowReader {
   readonly accounts: AccountBook;
   readonly words: TypeWords;
   private readonly symbols: SymbolBook;
+  private readonly currenciesInFile = new Map<string | undefined, string>();
   private readonly parse: ReturnType<typeof transactionParser>;
 
   constructor(
@@ -56,6 +58,14 @@ export class RowReader {
     this.symbols = new SymbolBook(context.directory, context.answers, context.records);
   }
 
+  /** Call it for every row before `draftOf`. */
+  notice(row: Row) {
+    const { cells } = this;
+    if (cells.has('accountId')) this.accounts.notice(this.accountCells(row));
+    const currency = cells.currency(row, 'currency');
+    if (currency) this.currenciesInFile.set(cells.text(row, 'symbol'), currency);
+  }
+
   /** Undefined where the user chose to leave out rows of its type. Throws a ProblemError. */
   draftOf(row: Row): Draft | undefined {
     const { cells } = this;
@@ -64,22 +74,26 @@ export class RowReader {
     if (meaning === 'skip') return undefined;
     const date = cells.day(row, 'date');
     if (!date) throw cellError('date', 'required');
+    if (isOptionContract(cells.text(row, 'symbol') ?? '')) throw new ProblemError(problem('optionsNotSupported'));
     const note = cells.text(row, 'note');
-    const currency = this.statedCurrency(row);
+    const currency = cells.currency(row, 'currency');
     if (meaning === 'split') {
-      const symbol = this.symbolOf(row, { currency });
-      return { row, fields: { type: meaning, date, symbol, ratio: cells.text(row, 'ratio'), note } };
+      const symbol = this.symbolOf(row, { currency: currency ?? this.currenciesInFile.get(cells.text(row, 'symbol')) });
+      return { row, units: [], fields: { type: meaning, date, symbol, ratio: cells.text(row, 'ratio'), note } };
     }
 
-    const { type, quantity, price, fee, unit } = figuresOf(cells, row, meaning);
+    const figures = new RowFigures(cells, row, currency, this.context.answers.trust);
+    const { type, quantity, price, fee, units } = figures.as(meaning);
+    const [unit] = units;
     const written = currency ?? (unit === '$' ? undefined : unit);
     if (type === 'deposit' || type === 'withdraw') {
       const named = cells.text(row, 'symbol');
-      const symbol = named && !/^(\$?cash|현금|KRW$|USD$)/i.test(named) ? named : undefined;
+      const cash = cashInSymbol(named ?? '');
+      const symbol = cash ? undefined : named;
       // Interest, fees and taxes have no type of their own, so the note keeps what the row was.
       const told = answered ? { note: [word, symbol, note].filter(Boolean).join(' · ') } : { symbol, note };
-      const fields = { type, date, quantity, price, fee, currency: written, ...told };
-      return { row, account: this.accountOf(row), unit, fields };
+      const fields = { type, date, quantity, price, fee, currency: written ?? cash?.unit, ...told };
+      return { row, account: this.accountOf(row), units: [...units, cash?.unit], fields };
     }
 
     const opening = meaning === 'opening' || cells.flag(row, 'opening');
@@ -87,15 +101,17 @@ export class RowReader {
     const security = this.securityOf(row, written, unit);
     if (!price && !cells.has('price')) throw columnQuestion(cells.layout, 'price');
     const fields = { type, date, quantity, price, fee, note, opening, settlesCash, ...security };
-    return { row, account: this.accountOf(row), unit, fields };
+    return { row, account: this.accountOf(row), units, fields };
   }
 
-  candidateOf({ row, account, fields }: Draft, createdAt: string): Candidate {
+  candidateOf({ row, account, units, fields }: Draft, createdAt: string): Candidate {
+    const other = units.find((unit) => unit && !fitsCurrency(unit, fields.currency!));
+    if (other) throw new ProblemError(problem('rowMixesCurrencies', { first: fields.currency!, second: other }));
     const input = { id: this.context.newId(), accountId: account?.id, createdAt, ...fields };
     return { row, account, transaction: this.parse(input) };
   }
 
-  accountCells(row: Row): AccountCells {
+  private accountCells(row: Row): AccountCells {
     const name = this.cells.text(row, 'account')?.replace(/\u00a0/g, ' ');
     return { name, id: this.cells.text(row, 'accountId') };
   }
@@ -111,16 +127,10 @@ export class RowReader {
     });
   }
 
-  private statedCurrency(row: Row): string | undefined {
-    const written = this.cells.text(row, 'currency')?.normalize('NFKC').toUpperCase();
-    return written === '$' ? 'USD' : written && (currencyOfUnit(written) ?? written);
-  }
-
   private symbolOf(row: Row, stated: Partial<KnownSymbol>): string {
     const [written, name] = [this.cells.text(row, 'symbol'), this.cells.text(row, 'name')];
-    if (written && isOptionContract(written)) throw new ProblemError(problem('optionsNotSupported'));
-    // Only our own export has account ids. Its symbols mean just what they say, unless a spreadsheet ate their zeros.
-    const isLiteral = this.cells.has('accountId') && !/^\d{1,5}$/.test(written ?? '');
+    // A spreadsheet may have eaten the zeros even of our own export.
+    const isLiteral = isOwnExport(this.cells.layout) && !/^[1-9]\d{0,4}$/.test(written ?? '');
     if (written) return isLiteral ? normaliseSymbol(written) : this.symbols.resolve(written, stated);
     if (name) return this.symbols.named(name, stated);
     throw this.cells.has('symbol') ? cellError('symbol', 'required') : columnQuestion(this.cells.layout, 'symbol');
@@ -139,7 +149,7 @@ export class RowReader {
       answers.currency ??
       (unit === '$' && /^[A-Z]{1,5}$/.test(symbol) ? 'USD' : undefined);
     if (!currency) throw currencyQuestion(option, symbol);
-    if (unit === '$' && !statedCurrency && !currency.endsWith('D')) {
+    if (unit === '$' && !statedCurrency && !usesDollarSign(currency)) {
       throw new ProblemError(problem('currencyContradicted', { symbol, currency, given: unit }));
     }
     const known = this.symbols.get(symbol);

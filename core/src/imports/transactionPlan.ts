@@ -5,19 +5,19 @@ import { putChange, type RecordChange } from '../records/recordSet';
 import { transactionCountRefusal } from '../records/refusals';
 import { isTrade, nextCreatedAt, type Transaction } from '../records/transaction';
 import { surveyCells } from './cellReader';
-import { TRANSACTION_COLUMNS, type TransactionField } from './columnNames';
+import type { TransactionField } from './columnNames';
 import type { TransactionContext } from './context';
-import { looksLikeDate } from './dateCells';
 import { withoutStored } from './duplicates';
 import { refusedByHistory } from './historyCheck';
-import { columnQuestion, columnReports, isRemark, layoutOf, NO_COLUMN, type Layout } from './layout';
-import { cashCurrencyFinder, confirmedRatio } from './openFields';
+import { columnReports, isRemark, type Layout } from './layout';
+import { cashCurrencyFinder } from './cashCurrency';
 import { blockedBy, Findings, isSet, QuestionError, type RowOrder, type RowProblem } from './questions';
 import type { PreviewRow, TransactionReport } from './reports';
 import { inTimeOrder } from './rowOrder';
 import { RowReader, type Candidate, type Draft } from './rowReader';
+import { ratioOf } from './splitRatio';
 import { excerptOf, textOf, type Row, type Table } from './table';
-import { isTypeWord } from './typeWords';
+import { isOwnExport, requireColumns, rowsAboveHeader, transactionLayoutOf } from './transactionLayout';
 
 export interface TransactionPlan {
   report: TransactionReport;
@@ -50,24 +50,6 @@ async function rowsBelowHeader(table: Table, layout: Layout<TransactionField>): 
   });
   if (rows.length === 0) throw new ProblemError(problem('fileEmpty'));
   return rows;
-}
-
-function requireColumns(layout: Layout<TransactionField>, { answers }: TransactionContext) {
-  const { date, type, quantity, amount, ratio } = layout.columns;
-  if (date === undefined) throw columnQuestion(layout, 'date');
-  if (type === undefined && answers['column.type'] !== NO_COLUMN && !answers.type) {
-    const error = columnQuestion(layout, 'type');
-    error.question.choices.push({ value: NO_COLUMN });
-    throw error;
-  }
-  if ((quantity ?? amount ?? ratio) === undefined) throw columnQuestion(layout, 'quantity');
-}
-
-/** Transactions of another table further up, which must not pass for titles. */
-function rowsAboveHeader({ head }: Table, { headerRow }: Layout<TransactionField>): RowProblem[] {
-  return head
-    .filter(({ number, cells }) => number < headerRow && cells.some(looksLikeDate) && cells.some(isTypeWord))
-    .map(({ number }) => ({ ...problem('rowAboveHeader', { header: headerRow }), row: number }));
 }
 
 class Planner {
@@ -127,7 +109,7 @@ class Planner {
   private async draftsOf(rows: readonly Row[]): Promise<Draft[]> {
     const { reader } = this;
     const { cells } = reader;
-    if (cells.has('accountId')) for (const row of rows) reader.accounts.notice(reader.accountCells(row));
+    for (const row of rows) reader.notice(row);
     const drafts: Draft[] = [];
     for (const row of rows) {
       await this.context.pause();
@@ -157,7 +139,7 @@ class Planner {
       const others = earlier.get(fields.symbol)!;
       this.findings.attempt(draft.row.number, () => {
         if (fields.type !== 'split') fields.currency ??= cashCurrencyOf(draft);
-        else fields.ratio ??= confirmedRatio(draft, others, this.stored.get(fields.symbol) ?? [], reader, context);
+        else fields.ratio = ratioOf(draft, others, this.stored.get(fields.symbol) ?? [], reader, context);
         const candidate = reader.candidateOf(draft, createdAt);
         candidates.push(candidate);
         others.push(candidate);
@@ -200,7 +182,7 @@ class Planner {
     for (const { row, transaction } of saved) {
       if (!isTrade(transaction)) continue;
       const { symbol, currency, assetClass } = transaction;
-      const name = cells.has('accountId') || assetClass === 'private' ? cells.text(row, 'name') : undefined;
+      const name = isOwnExport(cells.layout) || assetClass === 'private' ? cells.text(row, 'name') : undefined;
       this.findings.attempt(row.number, () => {
         if (name) offer('own-instruments', { symbol, currency, assetClass, name });
         const price = cells.amount(row, 'typedPrice')?.value;
@@ -213,12 +195,16 @@ class Planner {
 
 /** What importing a table would save, and every row that it would not. Throws a ProblemError for the whole file. */
 export async function planTransactions(table: Table, context: TransactionContext): Promise<TransactionPlan> {
-  const layout = layoutOf(table, TRANSACTION_COLUMNS, context.answers);
+  const layout = transactionLayoutOf(table, context.answers);
   try {
-    requireColumns(layout, context);
+    requireColumns(layout, context.answers);
     const rows = await rowsBelowHeader(table, layout);
     const { date, typedPriceDate, typedPrice } = layout.columns;
-    const numbers = [...NUMBER_FIELDS.map((field) => layout.columns[field]), typedPrice];
+    const numbers = [
+      ...NUMBER_FIELDS.map((field) => layout.columns[field]),
+      ...(layout.furtherColumns?.tax ?? []),
+      typedPrice,
+    ];
     const cells = await surveyCells(table, layout, { dates: [date, typedPriceDate], numbers }, context.answers);
     return await new Planner(new RowReader(cells, context), context).plan(rows, rowsAboveHeader(table, layout));
   } catch (error) {

@@ -8,6 +8,12 @@ import { excerptOf, vocabulary, wordKey, type Cell } from './table';
 export const TYPE_MEANINGS = [...TRANSACTION_TYPES, 'opening', 'trade', 'transfer', 'skip'] as const;
 export type TypeMeaning = (typeof TYPE_MEANINGS)[number];
 
+const SPLIT_WORDS = {
+  more: 'forward split|분할|주식분할|액면분할',
+  fewer: 'reverse split|reverse stock split|액면병합|주식병합',
+};
+const SPLIT_DIRECTIONS = vocabulary(SPLIT_WORDS);
+
 const MEANINGS = vocabulary<TypeMeaning>({
   buy: 'buy|bought|you bought|purchase|market buy|limit buy|reinvest shares|reinvestment|매수|매입|구매|현금매수|장내매수|주식매수|해외주식매수',
   sell: 'sell|sold|you sold|sale|market sell|limit sell|매도|매각|판매|현금매도|장내매도|주식매도|해외주식매도',
@@ -18,7 +24,7 @@ const MEANINGS = vocabulary<TypeMeaning>({
   deposit: 'deposit|cash deposit|wire received|funds received|moneylink deposit|입금|이체입금|예수금입금',
   withdraw: 'withdraw|withdrawal|cash withdrawal|wire sent|출금|인출|이체출금|예수금출금',
   transfer: 'moneylink transfer',
-  split: 'split|stock split|reverse split|분할|주식분할|액면분할|액면병합',
+  split: `split|stock split|${SPLIT_WORDS.more}|${SPLIT_WORDS.fewer}`,
   opening: 'opening|opening position|opening balance|기초잔고',
 });
 
@@ -39,6 +45,9 @@ const ASSET_CLASS_WORDS = vocabulary<AssetClass>({
 
 /** Words such as "equity" leave the class to the directory. */
 export const assetClassOfWord = (cell: Cell) => ASSET_CLASS_WORDS.get(wordKey(cell));
+
+/** Whether a split's word says that it leaves more shares or fewer. */
+export const splitDirectionOf = (cell: Cell) => SPLIT_DIRECTIONS.get(wordKey(cell));
 
 export const isTypeWord = (cell: Cell) => MEANINGS.has(wordKey(cell));
 

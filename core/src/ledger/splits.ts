@@ -9,6 +9,11 @@ export interface Ratio {
 /** A symbol's recorded splits, oldest first. */
 export type SplitHistory = readonly (Ratio & { date: Day })[];
 
+/** `10:1` and `10 for 1` as they are stored: `10-for-1`. */
+export function ratioTextOf(written: string): string {
+  return written.toLowerCase().replace(/\s*(?:-?\s*for\s*-?|:)\s*/, '-for-');
+}
+
 export function parseRatio(text: string): Ratio | undefined {
   const [, first, second] = /^(\d{1,9}(?:\.\d{1,8})?)-for-(\d{1,9}(?:\.\d{1,8})?)$/.exec(text) ?? [];
   if (!first || !second) return undefined;

@@ -8,6 +8,8 @@ export const FILE_MESSAGES = {
   tooManyMarketSymbols: 'One user can upload up to {{max}} symbols. Nothing of this file was stored.',
   unknownOption: 'There is no such option.',
   rowAboveHeader: 'This row stands above the header in row {{header}}. Import each table of the file on its own.',
+  scaleInTitle:
+    'The title "{{title}}" does not say which columns it means. Put the unit in their names instead, as in Amount (thousands).',
   fileNotATable: 'This is not a CSV, TSV or xlsx file. Save it as one of those and try again.',
   fileNotOpened: 'The file cannot be opened on this device.',
   fileNotSaved: 'The file cannot be saved or shared on this device.',
@@ -32,6 +34,7 @@ export const FILE_MESSAGES = {
   whichDate: 'The file has no date column. Which day is it for?',
   whichCurrency: 'The file does not say which currency {{subject}} is in. Which is it?',
   whichRatio: 'What is the ratio of the {{symbol}} split on {{date}}, such as 10-for-1?',
+  whichFigure: '{{quantity}} × {{price}} is not the amount in the same row, {{amount}}. Which is right in such rows?',
   closesDisagree:
     'The closes of {{symbol}} differ from the stored ones by a median of {{percent}}% on {{count}} shared days, so the file is adjusted differently. Replace the whole stored history of {{symbol}} with it?',
   answerWith: '{{question}} Answer with {{option}}.',
@@ -40,7 +43,7 @@ export const FILE_MESSAGES = {
   cellNotANumber: '"{{value}}" is not a number.',
   cellNotYesOrNo: '"{{value}}" is neither yes nor no.',
   rowHasExtraCells: 'This row has more cells than the header. Put values that contain the separator in quotes.',
-  rowMixesCurrencies: 'This row has amounts in both {{first}} and {{second}}.',
+  rowMixesCurrencies: 'This row has amounts in both {{first}} and {{second}}. Give them all in {{first}}.',
   rowIsTotal: 'A total or a remark, not a row of data.',
   rowTypeLeftOut: 'You chose to leave out "{{word}}".',
   optionsNotSupported: 'Options are not supported.',

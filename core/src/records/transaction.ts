@@ -3,7 +3,7 @@ import { compareText } from '../collections';
 import type { Day } from '../dates';
 import { LIMITS } from '../limits';
 import { quantityPlaces, SECURITY_CLASSES, type SecurityClass } from '../market/symbols';
-import { parseRatio } from '../ledger/splits';
+import { parseRatio, ratioTextOf } from '../ledger/splits';
 import { choiceField, currencyField, dayField, decimalField, flagField, idField, instantField } from './fields';
 import { patternField, refusal, REQUIRED, shape, symbolField, textField } from './fields';
 
@@ -124,11 +124,7 @@ const cashMoveSchema = shape({
 const splitSchema = shape({
   ...dated,
   symbol: symbolField().required(REQUIRED),
-  ratio: patternField(
-    (text) => parseRatio(text) !== undefined,
-    'notARatio',
-    (text) => text.toLowerCase().replace(/\s*(?:-?\s*for\s*-?|:)\s*/, '-for-'),
-  ).required(REQUIRED),
+  ratio: patternField((text) => parseRatio(text) !== undefined, 'notARatio', ratioTextOf).required(REQUIRED),
 });
 
 export const transactionSchema = yup.lazy((input?: { type?: unknown; assetClass?: unknown } | null) => {

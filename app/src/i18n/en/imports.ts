@@ -95,6 +95,8 @@ export const imports = {
     dmy: 'Day, month, year',
     point: 'Point: 1,234.5',
     comma: 'Comma: 1.234,5',
+    price: 'Quantity × price',
+    amount: 'The amount',
     oldestFirst: 'Oldest first',
     newestFirst: 'Newest first',
     opening: 'Opening position',

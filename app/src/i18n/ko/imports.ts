@@ -90,6 +90,8 @@ export const imports: Translation<typeof english> = {
     dmy: '일, 월, 년',
     point: '마침표: 1,234.5',
     comma: '쉼표: 1.234,5',
+    price: '수량 × 단가',
+    amount: '금액',
     oldestFirst: '오래된 것부터',
     newestFirst: '최근 것부터',
     opening: '기존 보유분',

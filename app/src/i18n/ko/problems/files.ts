@@ -10,6 +10,8 @@ export const files: Translation<typeof FILE_MESSAGES> = {
   tooManyMarketSymbols: '종목은 한 사람이 {{max}}개까지 올릴 수 있습니다. 이 파일은 저장하지 않았습니다.',
   unknownOption: '없는 옵션입니다.',
   rowAboveHeader: '{{header}}행의 머리글보다 위에 있는 행입니다. 파일 안의 표를 하나씩 따로 가져와 주세요.',
+  scaleInTitle:
+    '제목 "{{title}}"만으로는 어느 열의 단위인지 알 수 없습니다. 제목 대신 금액(천원)처럼 열 이름에 단위를 적어 주세요.',
   fileNotATable: 'CSV, TSV, xlsx 파일이 아닙니다. 이 중 하나로 저장한 뒤 다시 시도하세요.',
   fileNotOpened: '이 기기에서 파일을 열 수 없습니다.',
   fileNotSaved: '이 기기에서 파일을 저장하거나 공유할 수 없습니다.',
@@ -34,6 +36,7 @@ export const files: Translation<typeof FILE_MESSAGES> = {
   whichDate: '파일에 날짜 열이 없습니다. 어느 날짜의 파일인가요?',
   whichCurrency: '파일에 {{subject}}의 통화가 없습니다. 어느 통화인가요?',
   whichRatio: '{{date}} {{symbol}} 분할의 비율은 얼마인가요? (예: 1주가 10주가 되면 10:1)',
+  whichFigure: '{{quantity}} × {{price}} 값이 같은 행의 금액 {{amount}}하고 다릅니다. 이런 행에서는 어느 쪽이 맞나요?',
   closesDisagree:
     '{{symbol}} 종가가 저장된 값과 겹치는 {{count}}일 동안 중앙값 기준 {{percent}}% 다릅니다. 수정주가 기준이 다른 파일입니다. 저장된 {{symbol}} 시세 전체를 이 파일로 바꿀까요?',
   answerWith: '{{question}} {{option}} 옵션으로 답해 주세요.',
@@ -42,7 +45,7 @@ export const files: Translation<typeof FILE_MESSAGES> = {
   cellNotANumber: '"{{value}}" 값은 숫자가 아닙니다.',
   cellNotYesOrNo: '"{{value}}" 값은 예/아니오가 아닙니다.',
   rowHasExtraCells: '머리글보다 칸이 많습니다. 구분 기호가 들어간 값은 따옴표로 감싸 주세요.',
-  rowMixesCurrencies: '한 행에 {{first}} 금액과 {{second}} 금액이 섞여 있습니다.',
+  rowMixesCurrencies: '한 행에 {{first}} 금액과 {{second}} 금액이 섞여 있습니다. 모두 {{first}} 금액으로 적어 주세요.',
   rowIsTotal: '합계나 설명으로, 데이터 행이 아닙니다.',
   rowTypeLeftOut: '"{{word}}" 행은 제외하기로 했습니다.',
   optionsNotSupported: '옵션 거래는 지원하지 않습니다.',
