@@ -54,7 +54,7 @@ test('a clipped run is saved, reopens without the history, and is deleted', asyn
   await button(page, 'Save this run').click();
   await expect.poll(() => user.list('backtest-runs')).toHaveLength(1);
 
-  await page.route('**/history*', (route) => route.abort());
+  await page.route('**/histories*', (route) => route.abort());
   await page.reload();
   await page.getByTestId('backtest-saved').getByRole('button', { name: /^SPY/ }).click();
   await expect(outcome).toHaveText(figures!);

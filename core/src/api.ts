@@ -84,3 +84,9 @@ export interface HistoryRow extends Provenance {
   date: Day;
   close: number;
 }
+
+/** An item of `GET /histories?symbols=`. */
+export interface HistoryOfSymbol {
+  symbol: string;
+  rows: HistoryRow[];
+}

@@ -16,6 +16,7 @@ export * from './market/dividendEvents';
 export * from './market/prices';
 export * from './market/rates';
 export * from './market/symbols';
+export * from './range';
 
 export * from './records/account';
 export * from './records/backtestRun';

@@ -16,4 +16,5 @@ export const LIMITS = {
   uploadBytesInHand: 100 * MB,
   unpackedBytes: 100 * MB,
   commandLineFileBytes: 500 * MB,
+  historiesPerCall: 20,
 } as const;

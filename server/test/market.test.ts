@@ -48,11 +48,15 @@ describe('prices', () => {
     expect(await closesOf(range)).toEqual(['2026-02-02 3', '2026-02-27 4', '2026-03-02 5']);
     expect(await closesOf(`${range}&lastOf=month&lead=true`)).toEqual(['2026-01-30 2', '2026-02-27 4', '2026-03-02 5']);
     expect(await closesOf('symbol=SPY&typed=false')).toHaveLength(5);
+    expect(await get('/histories?symbols=spy,NONE&lastOf=month&from=2026-03-01')).toMatchObject([
+      { symbol: 'SPY', rows: [{ date: '2026-03-09', close: 6 }] },
+    ]);
   });
 
   test.each([
     ['/prices', 'symbols'],
     [`/prices?symbols=${Array.from({ length: 1001 }, (_, index) => `S${index}`)}`, 'symbols'],
+    [`/histories?symbols=${Array.from({ length: 21 }, (_, index) => `S${index}`)}`, 'symbols'],
     ['/fx?base=dollar&quote=KRW', 'base'],
     ['/history?symbol=SPY&from=2026-02-30', 'from'],
     ['/dividends?symbols=SPY&to=soon', 'to'],

@@ -1,7 +1,6 @@
-import { byDate, type RangeQuery, type Snapshot } from '@fire/core';
+import { byDate, type RangeQuery, type Snapshot, withinRange } from '@fire/core';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { withinRange } from '../services/market/range';
 import { useByValue, useFetched, type Fetched } from './fetched';
 import { useRecords } from './useRecords';
 import { useWorkspace } from './useWorkspace';

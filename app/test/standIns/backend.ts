@@ -1,8 +1,16 @@
-import { byDate, effectsOf, fieldProblem, KINDS, latestDayOnEarth, parseRecord, problem } from '@fire/core';
+import {
+  byDate,
+  effectsOf,
+  fieldProblem,
+  KINDS,
+  latestDayOnEarth,
+  parseRecord,
+  problem,
+  withinRange,
+} from '@fire/core';
 import { ProblemError, refusalOf, stalenessOf } from '@fire/core';
 import type { Credentials, EditAnswer, EditRequest, Problem, SignInAnswer } from '@fire/core';
 import { ApiError, type Api, type ApiRequest } from '../../src/services/api/client';
-import { withinRange } from '../../src/services/market/range';
 import { Replica } from '../../src/services/sync/replica';
 import { StandInMarket } from './market';
 

@@ -1,7 +1,6 @@
-import { addDays, addMonths, localDayOf, problem, ratePairOf, searchInstruments } from '@fire/core';
+import { addDays, addMonths, localDayOf, problem, ratePairOf, searchInstruments, withinRange } from '@fire/core';
 import { WELL_KNOWN_INSTRUMENTS, type DividendEvent, type Quote } from '@fire/core';
 import { ApiError } from '../../src/services/api/client';
-import { withinRange } from '../../src/services/market/range';
 
 const SERIES: [symbol: string, currency: string, closes: number[]][] = [
   ['SPY', 'USD', [505, 508.5, 510, 512.3]],
@@ -35,14 +34,15 @@ export class StandInMarket {
       [...new Map(this.quotes.map((quote) => [quote.symbol, quote])).values()].map((quote) => {
         return { ...quote, asOf: `${quote.date}T00:00:00Z` };
       });
+    const historyOf = (wanted: string) =>
+      withinRange(
+        this.quotes.filter(({ symbol }) => symbol === wanted),
+        query,
+      ).map(({ symbol, price, ...row }) => ({ ...row, close: price }));
     const answers: Record<string, () => unknown> = {
       '/prices': () => newest().filter(({ symbol }) => symbols.includes(symbol)),
       '/rates': () => newest().filter(({ symbol }) => ratePairOf(symbol)),
-      '/history': () =>
-        withinRange(
-          this.quotes.filter(({ symbol }) => symbol === query.symbol),
-          query,
-        ).map(({ symbol, price, ...row }) => ({ ...row, close: price })),
+      '/histories': () => symbols.map((symbol) => ({ symbol, rows: historyOf(symbol) })),
       '/dividends': () =>
         this.dividends.filter(
           ({ symbol, exDate, payDate = exDate }) =>

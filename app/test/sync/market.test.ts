@@ -1,10 +1,11 @@
+import { withinRange } from '@fire/core';
 import { quote } from '@fire/core/testing';
 import { describe, expect, test, vi } from 'vitest';
 import { storeInstruments } from '../../../server/src/market/store';
 import { addCloses } from '../../../server/test/support';
 import { ledgerOf, marketOf, portfolioOf } from '../../src/services/market/figures';
 import { dividendsQuery, historyQuery } from '../../src/services/market/queries';
-import { dividendsWithTyped, historyWithTyped, withinRange } from '../../src/services/market/range';
+import { dividendsWithTyped, historyWithTyped } from '../../src/services/market/range';
 import { answering, down, household, restart, sharedServer, trade, working, type App } from './support';
 
 const server = sharedServer();

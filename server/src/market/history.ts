@@ -1,8 +1,7 @@
-import { byDate, bySource, monthOf, RateBook, ratePairOf, rateSymbol, rateSymbolsFor } from '@fire/core';
-import type { Day, HistoryRow, Quote, RangeQuery } from '@fire/core';
-import { FIRST_DAY } from '../db/schema';
+import { byDate, bySource, RateBook, ratePairOf, rateSymbol, rateSymbolsFor, withinRange } from '@fire/core';
+import type { Day, HistoryRow, Quote, RangeQuery, HistoryOfSymbol } from '@fire/core';
 import { timeSharing } from '../timeSharing';
-import { quotesAround, quotesWithin, seriesOf } from './quotes';
+import { quotesFor, seriesOf } from './quotes';
 import type { Viewer } from './viewer';
 
 export interface HistoryQuery extends RangeQuery {
@@ -27,23 +26,27 @@ async function rateSeries(base: string, quote: string, legs: Quote[]): Promise<Q
   return [...byDay.values()];
 }
 
-function narrowed(series: readonly Quote[], { from = FIRST_DAY, lastOf, lead }: RangeQuery): Quote[] {
-  const before = series.filter(({ date }) => date < from);
-  const within = series.slice(before.length);
-  const endsMonth = ({ date }: Quote, index: number) => !within[index + 1]?.date.startsWith(monthOf(date));
-  return [...(lead ? before.slice(-1) : []), ...(lastOf ? within.filter(endsMonth) : within)];
-}
-
 export async function readHistory(viewer: Viewer, query: HistoryQuery): Promise<HistoryRow[]> {
   const pair = ratePairOf(query.symbol);
   const symbols = pair ? rateSymbolsFor([pair.base, pair.quote]) : [query.symbol];
-  // A crossed rate can rest on a leg from before the range.
-  const quotes = await (pair || query.lead ? quotesAround : quotesWithin)(viewer, symbols, query.from, query.to);
+  // A crossed rate can rest on any day's leg, also one from before the range.
+  const quotes = await quotesFor(viewer, symbols, pair ? { from: query.from, to: query.to, lead: true } : query);
   return (pair ? [await rateSeries(pair.base, pair.quote, quotes)] : seriesOf(quotes))
-    .flatMap((series) => narrowed(series, query))
+    .flatMap((series) => withinRange(series, query))
     .filter(({ currency }) => currency === (query.currency ?? currency))
     .sort(byDate)
     .map(({ date, price, currency, adjustedThrough, source }) => {
       return { date, close: Number(price), currency, adjustedThrough, source };
     });
+}
+
+export async function readHistories(viewer: Viewer, symbols: string[], range: RangeQuery): Promise<HistoryOfSymbol[]> {
+  const pause = timeSharing();
+  const histories: HistoryOfSymbol[] = [];
+  for (const symbol of symbols) {
+    await pause();
+    const rows = await readHistory(viewer, { ...range, symbol });
+    if (rows.length > 0) histories.push({ symbol, rows });
+  }
+  return histories;
 }

@@ -1,7 +1,7 @@
 import { BASE_CURRENCIES, buildLedger, portfolioReport, PriceBook, profileOf, RateBook } from '@fire/core';
 import { rateSymbolsFor, valuePortfolio, type Day, type PortfolioReport } from '@fire/core';
 import { readKinds } from '../records/read';
-import { newestQuotes, quotesAround } from './quotes';
+import { newestQuotes, quotesFor } from './quotes';
 import type { Viewer } from './viewer';
 
 /** Reads only the newest close of each symbol. Rates go back to the first trade, for the currency gain. */
@@ -15,6 +15,6 @@ export async function readPortfolio(viewer: Viewer, day: Day): Promise<Portfolio
   const currencies = new Set([baseCurrency, ...[...ledger.positions, ...ledger.cash].map(({ currency }) => currency)]);
   const pairs = currencies.size > 1 ? rateSymbolsFor(currencies) : [];
   const prices = new PriceBook(await newestQuotes(viewer, symbols, day));
-  const rates = new RateBook(await quotesAround(viewer, pairs, ledger.firstDate));
+  const rates = new RateBook(await quotesFor(viewer, pairs, { from: ledger.firstDate, lead: true }));
   return portfolioReport(valuePortfolio(ledger, { prices, rates }, baseCurrency, day), records.accounts, rates);
 }

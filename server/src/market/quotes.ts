@@ -1,4 +1,4 @@
-import { addDays, groupBy, quoteOfTyped, winningQuotes, type Day, type Quote } from '@fire/core';
+import { addDays, groupBy, quoteOfTyped, winningQuotes, type Day, type Quote, type RangeQuery } from '@fire/core';
 import { sql } from 'kysely';
 import { selectInBatches } from '../db/batches';
 import { compiledOnce } from '../db/compiledOnce';
@@ -59,17 +59,21 @@ const newestRateCloses = compiledOnce((db, userId: string, through: Day) =>
   withNewestClose(seriesSeenBy(db, userId).where('series.symbol', 'like', sql.lit(RATE_PATTERN)), through),
 );
 
-const closesBetween = compiledOnce((db, ownerId: string, symbol: string, currency: string, from: Day, to: Day) =>
-  db
-    .selectFrom('closes')
-    .select(['date', 'close', 'adjustedThrough'])
-    .where('ownerId', '=', ownerId)
-    .where('symbol', '=', symbol)
-    .where('currency', '=', currency)
-    .where('date', '>=', from)
-    .where('date', '<=', to)
-    .orderBy('date'),
-);
+const closesBetween = (onlyMonthEnds: boolean) =>
+  compiledOnce((db, ownerId: string, symbol: string, currency: string, from: Day, to: Day) => {
+    const series = db
+      .selectFrom('closes')
+      .where('ownerId', '=', ownerId)
+      .where('symbol', '=', symbol)
+      .where('currency', '=', currency);
+    const inRange = series.where('date', '>=', from).where('date', '<=', to);
+    const monthEnds = inRange.select(sql<string>`max(date)`.as('date')).groupBy(sql`substr(date, 1, 7)`);
+    return (onlyMonthEnds ? series.where('date', 'in', monthEnds) : inRange)
+      .select(['date', 'close', 'adjustedThrough'])
+      .orderBy('date');
+  });
+
+const [dailyCloses, monthEndCloses] = [closesBetween(false), closesBetween(true)];
 
 const typedRateSymbols = compiledOnce((db, userId: string) =>
   db
@@ -100,20 +104,16 @@ export async function newestRates(viewer: Viewer, through: Day): Promise<Quote[]
   return newestOf(await newestRateCloses(db, userId, through), await typedQuotes(viewer, typedPairs), through);
 }
 
-/** Every source's quotes from `from` to `to`, in no order. */
-export async function quotesWithin(viewer: Viewer, symbols: string[], from: Day = FIRST_DAY, to: Day = LAST_DAY) {
+/** In no order, each source's quotes that the range can keep. Which of them wins is still open. */
+export async function quotesFor(viewer: Viewer, symbols: string[], range: RangeQuery): Promise<Quote[]> {
   const { db, userId } = viewer;
+  const { from = FIRST_DAY, to = LAST_DAY } = range;
   const lists = [(await typedQuotes(viewer, symbols)).filter(({ date }) => date >= from && date <= to)];
+  if (range.lead && range.from) lists.push(await newestQuotes(viewer, symbols, addDays(from, -1)));
   for (const series of await selectInBatches(symbols, (batch) => storedSeries(db, userId, batch))) {
     const { ownerId, symbol, currency } = series;
-    const closes = await closesBetween(db, ownerId, symbol, currency, from, to);
+    const closes = await (range.lastOf ? monthEndCloses : dailyCloses)(db, ownerId, symbol, currency, from, to);
     lists.push(closes.map((close) => quoteOf(close, series)));
   }
   return lists.flat();
-}
-
-/** Those, and the newest before them. */
-export async function quotesAround(viewer: Viewer, symbols: string[], from?: Day, to?: Day) {
-  const before = from ? await newestQuotes(viewer, symbols, addDays(from, -1)) : [];
-  return before.concat(await quotesWithin(viewer, symbols, from, to));
 }

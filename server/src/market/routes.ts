@@ -1,4 +1,13 @@
-import { currencyField, dayField, flagField, latestDayOnEarth, listField, RateBook, rateSymbolsFor } from '@fire/core';
+import {
+  currencyField,
+  dayField,
+  flagField,
+  latestDayOnEarth,
+  LIMITS,
+  listField,
+  RateBook,
+  rateSymbolsFor,
+} from '@fire/core';
 import { refusal, REQUIRED, shape, symbolField, textField, validate, wholeNumberField } from '@fire/core';
 import type { FxAnswer, PriceAnswer, Quote } from '@fire/core';
 import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
@@ -7,7 +16,7 @@ import { dayRangeSchema, rangeQuerySchema } from '../http/input';
 import type { Services } from '../services';
 import { answerCache } from './answerCache';
 import { readDividends } from './dividends';
-import { readHistory } from './history';
+import { readHistories, readHistory } from './history';
 import { searchDirectory } from './instruments';
 import { readPortfolio } from './portfolio';
 import { newestQuotes, newestRates } from './quotes';
@@ -29,6 +38,9 @@ const fxSchema = shape({
   date: dayField({ allowFuture: true }),
 });
 const historySchema = rangeQuerySchema.shape({ symbol, currency: currencyField() });
+const historiesSchema = rangeQuerySchema.shape({
+  symbols: symbols.max(LIMITS.historiesPerCall, refusal('tooManySymbols', { max: LIMITS.historiesPerCall })),
+});
 const dividendsSchema = dayRangeSchema.shape({ symbols });
 const searchSchema = shape({ q: textField(100, 0).default(''), limit: wholeNumberField(1, 100).default(20) });
 
@@ -69,6 +81,11 @@ export const marketRoutes: FastifyPluginAsync<Services> = async (app, { db, now 
   });
 
   app.get('/history', (request) => readHistory(viewerOf(request), validate(historySchema, request.query)));
+
+  app.get('/histories', (request) => {
+    const { symbols, ...range } = validate(historiesSchema, request.query);
+    return readHistories(viewerOf(request), symbols, range);
+  });
 
   app.get(
     '/dividends',

@@ -1,17 +1,24 @@
-import type { DayRange, DividendEvent, HistoryRow, Instrument, PriceAnswer, Quote, RangeQuery } from '@fire/core';
+import { LIMITS } from '@fire/core';
+import type { DayRange, DividendEvent, Instrument, PriceAnswer, Quote, RangeQuery, HistoryOfSymbol } from '@fire/core';
 import type { Api } from './client';
 
 /** The device merges in its own copy of what the user typed, which also holds the unsent. */
 const FILES_ONLY = { typed: false };
-const SYMBOLS_PER_CALL = 50;
-/** A portfolio's histories are asked for together, and wait their turn for a connection. */
-const HISTORY_TIMEOUT_MS = 60_000;
+const USUAL_CALL: { symbols: number; timeoutMs?: number } = { symbols: 50 };
+/** Histories are long, and a portfolio's wait their turn for a connection. */
+const HISTORIES_CALL = { symbols: LIMITS.historiesPerCall, timeoutMs: 60_000 };
 
-async function callForSymbols<T>(api: Api, path: string, symbols: readonly string[], query?: object): Promise<T[]> {
+async function callForSymbols<T>(
+  api: Api,
+  path: string,
+  symbols: readonly string[],
+  query?: object,
+  each = USUAL_CALL,
+): Promise<T[]> {
   const calls: Promise<T[]>[] = [];
-  for (let start = 0; start < symbols.length; start += SYMBOLS_PER_CALL) {
-    const some = symbols.slice(start, start + SYMBOLS_PER_CALL).join(',');
-    calls.push(api.call({ path, query: { ...query, ...FILES_ONLY, symbols: some } }));
+  for (let start = 0; start < symbols.length; start += each.symbols) {
+    const some = symbols.slice(start, start + each.symbols).join(',');
+    calls.push(api.call({ path, query: { ...query, ...FILES_ONLY, symbols: some }, timeoutMs: each.timeoutMs }));
   }
   return (await Promise.all(calls)).flat();
 }
@@ -26,10 +33,13 @@ export async function fetchRates(api: Api): Promise<Quote[]> {
   return (await api.call<PriceAnswer[]>({ path: '/rates', query: FILES_ONLY })).map(quoteOfAnswer);
 }
 
-export async function fetchHistory(api: Api, symbol: string, range: RangeQuery): Promise<Quote[]> {
-  const query = { ...range, ...FILES_ONLY, symbol };
-  const rows = await api.call<HistoryRow[]>({ path: '/history', query, timeoutMs: HISTORY_TIMEOUT_MS });
-  return rows.map(({ close, ...row }) => ({ ...row, symbol, price: close }));
+export async function fetchHistories(api: Api, symbols: readonly string[], range: RangeQuery): Promise<Quote[]> {
+  const histories = await callForSymbols<HistoryOfSymbol>(api, '/histories', symbols, range, HISTORIES_CALL);
+  return histories.flatMap(({ symbol, rows }) =>
+    rows.map(({ date, close, currency, adjustedThrough, source }) => {
+      return { symbol, currency, date, price: close, adjustedThrough, source };
+    }),
+  );
 }
 
 export function fetchDividendEvents(api: Api, symbols: readonly string[], range: DayRange): Promise<DividendEvent[]> {

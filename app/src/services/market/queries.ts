@@ -1,7 +1,7 @@
 import type { DayRange, DividendEvent, RangeQuery } from '@fire/core';
 import { queryOptions, type QueryClient } from '@tanstack/react-query';
 import type { Api } from '../api/client';
-import { fetchDividendEvents, fetchHistory, fetchInstrument, fetchInstruments } from '../api/market';
+import { fetchDividendEvents, fetchHistories, fetchInstrument, fetchInstruments } from '../api/market';
 
 /** Marks a query whose answer stays on the device. React Query would otherwise forget it once no screen shows it. */
 export const KEPT = { gcTime: Infinity } as const;
@@ -9,7 +9,7 @@ export const KEPT = { gcTime: Infinity } as const;
 export const historyQuery = (api: Api, symbols: readonly string[], range: RangeQuery) =>
   queryOptions({
     queryKey: ['history', symbols, range],
-    queryFn: async () => (await Promise.all(symbols.map((symbol) => fetchHistory(api, symbol, range)))).flat(),
+    queryFn: () => fetchHistories(api, symbols, range),
   });
 
 export const dividendsQuery = (api: Api, symbols: readonly string[], range: DayRange) =>

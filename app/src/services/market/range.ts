@@ -1,17 +1,5 @@
-import { eventOfTyped, groupBy, mergeDividendEvents, monthOf, quoteOfTyped, winningQuotes } from '@fire/core';
+import { eventOfTyped, groupBy, mergeDividendEvents, quoteOfTyped, winningQuotes, withinRange } from '@fire/core';
 import type { Day, DayRange, DividendEvent, Quote, RangeQuery, RecordSet } from '@fire/core';
-
-/** What the server would answer for `range`, from rows that the device holds, oldest first. */
-export function withinRange<T extends { date: Day }>(
-  rows: readonly T[],
-  { from = '', to, lastOf, lead }: RangeQuery,
-): T[] {
-  const through = rows.filter(({ date }) => to === undefined || date <= to);
-  const inside = through.filter(({ date }) => date >= from);
-  const before = lead ? through.slice(0, through.length - inside.length).slice(-1) : [];
-  const endsMonth = ({ date }: T, index: number) => monthOf(date) !== monthOf(inside[index + 1]?.date ?? '');
-  return [...before, ...(lastOf ? inside.filter(endsMonth) : inside)];
-}
 
 export function historyWithTyped(
   fetched: readonly Quote[],

@@ -2,7 +2,7 @@ import { addDays, addMonths, BASE_CURRENCIES, currenciesInLedger, groupBy, rateS
 import { REPORT_MONTHS, STALE_AFTER_DAYS, yearOf } from '@fire/core';
 import type { Day, Ledger, PriceSource, Quote } from '@fire/core';
 import type { Api } from '../api/client';
-import { fetchHistory } from '../api/market';
+import { fetchHistories } from '../api/market';
 
 /** One pair's rates from one source, in a fifth of the room that quotes take. */
 export interface RateSeries {
@@ -28,8 +28,12 @@ export function rateHistoryNeed(ledger: Ledger, rates: readonly Quote[], today: 
 }
 
 export async function fetchRateSeries(api: Api, { from, newest }: RateHistoryNeed): Promise<RateSeries[]> {
-  const histories = await Promise.all(newest.map(({ symbol }) => fetchHistory(api, symbol, { from, lead: true })));
-  return [...groupBy(histories.flat(), ({ symbol, source }) => symbol + source).values()].map((quotes) => {
+  const histories = await fetchHistories(
+    api,
+    newest.map(({ symbol }) => symbol),
+    { from, lead: true },
+  );
+  return [...groupBy(histories, ({ symbol, source }) => symbol + source).values()].map((quotes) => {
     const { symbol, currency, source } = quotes[0]!;
     return { symbol, currency, source, rows: quotes.map(({ date, price }) => [date, price]) };
   });
