@@ -195,3 +195,32 @@ test('the exported CSV imports back to the same portfolio, and the JSON has the 
     transactions: [{ note: '=1+1' }],
   });
 });
+
+test.describe('in dollars', () => {
+  test.use({ baseCurrency: 'USD' });
+
+  test('a list of holdings is on Home after one question', async ({ page, user }) => {
+    await signIn(page, user);
+    await button(page, 'Import from a file').click();
+    const rows = ['Account,Ticker,Shares,Avg cost,Current price,Market value', 'Main,VTI,120,210.50,290.10,34812'];
+    await chooseFiles(page, 'Choose a file', csv('holdings.csv', ...rows, 'Main,Cash,,,,5000'));
+    await expect(shown(page, /^This is a list of holdings/)).toBeVisible();
+    await page.getByTestId('question-date').getByRole('button').click();
+    await expect(button(page, 'Import 2 transactions')).toBeVisible();
+    await button(page, 'Import 2 transactions').click();
+    await expect(shown(page, '2 transactions imported')).toBeVisible();
+    await page.goto('/app/');
+    await expect(page.getByTestId('net-worth')).toHaveText('$39,812.00');
+  });
+
+  test('a row whose amount is not quantity × price is asked about', async ({ page, user }) => {
+    await signIn(page, user);
+    await button(page, 'Import from a file').click();
+    const rows = ['Date,Account,Action,Symbol,Quantity,Price,Amount', '2024-01-25,Main,Buy,SPY,10000,97.50,-9750'];
+    await chooseFiles(page, 'Choose a file', csv('bills.csv', ...rows));
+    await page.getByRole('radio', { name: 'The amount' }).waitFor();
+    await page.getByRole('radio', { name: 'The amount' }).click();
+    await button(page, 'Import 1 transaction').click();
+    await expect.poll(() => user.list('transactions')).toMatchObject([{ quantity: '10000', price: '0.975' }]);
+  });
+});

@@ -23,7 +23,7 @@ export const TRANSACTION_COLUMNS = {
   assetClass: 'asset class|자산군|자산유형|자산종류|자산구분',
   quantity: 'quantity|qty|shares|units|no. of shares|수량|거래수량|체결수량|주식수',
   price:
-    'price|unit price|price per share|price / share|share price|trade price|단가|거래단가|체결단가|체결가|가격|매수가|평균단가',
+    'price|unit price|price per share|price / share|share price|trade price|단가|거래단가|체결단가|체결가|가격|매수가|평균단가|매입단가|average cost|avg cost',
   fee: 'fee|fees|fees & comm|수수료|거래수수료',
   commission: 'commission|commissions|comm',
   tax: `${ALL_TAXES}|${SINGLE_TAXES}`,
@@ -39,8 +39,22 @@ export const TRANSACTION_COLUMNS = {
   countsTowardGoal: 'counts toward goal',
   typedPrice: 'typed price',
   typedPriceDate: 'typed price date',
+  value: 'market value|current value|평가금액|평가액',
 } as const;
 export type TransactionField = keyof typeof TRANSACTION_COLUMNS;
+
+/** In a list of holdings, a plain price is today's, and the amount is what was paid. */
+export const HOLDING_COLUMNS: ColumnNames<TransactionField> = {
+  ...TRANSACTION_COLUMNS,
+  type: '',
+  assetClass: `${TRANSACTION_COLUMNS.assetClass}|type|구분|유형|종류`,
+  quantity: `보유수량|잔고수량|보유량|${TRANSACTION_COLUMNS.quantity}`,
+  price:
+    'average cost|avg cost|average cost basis|average price|avg price|cost per share|cost/share|unit cost|purchase price|평균단가|매입단가|평균매입가|평균매수가|매수평균가|매입가|매수가|평단가|평단',
+  amount: 'cost basis|cost basis total|total cost|매입금액|매수금액|투자원금',
+  typedPrice: 'current price|last price|market price|price|현재가',
+  value: `${TRANSACTION_COLUMNS.value}|value|balance|amount|잔액|금액`,
+};
 
 export const MARKET_COLUMNS = {
   date: `ex date|ex|ex dividend date|ex/eff date|배당락일|${DATE}|observation date|time period|기준일|기준일자|datetime|timestamp|day|time`,
@@ -68,9 +82,11 @@ export type MarketField = keyof typeof MARKET_COLUMNS;
 /** A name without the unit that follows it, as in `Price (USD)`. */
 export const columnKey = (cell: Cell | undefined) => wordKey(excerptOf(cell).replace(/\s?[([].*/, ''));
 
-export const keysOf = (names: string) => names.split('|').map(wordKey);
+export const keysOf = (names: string) => names.split('|').map(wordKey).filter(Boolean);
 
-const KNOWN_KEYS = new Set([...Object.values(TRANSACTION_COLUMNS), ...Object.values(MARKET_COLUMNS)].flatMap(keysOf));
+const KNOWN_KEYS = new Set(
+  [TRANSACTION_COLUMNS, HOLDING_COLUMNS, MARKET_COLUMNS].flatMap(Object.values).flatMap(keysOf),
+);
 
 export const isColumnName = (cell: Cell) => KNOWN_KEYS.has(columnKey(cell));
 

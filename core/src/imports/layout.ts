@@ -14,6 +14,8 @@ export interface Layout<F extends string> {
   /** Of a field that is the sum of several columns, those after the first. */
   furtherColumns?: Partial<Record<F, number[]>>;
   firstRow?: Row;
+  /** The rows are what was held on one day, not transactions. */
+  isHoldingsList?: boolean;
 }
 
 export interface ColumnReport {

@@ -1,4 +1,4 @@
-import { dec, decimalText, sumOf, type Dec } from '../money';
+import { dec, decimalText, groupDigits, sumOf, type Dec } from '../money';
 import { problem } from '../problems';
 import type { TransactionType } from '../records/transaction';
 import type { CellReader } from './cellReader';
@@ -54,12 +54,13 @@ export class RowFigures {
   }
 
   private cashMove(meaning: 'deposit' | 'withdraw' | 'transfer'): Figures {
-    const amount = this.amount();
+    const amount = this.cells.layout.isHoldingsList ? this.cashHeld() : this.amount();
     const moved = [amount, this.quantity].find((given) => nonZero(given?.value)) ?? this.quantity ?? this.price;
     const type = meaning !== 'transfer' ? meaning : isNegative(moved?.value) ? 'withdraw' : 'deposit';
     const value = type === 'withdraw' ? unsigned(moved?.value) : moved?.value;
-    const quantity = value && moved === amount ? decimalText(this.beforeFee(value, type)) : value;
-    return this.figures(type, quantity, moved === this.quantity ? nonZero(this.price?.value) : undefined, moved);
+    if (value && moved === amount)
+      return this.figures(type, decimalText(this.beforeFee(value, type)), undefined, moved);
+    return this.figures(type, value, moved === this.quantity ? nonZero(this.price?.value) : undefined, moved);
   }
 
   private dividend(): Figures {
@@ -90,6 +91,11 @@ export class RowFigures {
     return this.cells.amount(this.row, 'amount');
   }
 
+  /** The quantity first, as the value of foreign cash may be given in another currency. */
+  private cashHeld(): Amount | undefined {
+    return nonZero(this.quantity?.value) ? this.quantity : this.cells.amount(this.row, 'value');
+  }
+
   private isAmountNet(): boolean {
     const { header, columns } = this.cells.layout;
     return NET_AMOUNT_COLUMNS.includes(columnKey(header[columns.amount ?? -1]));
@@ -114,7 +120,11 @@ export class RowFigures {
     const slack = Math.abs(Number(this.fee ?? 0)) + product * AMOUNT_TOLERANCE.share + AMOUNT_TOLERANCE.least;
     if (Math.abs(Math.abs(Number(amount.value)) - product) <= slack) return false;
     if (this.trusted) return this.trusted === 'amount';
-    const params = { quantity: unsigned(quantity.value)!, price: price.value, amount: unsigned(amount.value)! };
+    const params = {
+      quantity: unsigned(quantity.value)!,
+      price: groupDigits(price.value),
+      amount: groupDigits(unsigned(amount.value)!),
+    };
     const cause = problem('whichFigure', params);
     throw new QuestionError({ option: 'trust', problem: cause, choices: wordChoices(TRUSTED_FIGURES) });
   }

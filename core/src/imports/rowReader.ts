@@ -15,7 +15,7 @@ import type { Row } from './table';
 import { isOwnExport } from './transactionLayout';
 import { transactionParser } from './transactionParser';
 import { assetClassOfWord, isOptionContract, TypeWords } from './typeWords';
-import { cashInSymbol, fitsCurrency, usesDollarSign } from './units';
+import { cashInSymbol, fitsCurrency, isCashWord, usesDollarSign } from './units';
 
 /** A row as far as it can be read alone. A split may still lack its ratio, and a cash move its currency. */
 export interface Draft {
@@ -70,9 +70,12 @@ export class RowReader {
   draftOf(row: Row): Draft | undefined {
     const { cells } = this;
     cells.refuseExtraCells(row);
-    const { word, meaning, answered } = this.words.read(cells.cell(row, 'type'));
+    const { isHoldingsList } = cells.layout;
+    const { word, meaning, answered } = isHoldingsList
+      ? this.kindOfHolding(row)
+      : this.words.read(cells.cell(row, 'type'));
     if (meaning === 'skip') return undefined;
-    const date = cells.day(row, 'date');
+    const date = isHoldingsList ? this.context.answers.date : cells.day(row, 'date');
     if (!date) throw cellError('date', 'required');
     if (isOptionContract(cells.text(row, 'symbol') ?? '')) throw new ProblemError(problem('optionsNotSupported'));
     const note = cells.text(row, 'note');
@@ -89,7 +92,7 @@ export class RowReader {
     if (type === 'deposit' || type === 'withdraw') {
       const named = cells.text(row, 'symbol');
       const cash = cashInSymbol(named ?? '');
-      const symbol = cash ? undefined : named;
+      const symbol = cash || isHoldingsList ? undefined : named;
       // Interest, fees and taxes have no type of their own, so the note keeps what the row was.
       const told = answered ? { note: [word, symbol, note].filter(Boolean).join(' · ') } : { symbol, note };
       const fields = { type, date, quantity, price, fee, currency: written ?? cash?.unit, ...told };
@@ -109,6 +112,15 @@ export class RowReader {
     if (other) throw new ProblemError(problem('rowMixesCurrencies', { first: fields.currency!, second: other }));
     const input = { id: this.context.newId(), accountId: account?.id, createdAt, ...fields };
     return { row, account, transaction: this.parse(input) };
+  }
+
+  private kindOfHolding(row: Row): ReturnType<TypeWords['read']> {
+    const { cells } = this;
+    const named = cells.text(row, 'symbol') ?? cells.text(row, 'name');
+    const isCash = !named || isCashWord(named) || assetClassOfWord(cells.cell(row, 'assetClass')) === 'cash';
+    if (!named && cells.text(row, 'quantity'))
+      throw cells.has('symbol') ? cellError('symbol', 'required') : columnQuestion(cells.layout, 'symbol');
+    return { word: '', meaning: isCash ? 'transfer' : 'opening', answered: false };
   }
 
   private accountCells(row: Row): AccountCells {

@@ -3,7 +3,7 @@ import { problem, ProblemError } from '../problems';
 import { parseRecord } from '../records/kinds';
 import { putChange, type RecordChange } from '../records/recordSet';
 import { transactionCountRefusal } from '../records/refusals';
-import { isTrade, nextCreatedAt, type Transaction } from '../records/transaction';
+import { isCashMove, isTrade, nextCreatedAt, type Transaction } from '../records/transaction';
 import { surveyCells } from './cellReader';
 import type { TransactionField } from './columnNames';
 import type { TransactionContext } from './context';
@@ -27,7 +27,7 @@ export interface TransactionPlan {
 
 type BySymbol<T> = Map<string | undefined, T[]>;
 
-const NUMBER_FIELDS = ['quantity', 'price', 'fee', 'commission', 'tax', 'amount'] as const;
+const NUMBER_FIELDS = ['quantity', 'price', 'fee', 'commission', 'tax', 'amount', 'value'] as const;
 
 export function blockedTransactionReport(error: QuestionError): TransactionReport {
   return { ...blockedBy(error), columns: [], added: 0, duplicates: 0, ignored: [], newAccounts: [], words: [] };
@@ -51,6 +51,8 @@ async function rowsBelowHeader(table: Table, layout: Layout<TransactionField>): 
   if (rows.length === 0) throw new ProblemError(problem('fileEmpty'));
   return rows;
 }
+
+const subjectOf = (transaction: Transaction) => (isCashMove(transaction) ? transaction.currency : transaction.symbol);
 
 class Planner {
   private readonly findings = new Findings();
@@ -155,8 +157,11 @@ class Planner {
       this.findings.errors.push({ ...cause, row: candidate.row.number });
     };
     for (const candidate of fresh) {
-      if (candidate.account?.archived)
-        refuse(candidate, problem('accountArchived', { account: candidate.account.name }));
+      const { account, transaction } = candidate;
+      if (account?.archived) refuse(candidate, problem('accountArchived', { account: account.name }));
+      else if (account && this.reader.cells.layout.isHoldingsList && this.isRecorded(transaction)) {
+        refuse(candidate, problem('alreadyHeld', { account: account.name, subject: subjectOf(transaction) }));
+      }
     }
     const open = fresh.filter((candidate) => candidate.transaction.symbol && !refused.has(candidate));
     for (const [symbol, own] of groupBy(open, ({ transaction }) => transaction.symbol)) {
@@ -171,7 +176,14 @@ class Planner {
     return fresh.filter((candidate) => !refused.has(candidate));
   }
 
-  /** Our export carries the names of the user's own symbols and their newest typed prices. Stored ones are kept. */
+  /** A newer list of holdings must not be added on top of an older one. */
+  private isRecorded(added: Transaction): boolean {
+    const isAlike = (stored: Transaction) =>
+      stored.accountId === added.accountId && subjectOf(stored) === subjectOf(added);
+    return this.stored.get(added.symbol)?.some(isAlike) ?? false;
+  }
+
+  /** Our export carries the names of the user's own symbols, and like a list of holdings their prices. Stored ones are kept. */
   private symbolRecordsOf(saved: readonly Candidate[]): RecordChange[] {
     const { cells } = this.reader;
     const changes = new Map<string, RecordChange>();
@@ -186,7 +198,13 @@ class Planner {
       this.findings.attempt(row.number, () => {
         if (name) offer('own-instruments', { symbol, currency, assetClass, name });
         const price = cells.amount(row, 'typedPrice')?.value;
-        if (price) offer('typed-prices', { symbol, currency, price, date: cells.day(row, 'typedPriceDate') });
+        if (price)
+          offer('typed-prices', {
+            symbol,
+            currency,
+            price,
+            date: cells.day(row, 'typedPriceDate') ?? this.context.answers.date,
+          });
       });
     }
     return [...changes.values()];

@@ -88,9 +88,14 @@ export function isScaleTitle(cell: Cell): boolean {
   return stated !== undefined && unitIn(stated).scale !== undefined;
 }
 
+const CASH_WORD = /^(\$?cash|현금|예수금)/i;
+
 /** Whether a cash row's symbol only says that it is cash, and the currency that it names: `USD`, `$CASH-EUR`, `현금`. */
 export function cashInSymbol(text: string): { unit?: string } | undefined {
-  const rest = text.replace(/^(\$?cash|현금)/i, '');
+  const rest = text.replace(CASH_WORD, '');
   const unit = namedCurrency(rest.replace(/[\s\-_()]/g, '').toUpperCase());
   return unit || rest !== text ? { unit } : undefined;
 }
+
+/** As `cashInSymbol`, where the text could also be a ticker or a company: ALL and TRY are, though they are currencies. */
+export const isCashWord = (text: string) => /^(\$?cash\b|현금|예수금|원화$|달러$|USD$|KRW$|EUR$|JPY$)/i.test(text);

@@ -32,6 +32,7 @@ export const FILE_MESSAGES = {
   whichSymbolForName: 'Which symbol does "{{name}}" have?',
   whichSymbol: 'The file names no symbol. Which symbol or rate (such as USD/KRW) is it for?',
   whichDate: 'The file has no date column. Which day is it for?',
+  whichDayOfHoldings: 'This is a list of holdings, so its rows become opening positions and cash. Which day is it for?',
   whichCurrency: 'The file does not say which currency {{subject}} is in. Which is it?',
   whichRatio: 'What is the ratio of the {{symbol}} split on {{date}}, such as 10-for-1?',
   whichFigure: '{{quantity}} × {{price}} is not the amount in the same row, {{amount}}. Which is right in such rows?',
@@ -51,6 +52,8 @@ export const FILE_MESSAGES = {
     '"{{word}}" moves shares without a price (a merger, spin-off or transfer). Record it as a sell and a buy, or as an opening position.',
   soldBeforeBought:
     'Not enough shares: {{held}} {{symbol}} are held on {{date}}. If they were bought before the file begins, add an opening position first.',
+  alreadyHeld:
+    '{{account}} already has transactions in {{subject}}, so this row would count it twice. Record what changed instead.',
   splitNearby: '{{symbol}} already has a split on {{date}}, which is probably this one.',
   twoValuesOnOneDay: '{{symbol}} has another value on {{date}} earlier in the file.',
   rowsRefused: 'Nothing was saved. Rows that cannot be imported: {{count}}. Row {{row}}: {{cause}}',

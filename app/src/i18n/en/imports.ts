@@ -2,7 +2,8 @@ export const imports = {
   transactions: {
     title: 'Import transactions',
     heading: 'Bring in your history',
-    intro: 'A CSV, TSV or Excel file from your spreadsheet or broker. You see every row before anything is saved.',
+    intro:
+      'Your trades or a list of what you hold, as a CSV, TSV or Excel file. You see every row before anything is saved.',
     choose: 'Choose a file',
     paste: 'Paste cells',
     pasteLabel: 'Cells, with their header row',
@@ -35,7 +36,7 @@ export const imports = {
   done: {
     title_one: '{{number}} transaction imported',
     title_other: '{{number}} transactions imported',
-    message: 'Add prices next, to see what your holdings are worth today.',
+    message: 'With current prices, you see what your holdings are worth today.',
     prices: 'Import price files',
     typePrices: 'Type prices',
     assets: 'See my assets',
@@ -129,6 +130,7 @@ export const imports = {
     countsTowardGoal: 'Counts toward goal',
     typedPrice: 'Current price',
     typedPriceDate: 'Date of the current price',
+    value: 'Value of a cash holding',
     close: 'Closing price',
     dividend: 'Dividend',
     payDate: 'Pay date',

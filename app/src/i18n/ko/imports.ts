@@ -5,7 +5,7 @@ export const imports: Translation<typeof english> = {
   transactions: {
     title: '거래 내역 가져오기',
     heading: '지금까지의 기록을 한 번에',
-    intro: '스프레드시트나 증권사의 CSV, TSV, 엑셀 파일을 가져옵니다. 저장하기 전에 모든 행을 확인할 수 있습니다.',
+    intro: '거래 내역이나 보유 현황을 CSV, TSV, 엑셀 파일로 가져옵니다. 저장하기 전에 모든 행을 확인할 수 있습니다.',
     choose: '파일 선택',
     paste: '셀 붙여넣기',
     pasteLabel: '머리글을 포함한 셀',
@@ -34,7 +34,7 @@ export const imports: Translation<typeof english> = {
   },
   done: {
     title_other: '거래 {{number}}건을 가져왔습니다',
-    message: '이제 시세를 넣으면 보유 자산의 현재 가치를 볼 수 있습니다.',
+    message: '최신 시세가 있으면 보유 자산의 현재 가치를 볼 수 있습니다.',
     prices: '시세 파일 가져오기',
     typePrices: '시세 직접 입력',
     assets: '내 자산 보기',
@@ -124,6 +124,7 @@ export const imports: Translation<typeof english> = {
     countsTowardGoal: '목표에 포함',
     typedPrice: '현재가',
     typedPriceDate: '현재가 기준일',
+    value: '현금 보유액',
     close: '종가',
     dividend: '배당금',
     payDate: '지급일',

@@ -16,7 +16,7 @@ function mixesCashAndTrades({ rows = [], columns }: TransactionReport): boolean 
   const funded = new Set(rows.filter(isCashMove).map(({ accountId }) => accountId));
   return (
     !columns.some(({ field }) => field === 'settlesCash') &&
-    rows.some((row) => isTrade(row) && funded.has(row.accountId))
+    rows.some((row) => isTrade(row) && !row.opening && funded.has(row.accountId))
   );
 }
 

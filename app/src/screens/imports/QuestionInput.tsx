@@ -13,6 +13,7 @@ const FIELD_LABELS = {
   whichCurrency: 'currency',
   whichRatio: 'ratio',
   whichDate: 'date',
+  whichDayOfHoldings: 'date',
 } as const;
 
 interface QuestionInputProps {
@@ -28,9 +29,9 @@ function TypedAnswer({ question, answer, onAnswer, draft }: QuestionInputProps) 
   const { t } = useTranslation();
   const text = useImportText();
   const today = useToday();
-  const own = useState(answer ?? '');
-  const [typed, setTyped] = draft ? [draft.text, draft.onChange] : own;
   const { code } = question.problem;
+  const own = useState(answer ?? (code === 'whichDayOfHoldings' ? today : ''));
+  const [typed, setTyped] = draft ? [draft.text, draft.onChange] : own;
   const name = code in FIELD_LABELS ? FIELD_LABELS[code as keyof typeof FIELD_LABELS] : 'symbol';
   const field = {
     label: t(`imports.questions.${name}`),

@@ -34,6 +34,7 @@ export const files: Translation<typeof FILE_MESSAGES> = {
   whichSymbolForName: '"{{name}}"의 종목코드는 무엇인가요?',
   whichSymbol: '파일에 종목이 없습니다. 어느 종목 또는 환율(예: USD/KRW)의 파일인가요?',
   whichDate: '파일에 날짜 열이 없습니다. 어느 날짜의 파일인가요?',
+  whichDayOfHoldings: '보유 현황 파일이므로 각 행을 기존 보유분과 현금으로 가져옵니다. 어느 날짜 기준인가요?',
   whichCurrency: '파일에 {{subject}}의 통화가 없습니다. 어느 통화인가요?',
   whichRatio: '{{date}} {{symbol}} 분할의 비율은 얼마인가요? (예: 1주가 10주가 되면 10:1)',
   whichFigure: '{{quantity}} × {{price}} 값이 같은 행의 금액 {{amount}}하고 다릅니다. 이런 행에서는 어느 쪽이 맞나요?',
@@ -53,6 +54,8 @@ export const files: Translation<typeof FILE_MESSAGES> = {
     '"{{word}}" 행은 가격 없이 주식이 이동한 거래(합병, 분사, 이관)입니다. 매도와 매수로, 또는 기초 보유분으로 기록하세요.',
   soldBeforeBought:
     '보유 수량이 부족합니다. {{date}}의 {{symbol}} 보유 수량은 {{held}}입니다. 파일 기간 이전에 산 것이라면 기초 보유분을 먼저 추가하세요.',
+  alreadyHeld:
+    '{{account}} 계좌에 이미 {{subject}} 거래가 있어 이 행을 가져오면 두 번 계산됩니다. 달라진 만큼만 거래로 기록하세요.',
   splitNearby: '{{symbol}}에는 {{date}} 분할이 이미 있으며, 같은 분할로 보입니다.',
   twoValuesOnOneDay: '파일 앞쪽에 {{date}} {{symbol}}의 다른 값이 있습니다.',
   rowsRefused: '아무것도 저장하지 않았습니다. 가져올 수 없는 행이 {{count}}개 있습니다. {{row}}행: {{cause}}',
