@@ -46,6 +46,8 @@ test.describe('in dollars', () => {
     await expect(page.getByText('Valued at cost where no price is known: SPY.')).toBeVisible();
     await expectFigures(page, 'summary', { start: '$900.00', change: '+$100.00', market: '+$50.00' });
     await expectSnapshots(user, { [WED]: '1000' });
+    await page.reload();
+    await expect(estimateSwitch(page)).toBeChecked();
   });
 
   test('a missing day breaks the line and gives one bar since the day before it', async ({ page, user }) => {

@@ -1,12 +1,10 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useLocales } from 'expo-localization';
-import { createContext, useContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { createContext, useContext, useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { object, string, type InferType } from 'yup';
+import { useDeviceSettings } from '../hooks/useDeviceSettings';
 import { translators, type Language } from '../i18n';
-
-const STORAGE_KEY = 'preferences';
 
 const choice = <T extends string>(...choices: T[]) =>
   string<T | 'auto'>()
@@ -27,31 +25,21 @@ interface Preferences {
   language: Language;
   gainColor: 'green' | 'red';
   choices: Choices;
-  choose: (change: Partial<Choices>) => Promise<void>;
+  choose: (change: Partial<Choices>) => Promise<boolean>;
 }
-
-const DEFAULT_CHOICES = choicesSchema.getDefault();
 
 const PreferencesContext = createContext<Preferences>({
   theme: 'light',
   language: 'en',
   gainColor: 'green',
-  choices: DEFAULT_CHOICES,
-  choose: async () => {},
+  choices: choicesSchema.getDefault(),
+  choose: async () => false,
 });
 
-async function readChoices(): Promise<Choices> {
-  return choicesSchema.validate(JSON.parse((await AsyncStorage.getItem(STORAGE_KEY)) ?? '{}'));
-}
-
 export function PreferencesProvider({ children }: { children: ReactNode }) {
-  const [choices, setChoices] = useState<Choices>();
+  const [choices, choose] = useDeviceSettings('preferences', choicesSchema);
   const deviceTheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const deviceLanguage = useLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
-
-  useEffect(() => {
-    readChoices().then(setChoices, () => setChoices(DEFAULT_CHOICES));
-  }, []);
 
   const preferences = useMemo((): Preferences | undefined => {
     if (!choices) return undefined;
@@ -62,13 +50,9 @@ export function PreferencesProvider({ children }: { children: ReactNode }) {
       language,
       gainColor: choices.gainColor === 'auto' ? usualGainColor : choices.gainColor,
       choices,
-      choose: (change) => {
-        const next = { ...choices, ...change };
-        setChoices(next);
-        return AsyncStorage.setItem(STORAGE_KEY, JSON.stringify(next));
-      },
+      choose,
     };
-  }, [choices, deviceLanguage, deviceTheme]);
+  }, [choices, choose, deviceLanguage, deviceTheme]);
 
   if (!preferences) return null;
   return (

@@ -1,19 +1,13 @@
 import { growthReport, lastDays, lastMonths, PriceBook, withLeadSlot } from '@fire/core';
-import type { GrowthPeriod, GrowthView, Ledger } from '@fire/core';
+import type { GrowthPeriod, Ledger } from '@fire/core';
 import { useEffect, useMemo, useState } from 'react';
+import type { GrowthOptions } from './useGrowthOptions';
 import { useHistory } from './useHistory';
 import { useMarket } from './useMarket';
 import { useLedger } from './usePortfolio';
 import { rangeQueryOf, useRecordedPoints } from './useRecordedPoints';
 import { useBaseCurrency } from './useRecords';
 import { useToday } from './useToday';
-
-export interface GrowthOptions {
-  view: GrowthView;
-  estimating: boolean;
-  /** For the monthly view with the estimate. */
-  sinceFirstTrade: boolean;
-}
 
 /** The closes that the estimate reads, fetched only while it is asked for. */
 function usePriceHistory(ledger: Ledger, period: GrowthPeriod, wanted: boolean) {

@@ -3,7 +3,8 @@ import { useCallback, useDeferredValue, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { Card, EmptyState, LoadingState, Notice, Screen, Segmented } from '../../components/common';
-import { useGrowthReport, type GrowthOptions } from '../../hooks/useGrowthReport';
+import { useGrowthOptions, type GrowthOptions } from '../../hooks/useGrowthOptions';
+import { useGrowthReport } from '../../hooks/useGrowthReport';
 import { useRecords } from '../../hooks/useRecords';
 import { useServer } from '../../hooks/useServer';
 import { useAppNavigation } from '../../navigation/hooks';
@@ -32,11 +33,14 @@ function NothingYet() {
 }
 
 export function GrowthScreen() {
+  const [options, change] = useGrowthOptions();
+  return options ? <Report options={options} change={change} /> : null;
+}
+
+function Report({ options, change }: { options: GrowthOptions; change: (changed: Partial<GrowthOptions>) => void }) {
   const { t } = useTranslation();
   const { refresh } = useServer();
   const hasAccounts = useRecords('accounts').size > 0;
-  const [options, setOptions] = useState<GrowthOptions>({ view: 'daily', estimating: false, sinceFirstTrade: true });
-  const change = (changed: Partial<GrowthOptions>) => setOptions({ ...options, ...changed });
   const growth = useGrowthReport(options);
   const { report, snapshots } = growth;
   const { view } = options;

@@ -25,7 +25,9 @@ export function PreferenceRow<Name extends keyof Choices>({ name, icon, options 
         title={title}
         options={options}
         value={choices[name]}
-        onChange={(value) => choose({ [name]: value }).catch(() => toast(t('settings.choiceNotKept')))}
+        onChange={async (value) => {
+          if (!(await choose({ [name]: value }))) toast(t('settings.choiceNotKept'));
+        }}
         onClose={() => setOpen(false)}
       />
     </>
