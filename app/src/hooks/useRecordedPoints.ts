@@ -1,4 +1,4 @@
-import { recordedPoints, valuationOf } from '@fire/core';
+import { recordedPoints, valuationOf, withCorrectedPrices } from '@fire/core';
 import type { GrowthPeriod, GrowthPoint, RangeQuery, Valuation } from '@fire/core';
 import { useMemo } from 'react';
 import type { Fetched } from './fetched';
@@ -46,7 +46,13 @@ export function useRecordedPoints(period: GrowthPeriod): RecordedPoints {
   const valuation = useLiveValuation();
   const baseCurrency = useBaseCurrency();
   const { rates } = useMarket();
-  const stored = useMemo(() => recordedPoints(data, baseCurrency, rates), [data, baseCurrency, rates]);
+  const typed = useRecords('typed-prices');
+  const ledger = useLedger();
+  const corrected = useMemo(
+    () => data.map((snapshot) => withCorrectedPrices(snapshot, typed, ledger)),
+    [data, typed, ledger],
+  );
+  const stored = useMemo(() => recordedPoints(corrected, baseCurrency, rates), [corrected, baseCurrency, rates]);
   const recorded = useMemo(() => {
     const [live] = recordedPoints(valuation ? [valuation] : [], baseCurrency, rates);
     return { live, points: live ? [...stored.filter(({ date }) => date < live.date), live] : stored };

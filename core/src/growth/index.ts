@@ -1,3 +1,4 @@
+export * from './corrections';
 export * from './estimate';
 export * from './point';
 export * from './report';

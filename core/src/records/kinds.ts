@@ -3,7 +3,7 @@ import { backtestRunSchema, type BacktestRun } from './backtestRun';
 import { budgetCategorySchema, budgetEntrySchema, type BudgetCategory, type BudgetEntry } from './budget';
 import { validate, type ValidationContext } from './fields';
 import { goalSchema, type Goal } from './goal';
-import { ownInstrumentSchema, typedDividendSchema, typedPriceSchema } from './marketEntries';
+import { ownInstrumentSchema, typedDividendSchema, typedPriceId, typedPriceSchema } from './marketEntries';
 import type { OwnInstrument, TypedDividend, TypedPrice } from './marketEntries';
 import { feedbackSchema, profileSchema, type Feedback, type Profile } from './profile';
 import { snapshotSchema, type Snapshot } from './snapshot';
@@ -48,7 +48,7 @@ export const KINDS: { [K in Kind]: KindRules<RecordTypes[K]> } = {
   'backtest-runs': { schema: backtestRunSchema },
   'budget-categories': { schema: budgetCategorySchema },
   'budget-entries': { schema: budgetEntrySchema },
-  'typed-prices': { schema: typedPriceSchema, naturalId: ({ symbol, date }) => `${symbol}@${date}` },
+  'typed-prices': { schema: typedPriceSchema, naturalId: typedPriceId },
   'typed-dividends': { schema: typedDividendSchema, naturalId: ({ symbol, exDate }) => `${symbol}@${exDate}` },
   'own-instruments': { schema: ownInstrumentSchema, naturalId: ({ symbol }) => symbol },
   feedback: { schema: feedbackSchema, fetchedApart: true },

@@ -16,6 +16,8 @@ export const typedPriceSchema = shape({
 });
 export type TypedPrice = yup.InferType<typeof typedPriceSchema>;
 
+export const typedPriceId = ({ symbol, date }: Pick<TypedPrice, 'symbol' | 'date'>) => `${symbol}@${date}`;
+
 /** An announced dividend that the user typed. */
 export const typedDividendSchema = shape({
   id: idField().required(REQUIRED),
