@@ -18,6 +18,8 @@ test.each([
   ['a deleted first digit, which keeps the zeros to type over', '1000', '|,000', '|000'],
   ['a decimal point', '1234', '1,234.|', '1,234.|'],
   ['a typed grouping comma', '1', '1,|', '1|'],
+  ['a comma after a lone zero', '0', '0,|', '0.|'],
+  ['a comma to begin with', '', ',|', '.|'],
   ['a minus on its own', '', '-|', '-|'],
 ])('%s', (_, value, edited, expected) => expect(after(value, edited)).toBe(expected));
 

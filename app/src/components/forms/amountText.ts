@@ -48,7 +48,9 @@ interface AmountEdit {
 export function editAmount({ value, text: typed, caret, decimalComma }: AmountEdit): { value: string; caret: number } {
   const { start, end } = insertedSpan(shownAmount(value), typed);
   const inserted = typed.slice(start, end);
-  const text = decimalComma && inserted === ',' ? `${typed.slice(0, start)}.${typed.slice(end)}` : typed;
+  // No group of thousands follows a lone zero.
+  const isDecimalMark = inserted === ',' && (decimalComma || /^-?0?$/.test(value));
+  const text = isDecimalMark ? `${typed.slice(0, start)}.${typed.slice(end)}` : typed;
   const typedCaret = caret ?? end;
 
   // Commas that are neither ours nor groups of three, as in a pasted "1.259,59", are not guessed at.
