@@ -13,8 +13,10 @@ export interface Reference {
 const LABEL_ROOM = 18;
 const LABEL_INSET = 5;
 
-interface ReferenceLineProps extends Reference {
+interface ReferenceLineProps {
   plot: Plot;
+  y: number;
+  label?: string;
   /** The end of the line at which its label stands. */
   labelAt?: 'start' | 'end';
 }
@@ -38,16 +40,18 @@ export const ReferenceLine = memo(function ReferenceLine({
         strokeWidth={1.25}
         strokeDasharray="6 4"
       />
-      <SvgText
-        {...AXIS_FONT}
-        fontWeight="600"
-        textAnchor={labelAt}
-        x={labelAt === 'start' ? plot.left + LABEL_INSET : plot.right - LABEL_INSET}
-        y={y < LABEL_ROOM ? y + LABEL_ROOM - LABEL_INSET : y - LABEL_INSET}
-        fill={textOnTint}
-      >
-        {label}
-      </SvgText>
+      {label && (
+        <SvgText
+          {...AXIS_FONT}
+          fontWeight="600"
+          textAnchor={labelAt}
+          x={labelAt === 'start' ? plot.left + LABEL_INSET : plot.right - LABEL_INSET}
+          y={y < LABEL_ROOM ? y + LABEL_ROOM - LABEL_INSET : y - LABEL_INSET}
+          fill={textOnTint}
+        >
+          {label}
+        </SvgText>
+      )}
     </G>
   );
 });

@@ -1,6 +1,7 @@
 import { groupBy } from '@fire/core';
 import { useMemo } from 'react';
 import { Path } from 'react-native-svg';
+import { useColors } from '../../hooks/useTheme';
 import { ReferenceLine, type Reference } from './Annotations';
 import { ChartFrame, type ChartContent } from './ChartFrame';
 import { barPath, barSpans, barWidth } from './geometry/bars';
@@ -33,7 +34,11 @@ interface BarData<X> {
 
 const FAINT = 0.45;
 
-function barContent(axis: Axis, { series, bars: given, reference }: BarData<string | number>): ChartContent {
+function barContent(
+  axis: Axis,
+  { series, bars: given, reference }: BarData<string | number>,
+  referenceColor: string,
+): ChartContent {
   const bars = given.map((bar) => ({ ...bar, x: positionOf(axis, bar.x), spans: barSpans(bar.values) }));
   const colorOf = (index: number, value: number) => (value < 0 && series[index]!.negativeColor) || series[index]!.color;
 
@@ -50,7 +55,11 @@ function barContent(axis: Axis, { series, bars: given, reference }: BarData<stri
         bars.map(({ x, values }) => ({ x, y: values[index] ?? null })),
       ),
     ),
-    legend: series.map(({ label, color }) => ({ label, color, mark: 'block' })),
+    // Bars can stand anywhere along a reference line, so its label goes in the legend.
+    legend: [
+      ...series.map(({ label, color }) => ({ label, color, mark: 'block' }) as const),
+      ...(reference ? [{ label: reference.label, color: referenceColor, mark: 'dashed' } as const] : []),
+    ],
     draw: (plot) => {
       const width = barWidth(plot.x(1) - plot.x(0));
       const pieces = bars.flatMap(({ x, spans, faint }) =>
@@ -66,7 +75,7 @@ function barContent(axis: Axis, { series, bars: given, reference }: BarData<stri
           {[...groupBy(pieces, ({ fill, opacity }) => fill + opacity)].map(([look, alike]) => (
             <Path key={look} {...alike[0]} d={alike.map(({ d }) => d).join('')} />
           ))}
-          {reference && <ReferenceLine plot={plot} {...reference} />}
+          {reference && <ReferenceLine plot={plot} y={reference.y} />}
         </>
       );
     },
@@ -78,9 +87,10 @@ function barContent(axis: Axis, { series, bars: given, reference }: BarData<stri
 }
 
 export function BarChart<A extends Axis>({ series, bars, reference, ...chart }: ChartProps<A> & BarData<XOf<A>>) {
+  const { textSecondary } = useColors();
   const content = useMemo(
-    () => barContent(chart.axis, { series, bars, reference }),
-    [chart.axis, series, bars, reference],
+    () => barContent(chart.axis, { series, bars, reference }, textSecondary),
+    [chart.axis, series, bars, reference, textSecondary],
   );
   return <ChartFrame {...chart} content={content} />;
 }
