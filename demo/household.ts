@@ -81,7 +81,7 @@ export async function furnishHousehold(user: ApiUser, today: Day) {
   await putAll(
     user,
     'accounts',
-    ACCOUNTS.map((account, sortOrder) => ({ ...account, sortOrder })),
+    ACCOUNTS.map((account, sortOrder) => ({ ...account, id: `demo-${sortOrder}`, sortOrder })),
   );
   await putAll(user, 'own-instruments', SECURITIES);
   await putAll(user, 'typed-dividends', dividends);

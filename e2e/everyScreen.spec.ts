@@ -8,6 +8,7 @@ import { expectAccessible, expectNothingBroken } from './support/screens';
 const SCREENS_FOLDER = join(import.meta.dirname, '../app/src/screens');
 const QUERIES = {
   'holding-detail': '?symbol=DEMO-WORLD',
+  'holding-move': '?symbol=DEMO-WORLD&accountId=demo-0',
   'price-editor': '?symbol=DEMO-WORLD',
   'symbol-editor': '?id=DEMO-WORLD',
 };

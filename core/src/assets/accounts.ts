@@ -84,6 +84,7 @@ export function likelyAccount(records: RecordSet, hints: Hints = {}): Account | 
     lastUsed(isAlike) ??
     ofType(home) ??
     (assetClass === 'private' ? ofType('bank') : undefined) ??
+    (assetClass === 'crypto' ? ofType('brokerage') : undefined) ??
     lastUsed(() => true) ??
     active[0]
   );

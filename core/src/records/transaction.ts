@@ -39,6 +39,8 @@ export interface CashMove extends InAccount {
   type: 'deposit' | 'withdraw';
   assetClass: 'cash';
   symbol?: undefined;
+  /** Made to reach a balance that the user stated for its day. */
+  setsBalance?: boolean;
 }
 
 export interface Split extends Dated {
@@ -119,6 +121,7 @@ const cashMoveSchema = shape({
   assetClass: choiceField(['cash']).default('cash'),
   quantity: decimalField({ aboveZero: true, places: CASH_PLACES }).required(REQUIRED),
   price: decimalField().oneOf(['1'], refusal('cashPriceNotOne')).default('1'),
+  setsBalance: onlyWhenTrue(),
 });
 
 const splitSchema = shape({

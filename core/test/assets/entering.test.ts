@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { accountNameRefusal, buildLedger, cashAfter, cashMoveToReach, CREATED_LAST } from '../../src';
+import { accountNameRefusal, buildLedger, cashAfter, balanceSettingOf, CREATED_LAST } from '../../src';
 import { filterTransactions, heldBefore, lastSettledCash, likelyAccount, movedAccounts, newestFirst } from '../../src';
 import { parseRecord, previewSplit, previewTrade, privateAssetRecords, privateSymbolFor } from '../../src';
 import { realisedBy, symbolHistoryOf } from '../../src';
@@ -70,13 +70,24 @@ describe('sell all', () => {
 describe('setting a cash balance', () => {
   const ledger = buildLedger([deposit('2026-01-05', 1000), deposit('2026-03-05', 500)]);
   const reach = (balance: string, date = '2026-12-31') =>
-    cashMoveToReach(ledger, { accountId: 'main', currency: 'USD', date, balance });
+    balanceSettingOf(ledger, { accountId: 'main', currency: 'USD', date, balance })?.move;
 
   test('records the difference on that day', () => {
     expect(reach('2000')).toMatchObject({ type: 'deposit', quantity: '500' });
     expect(reach('-0.5')).toMatchObject({ type: 'withdraw', quantity: '1500.5' });
     expect(reach('900', '2026-02-01')).toMatchObject({ type: 'withdraw', quantity: '100', date: '2026-02-01' });
     expect(reach('1500')).toBeUndefined();
+  });
+
+  test.each([
+    [false, '1300', '1800', undefined],
+    [true, '1300', '1500', { record: { type: 'deposit', quantity: '200' } }],
+    [true, '1500', '1500', { record: undefined }],
+    [true, '1600', '1500', { record: { type: 'withdraw', quantity: '100' } }],
+  ])('with a later balance set: %s, an earlier one of %s leaves %s today', (setsBalance, balance, now, later) => {
+    const moves = buildLedger([deposit('2026-01-05', 1000), deposit('2026-03-05', 500, { setsBalance })]);
+    const setting = balanceSettingOf(moves, { accountId: 'main', currency: 'USD', date: '2026-02-01', balance });
+    expect({ ...setting, balanceNow: String(setting.balanceNow) }).toMatchObject({ balanceNow: now, later });
   });
 });
 
@@ -158,6 +169,11 @@ describe('accounts', () => {
       'bank',
       'bank',
     ]);
+    const noExchange = {
+      accounts: [kinds[3], kinds[0]],
+      transactions: [deposit('2026-01-05', 1, { accountId: 'bank' })],
+    };
+    expect(likelyAccount(recordSetOf(noExchange), { assetClass: 'crypto' }).id).toBe('dollars');
   });
 
   test('the cash switch starts off, and is remembered per account', () => {

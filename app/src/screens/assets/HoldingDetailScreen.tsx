@@ -2,13 +2,13 @@ import { leadingFigures, missingSplitHint, paysDividends } from '@fire/core';
 import type { Part, Quote, Shares, TransactionType } from '@fire/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ButtonRow, Chips, Divider, FigureRow, Notice, Screen } from '../../components/common';
+import { Button, ButtonRow, Chips, Divider, FigureRow, Notice, Screen } from '../../components/common';
 import { useHeaderActions, useHeaderTitle } from '../../components/common';
 import { RecordGone } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
 import { useHistory } from '../../hooks/useHistory';
 import { useLedger } from '../../hooks/usePortfolio';
-import { useRecords } from '../../hooks/useRecords';
+import { useAccounts, useRecords } from '../../hooks/useRecords';
 import { useServer } from '../../hooks/useServer';
 import { usePart } from '../../hooks/useStatement';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
@@ -41,6 +41,7 @@ function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accoun
   const quotes = useMemo(() => history.data.filter((quote) => quote.currency === currency), [history.data, currency]);
 
   const isPrivate = holdings[0]?.assetClass === 'private';
+  const activeAccounts = useAccounts().filter(({ archived }) => !archived);
   const isOwnSymbol = useRecords('own-instruments').has(symbol);
   const typedPrices = {
     icon: 'time-outline',
@@ -60,6 +61,8 @@ function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accoun
   if (!symbol || !part.shares) return <RecordGone />;
 
   const place = { symbol, ...(accountId && { accountId }) };
+  const heldIn = accountId ?? (holdings.length === 1 ? holdings[0]!.accountId : undefined);
+  const canMove = activeAccounts.length > 1 && activeAccounts.some(({ id }) => id === heldIn);
   const accounts = holdings.map((holding) => ({ value: holding.accountId, label: whereOf(holding) }));
   const record = (type: TransactionType) => ({
     label: t(`common.transactionType.${type}`),
@@ -101,6 +104,14 @@ function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accoun
         </FigureCards>
         <YearsCard part={part} />
         <RecentTransactions {...place} />
+        {canMove && (
+          <Button
+            variant="plain"
+            icon="swap-horizontal"
+            label={t('transactions.move.title')}
+            onPress={() => navigate('HoldingMove', { symbol, accountId: heldIn })}
+          />
+        )}
       </BelowTheFold>
     </Screen>
   );

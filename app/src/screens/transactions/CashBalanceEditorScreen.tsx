@@ -1,13 +1,13 @@
-import { cashBalanceOf, cashBalanceSchema, cashMoveToReach, isDay, isDecimalText, likelyAccount } from '@fire/core';
+import { balanceSettingOf, cashBalanceOf, cashBalanceSchema, isDay, isDecimalText, likelyAccount } from '@fire/core';
 import type { Account, CashTarget } from '@fire/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FigureRow } from '../../components/common';
+import { Button, Card, Column, FigureRow } from '../../components/common';
 import { AmountField, CurrencyField, DateField, Editor, useSchemaForm } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useRecordSet } from '../../hooks/useRecords';
-import { useSave } from '../../hooks/useSave';
+import { useSave, type Draft } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { AccountField } from './AccountField';
@@ -23,27 +23,39 @@ function CashBalanceFields({ account, currency: asked = account.currency }: { ac
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const { put } = useSave();
+  const { save } = useSave();
   const ledger = useLedger();
   const today = useToday();
   const form = useSchemaForm(cashBalanceSchema, { accountId: account.id, currency: asked, date: today, balance: '' });
   const { control } = form;
   const target = useWatch({ control }) as CashTarget;
   const { accountId, currency, date, balance } = target;
-  const move = isDay(date) && isDecimalText(balance) ? cashMoveToReach(ledger, target) : undefined;
+  const setting = isDay(date) && isDecimalText(balance) ? balanceSettingOf(ledger, target) : undefined;
 
-  const save = (checked: CashTarget) => {
-    const needed = cashMoveToReach(ledger, checked);
-    return needed && put('transactions', { ...needed, note: t('transactions.cash.note') });
+  const setBalance = (checked: CashTarget) => {
+    const { move, later } = balanceSettingOf(ledger, checked) ?? {};
+    const kind = 'transactions';
+    const drafts: Draft[] = [{ kind, input: { ...move, note: t('transactions.cash.note') } }];
+    if (later) drafts.push(later.record ? { kind, input: later.record } : { kind, remove: later.id });
+    return move && save(drafts);
   };
 
   return (
     <Editor
       form={form}
-      onSave={save}
+      onSave={setBalance}
       summary={
-        move && (
-          <FigureRow strong label={t(`transactions.cash.${move.type}`)} value={format.money(move.quantity, currency)} />
+        setting && (
+          <Column gap="none">
+            <FigureRow
+              strong
+              label={t(`transactions.cash.${setting.move.type}`)}
+              value={format.money(setting.move.quantity, currency)}
+            />
+            {date < today && (
+              <FigureRow label={t('transactions.cash.today')} value={format.money(setting.balanceNow, currency)} />
+            )}
+          </Column>
         )
       }
     >

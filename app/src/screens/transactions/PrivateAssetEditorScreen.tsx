@@ -1,10 +1,18 @@
-import { decimalText, likelyAccount, privateAssetRecords, privateAssetSchema } from '@fire/core';
+import {
+  decimalText,
+  isJustOpened,
+  likelyAccount,
+  privateAssetRecords,
+  privateAssetSchema,
+  VALUE_CAUSES,
+} from '@fire/core';
 import type { Account, Holding } from '@fire/core';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/common';
-import { AmountField, CurrencyField, Editor, RecordGone, TextField, useSchemaForm } from '../../components/forms';
+import { AmountField, CurrencyField, Editor, RecordGone, SegmentedField, TextField } from '../../components/forms';
+import { useSchemaForm } from '../../components/forms';
 import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
 import { usePortfolio } from '../../hooks/usePortfolio';
 import { useRecordSet } from '../../hooks/useRecords';
@@ -37,9 +45,10 @@ function PrivateAssetFields({ account, held }: { account: Account; held?: Holdin
     name: held ? namesOf(held.symbol).title : '',
     currency: held?.currency ?? account.currency,
     value: held ? decimalText(held.price) : '',
+    cause: 'revalued',
   });
   const { control } = form;
-  const [accountId, currency] = useWatch({ control, name: ['accountId', 'currency'] });
+  const [accountId, currency, cause = 'revalued'] = useWatch({ control, name: ['accountId', 'currency', 'cause'] });
   const countsTowardGoal = records.accounts.get(accountId ?? '')?.countsTowardGoal;
   const remove = useDeleteWithUndo('transactions', t('transactions.private.deleted'));
   const [first, second] = held?.position.steps ?? [];
@@ -70,8 +79,17 @@ function PrivateAssetFields({ account, held }: { account: Account; held?: Holdin
           name="value"
           currency={currency}
           label={t('assets.figure.value')}
-          hint={t('transactions.private.hint')}
+          hint={t(held ? 'transactions.private.hint' : 'transactions.private.loanHint')}
         />
+        {held?.isOpen && !isJustOpened(held, today) && (
+          <SegmentedField
+            control={control}
+            name="cause"
+            label={t('transactions.private.cause')}
+            hint={t(`transactions.private.${cause}Hint`)}
+            options={VALUE_CAUSES.map((value) => ({ value, label: t(`transactions.private.${value}`) }))}
+          />
+        )}
       </Card>
       {!held && (
         <Card>

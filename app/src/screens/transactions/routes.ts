@@ -1,6 +1,7 @@
 import type { TransactionType } from '@fire/core';
 import type { EditorParams, ScreenEntry } from '../../navigation/types';
 import { CashBalanceEditorScreen } from './CashBalanceEditorScreen';
+import { HoldingMoveScreen } from './HoldingMoveScreen';
 import { PrivateAssetEditorScreen } from './PrivateAssetEditorScreen';
 import { TransactionEditorScreen } from './TransactionEditorScreen';
 import { TransactionsScreen } from './TransactionsScreen';
@@ -15,6 +16,7 @@ export type TransactionsRoutes = {
   }>;
   CashBalanceEditor: { accountId?: string; currency?: string } | undefined;
   PrivateAssetEditor: { accountId?: string; symbol?: string } | undefined;
+  HoldingMove: { accountId?: string; symbol?: string };
 };
 
 export const transactionsScreens: ScreenEntry[] = [
@@ -22,4 +24,5 @@ export const transactionsScreens: ScreenEntry[] = [
   { kind: 'editor', name: 'TransactionEditor', component: TransactionEditorScreen, title: 'transactions.add' },
   { kind: 'editor', name: 'CashBalanceEditor', component: CashBalanceEditorScreen, title: 'assets.add.cash' },
   { kind: 'editor', name: 'PrivateAssetEditor', component: PrivateAssetEditorScreen, title: 'assets.add.private' },
+  { kind: 'editor', name: 'HoldingMove', component: HoldingMoveScreen, title: 'transactions.move.title' },
 ];

@@ -1,41 +1,22 @@
 import type { Day } from '../dates';
-import type { Ledger } from '../ledger/ledger';
 import { LIMITS } from '../limits';
 import { normaliseSymbol } from '../market/symbols';
-import { dec, decimalText } from '../money';
-import { currencyField, dayField, decimalField, idField, REQUIRED, shape, textField } from '../records/fields';
+import { decimalText } from '../money';
+import { choiceField, currencyField, decimalField, idField, REQUIRED, shape, textField } from '../records/fields';
 import type { Kind } from '../records/kinds';
 import type { RecordSet } from '../records/recordSet';
 import { isOpening } from '../valuation/performance';
 import type { Holding } from '../valuation/portfolio';
-import { cashBalanceOf } from './preview';
 
-export const cashBalanceSchema = shape({
-  accountId: idField().required(REQUIRED),
-  currency: currencyField().required(REQUIRED),
-  date: dayField().required(REQUIRED),
-  balance: decimalField({ min: -LIMITS.amount }).required(REQUIRED),
-});
-
-export interface CashTarget {
-  accountId: string;
-  currency: string;
-  date: Day;
-  balance: string;
-}
-
-/** The deposit or withdrawal that brings the cash at the end of a day to a stated balance. None if it is there already. */
-export function cashMoveToReach(ledger: Ledger, { balance, ...place }: CashTarget) {
-  const change = dec(balance).minus(cashBalanceOf(ledger, place.accountId, place.currency, place.date));
-  if (change.isZero()) return undefined;
-  return { ...place, type: change.gt(0) ? 'deposit' : 'withdraw', quantity: decimalText(change.abs()) } as const;
-}
+/** Why a private asset has a new value: it gained or lost, or money was paid in or taken out. */
+export const VALUE_CAUSES = ['revalued', 'paid'] as const;
 
 export const privateAssetSchema = shape({
   accountId: idField().required(REQUIRED),
   name: textField(LIMITS.symbolLength).required(REQUIRED),
   currency: currencyField().required(REQUIRED),
   value: decimalField().required(REQUIRED),
+  cause: choiceField(VALUE_CAUSES),
 });
 
 export interface PrivateAsset {
@@ -43,6 +24,7 @@ export interface PrivateAsset {
   name: string;
   currency: string;
   value: string;
+  cause?: (typeof VALUE_CAUSES)[number];
 }
 
 // No exchange lists a symbol that starts so. Without it an asset named "Car" would take the price of the stock CAR.
@@ -59,9 +41,15 @@ export function privateSymbolFor(name: string, records: RecordSet): string {
   }
 }
 
+/** On the day that it was opened, a new value is a correction, and has no cause. */
+export function isJustOpened({ position: { steps } }: Holding, today: Day): boolean {
+  return steps.length === 1 && isOpening(steps[0]!) && steps[0]!.date === today;
+}
+
 /**
  * The records to save for a private asset: one unit of a symbol of the user's own, opened at its value and priced at
- * it. For one that is `held`, a new value is a new price; on the day it was opened it is a correction, and no gain.
+ * it. For one that is `held`, a new value is a new price. Money paid in or out is no gain, so the unit is then sold at
+ * the old value and bought at the new.
  */
 export function privateAssetRecords(asset: PrivateAsset, records: RecordSet, today: Day, held?: Holding) {
   const { accountId, name, currency, value } = asset;
@@ -72,12 +60,15 @@ export function privateAssetRecords(asset: PrivateAsset, records: RecordSet, tod
   ];
   if (held?.quote && held.price.eq(value)) return saved;
 
-  const [first, second] = held?.position.steps ?? [];
-  if (!first) {
-    const opening = { ...priced, accountId, type: 'buy', opening: true, assetClass: 'private', quantity: '1' };
-    saved.push({ kind: 'transactions', input: opening });
-  } else if (!second && isOpening(first) && first.date === today) {
-    saved.push({ kind: 'transactions', input: { ...first.transaction, price: value } });
+  const record = (input: object) => saved.push({ kind: 'transactions', input });
+  if (!held) {
+    record({ ...priced, accountId, type: 'buy', opening: true, assetClass: 'private', quantity: '1' });
+  } else if (isJustOpened(held, today)) {
+    record({ ...held.position.steps[0]!.transaction, price: value });
+  } else if (asset.cause === 'paid' && held.isOpen) {
+    const unit = { ...priced, accountId: held.accountId, assetClass: 'private', quantity: decimalText(held.quantity) };
+    record({ ...unit, type: 'sell', price: decimalText(held.price) });
+    record({ ...unit, type: 'buy' });
   }
   saved.push({ kind: 'typed-prices', input: priced });
   return saved;
