@@ -1,15 +1,16 @@
 import { button, expect, radio, test } from './support';
 import { choose, expectFigures, field, fillFields, holdSpy, open, saveAndClose, shown } from './support/assets';
-import { holdTenShares, openAt, openGrowth, recordTenShares, MON, TUE, WED } from './support/growth';
+import { expectSnapshots, holdTenShares, openAt, openGrowth, recordTenShares, MON, TUE } from './support/growth';
 
 test.use({ baseCurrency: 'USD' });
 
 test('correcting a mistyped price mends the days that were recorded with it', async ({ page, user }) => {
   await holdTenShares(user);
   await recordTenShares(user, MON, 100);
-  await recordTenShares(user, TUE, 1050);
   await user.typePrice('SPY', 1050, TUE);
-  await openAt(page, user, `${WED}T12:00:00Z`);
+  await openAt(page, user, `${TUE}T12:00:00Z`);
+  await expectSnapshots(user, { [MON]: '1000', [TUE]: '10500' });
+  await page.clock.fastForward('24:00:00');
   await page.goto(`/app/price-editor?id=SPY@${TUE}`);
   await field(page, 'Price').fill('105');
   await saveAndClose(page);

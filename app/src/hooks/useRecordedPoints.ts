@@ -47,11 +47,7 @@ export function useRecordedPoints(period: GrowthPeriod): RecordedPoints {
   const baseCurrency = useBaseCurrency();
   const { rates } = useMarket();
   const typed = useRecords('typed-prices');
-  const ledger = useLedger();
-  const corrected = useMemo(
-    () => data.map((snapshot) => withCorrectedPrices(snapshot, typed, ledger)),
-    [data, typed, ledger],
-  );
+  const corrected = useMemo(() => data.map((snapshot) => withCorrectedPrices(snapshot, typed)), [data, typed]);
   const stored = useMemo(() => recordedPoints(corrected, baseCurrency, rates), [corrected, baseCurrency, rates]);
   const recorded = useMemo(() => {
     const [live] = recordedPoints(valuation ? [valuation] : [], baseCurrency, rates);

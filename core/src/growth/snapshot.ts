@@ -1,9 +1,10 @@
-import { compareText } from '../collections';
+import { compareText, groupBy } from '../collections';
 import type { Day } from '../dates';
 import type { Ledger } from '../ledger/ledger';
+import { sharesOn } from '../ledger/splits';
 import type { Quote } from '../market/prices';
 import type { RateBook } from '../market/rates';
-import { decimalText, type Dec } from '../money';
+import { decimalText, sumOf, type Dec } from '../money';
 import type { Snapshot } from '../records/snapshot';
 import type { Portfolio } from '../valuation/portfolio';
 
@@ -23,6 +24,22 @@ const storedQuote = ({ symbol, currency, date, price, adjustedThrough, source }:
   source,
 });
 
+function heldByCurrency({ holdings, cash }: Portfolio) {
+  const amounts = [
+    ...holdings
+      .filter(({ isOpen }) => isOpen)
+      .map(({ currency, value, cost }) => ({ currency, value, invested: cost })),
+    ...cash.map(({ currency, balance }) => ({ currency, value: balance, invested: balance })),
+  ];
+  return [...groupBy(amounts, ({ currency }) => currency)]
+    .map(([currency, own]) => ({
+      currency,
+      value: storedTotal(sumOf(own, ({ value }) => value)),
+      invested: storedTotal(sumOf(own, ({ invested }) => invested)),
+    }))
+    .sort((a, b) => compareText(a.currency, b.currency));
+}
+
 export function currenciesInLedger({ positions, cash }: Ledger): string[] {
   return [...new Set([...positions, ...cash].map(({ currency }) => currency))];
 }
@@ -41,13 +58,26 @@ export function valuationOf(portfolio: Portfolio, ledger: Ledger, rates: RateBoo
     ...currenciesInLedger(ledger).map((currency) => rates.rateOn(currency, baseCurrency, day)),
   ].flatMap((rate) => rate?.legs ?? []);
   const used = new Set([...open.flatMap(({ quote }) => quote ?? []), ...rateQuotes]);
+  const valuedBy = groupBy(open, ({ quote }) => quote);
+  const withShares = (quote: Quote) => {
+    const valued = quote.source === 'typed' && valuedBy.get(quote);
+    if (!valued) return storedQuote(quote);
+    const shares = sharesOn(
+      quote.adjustedThrough,
+      sumOf(valued, ({ quantity }) => quantity),
+      day,
+      ledger.splits.get(quote.symbol),
+    );
+    return { ...storedQuote(quote), shares: storedTotal(shares) };
+  };
   return {
     id: date,
     date,
     currency: baseCurrency,
     totalValue: storedTotal(totals.value),
     invested: storedTotal(totals.invested),
-    quotes: [...used].map(storedQuote).sort((a, b) => compareText(a.symbol, b.symbol)),
+    quotes: [...used].map(withShares).sort((a, b) => compareText(a.symbol, b.symbol)),
+    byCurrency: heldByCurrency(portfolio),
   };
 }
 

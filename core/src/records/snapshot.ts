@@ -13,7 +13,11 @@ const quoteSchema = shape({
   price: decimalField({ max: 1e39, places: 60 }).required(REQUIRED),
   adjustedThrough: dayField({ allowFuture: true }).required(REQUIRED),
   source: choiceField(PRICE_SOURCES).required(REQUIRED),
+  /** Of a typed price: how many shares it valued, counted in the shares of its own day. */
+  shares: decimalField({ max: 1e39, places: 60 }),
 });
+
+const heldSchema = shape({ currency: currencyField().required(REQUIRED), value: computed(), invested: computed() });
 
 export const snapshotSchema = shape({
   id: idField().required(REQUIRED),
@@ -25,5 +29,7 @@ export const snapshotSchema = shape({
   valuedAt: instantField().required(REQUIRED),
   /** The prices and rates that it was valued at. */
   quotes: listField(quoteSchema).default([]),
+  /** The totals before conversion. With the shares, they let a typed price or rate be corrected afterwards. */
+  byCurrency: listField(heldSchema),
 });
 export type Snapshot = yup.InferType<typeof snapshotSchema>;
