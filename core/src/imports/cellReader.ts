@@ -48,7 +48,7 @@ export class CellReader<F extends string> {
 
   amount(row: Row, field: F, column = this.layout.columns[field] ?? -1): Amount | undefined {
     const cell = row.cells[column] ?? '';
-    if (cell === '' || cell === '-') return undefined;
+    if (cell === '' || cell === '-' || cell === '--' || cell === '—') return undefined;
     const amount = readAmount(cell, this.mark);
     if (!amount) throw cellError(field, 'cellNotANumber', { value: excerptOf(cell) });
     const { unit, scale, currencyColumn } = this.units[column]!;
@@ -62,6 +62,11 @@ export class CellReader<F extends string> {
   amounts(row: Row, field: F): Amount[] {
     const columns = [this.layout.columns[field], ...(this.layout.furtherColumns?.[field] ?? [])];
     return columns.flatMap((column) => this.amount(row, field, column) ?? []);
+  }
+
+  /** What the field's column counts in: 10,000 for 만원. */
+  scaleOf(field: F): number {
+    return Number(this.units[this.layout.columns[field] ?? -1]?.scale ?? 1);
   }
 
   currency(row: Row, field: F): string | undefined {

@@ -9,10 +9,11 @@ const SYMBOL = 'symbol|ticker|ticker symbol|종목코드|단축코드|종목번�
 const CURRENCY = 'currency|currency code|ccy|통화|통화코드|거래통화';
 const NAME = 'name|security name|security|company|종목명';
 
-const ALL_TAXES = 'taxes|total tax|제세금|제세금합|제세금합계|세금';
+export const TOTAL_TAXES = 'taxes|total tax|제세금|제세금합|제세금합계|세금';
 /** A file may have several of these, which add up. */
 export const SINGLE_TAXES =
-  'tax|withholding tax|foreign tax|stamp duty|stamp duty reserve tax|거래세|증권거래세|농특세|농어촌특별세|소득세|배당소득세|주민세|지방소득세';
+  'tax|withholding tax|foreign tax|stamp duty|stamp duty reserve tax|거래세|증권거래세|농특세|농어촌특별세|소득세|배당소득세|주민세|지방소득세|' +
+  '거래세/농특세|소득세/주민세|소득세/지방세|소득세/지방소득세';
 
 export const TRANSACTION_COLUMNS = {
   date: `${DATE}|transaction date|activity date|run date|date/time|timestamp|time`,
@@ -22,11 +23,12 @@ export const TRANSACTION_COLUMNS = {
   name: NAME,
   assetClass: 'asset class|자산군|자산유형|자산종류|자산구분',
   quantity: 'quantity|qty|shares|units|no. of shares|수량|거래수량|체결수량|주식수',
-  price:
-    'price|unit price|price per share|price / share|share price|trade price|단가|거래단가|체결단가|체결가|가격|매수가|평균단가|매입단가|average cost|avg cost',
+  price: 'price|unit price|price per share|price / share|share price|trade price|단가|거래단가|체결단가|체결가|가격',
+  buyPrice: 'buy price|purchase price|매수가|매수단가|매입가|매입단가',
+  sellPrice: 'sell price|sale price|매도가|매도단가',
   fee: 'fee|fees|fees & comm|수수료|거래수수료',
   commission: 'commission|commissions|comm',
-  tax: `${ALL_TAXES}|${SINGLE_TAXES}`,
+  tax: `${TOTAL_TAXES}|${SINGLE_TAXES}`,
   amount: 'amount|net amount|total|total amount|금액|거래금액|체결금액|정산금액',
   currency: CURRENCY,
   ratio: 'ratio|split ratio|분할비율|비율',
@@ -47,10 +49,12 @@ export type TransactionField = keyof typeof TRANSACTION_COLUMNS;
 export const HOLDING_COLUMNS: ColumnNames<TransactionField> = {
   ...TRANSACTION_COLUMNS,
   type: '',
+  buyPrice: '',
+  sellPrice: '',
   assetClass: `${TRANSACTION_COLUMNS.assetClass}|type|구분|유형|종류`,
   quantity: `보유수량|잔고수량|보유량|${TRANSACTION_COLUMNS.quantity}`,
   price:
-    'average cost|avg cost|average cost basis|average price|avg price|cost per share|cost/share|unit cost|purchase price|평균단가|매입단가|평균매입가|평균매수가|매수평균가|매입가|매수가|평단가|평단',
+    'average cost|avg cost|average cost basis|average price|avg price|cost per share|cost basis per share|average cost per share|avg cost per share|cost/share|unit cost|purchase price|평균단가|매입단가|평균매입가|평균매수가|매수평균가|매입가|매수가|매수단가|평단가|평단',
   amount: 'cost basis|cost basis total|total cost|매입금액|매수금액|투자원금',
   typedPrice: 'current price|last price|market price|price|현재가',
   value: `${TRANSACTION_COLUMNS.value}|value|balance|amount|잔액|금액`,
@@ -80,7 +84,7 @@ export const MARKET_COLUMNS = {
 export type MarketField = keyof typeof MARKET_COLUMNS;
 
 /** A name without the unit that follows it, as in `Price (USD)`. */
-export const columnKey = (cell: Cell | undefined) => wordKey(excerptOf(cell).replace(/\s?[([].*/, ''));
+export const columnKey = (cell: Cell | undefined) => wordKey(excerptOf(cell).replace(/\s?[([](?!per share).*/i, ''));
 
 export const keysOf = (names: string) => names.split('|').map(wordKey).filter(Boolean);
 

@@ -91,7 +91,8 @@ export function columnQuestion<F extends string>(layout: Layout<F>, field: F): Q
   return new QuestionError({ option: `column.${field}`, problem: cause, choices, row: layout.headerRow || 1 });
 }
 
-const TOTAL = /^(\p{L}+ )?((sub|grand )?totals?|sum|합\s?계|소계|총계|총합|누계)\s?:?$/iu;
+const TOTAL =
+  /^(\p{L}+ )?((sub|grand )?totals?( value| assets| amount| balance)?|net worth|sum|(합\s?|소|총|누)?계|총합|총액|(총|순)\s?자산)\s?:?$/iu;
 // Not `#VALUE!` or `#####`, which stand where a spreadsheet lost a date.
 const REMARK = /^(#+ |```|\*|※|file creation time)/i;
 

@@ -8,6 +8,7 @@ export const DATE_ORDERS = ['ymd', 'mdy', 'dmy'] as const;
 export const DECIMAL_MARKS = ['point', 'comma'] as const;
 export const ROW_ORDERS = ['oldestFirst', 'newestFirst'] as const;
 export const TRUSTED_FIGURES = ['price', 'amount'] as const;
+export const COST_MEANINGS = ['perShare', 'total'] as const;
 
 export type DateOrder = (typeof DATE_ORDERS)[number];
 export type DecimalMark = (typeof DECIMAL_MARKS)[number];
@@ -62,6 +63,7 @@ const answersSchema = shape({
   decimal: choiceField(DECIMAL_MARKS),
   order: choiceField(ROW_ORDERS),
   trust: choiceField(TRUSTED_FIGURES),
+  cost: choiceField(COST_MEANINGS),
   currency: currencyField(),
   date: dayField(),
   account: textField(40),

@@ -2,9 +2,9 @@ import { dec, decimalText, groupDigits, sumOf, type Dec } from '../money';
 import { problem } from '../problems';
 import type { TransactionType } from '../records/transaction';
 import type { CellReader } from './cellReader';
-import { columnKey, keysOf, type TransactionField } from './columnNames';
+import { columnKey, keysOf, TOTAL_TAXES, type TransactionField } from './columnNames';
 import { readAmount, type Amount } from './numberCells';
-import { QuestionError, TRUSTED_FIGURES, wordChoices } from './questions';
+import { COST_MEANINGS, QuestionError, TRUSTED_FIGURES, wordChoices, type Answers } from './questions';
 import type { Row } from './table';
 import type { TypeMeaning } from './typeWords';
 import { fitsCurrency } from './units';
@@ -18,14 +18,30 @@ export interface Figures {
   units: (string | undefined)[];
 }
 
+/** What the rest of the row says. Few rows need it. */
+interface Surroundings {
+  answers: Answers;
+  namesShares(): boolean;
+  likelyCurrency(): string | undefined;
+}
+
 const DERIVED_PRICE_PLACES = 10;
 const NET_AMOUNT_COLUMNS = keysOf('net amount|정산금액');
+const TOTAL_TAX_COLUMNS = keysOf(TOTAL_TAXES);
 /** Covers a price that is shown rounded, and small charges that the file leaves out. */
-const AMOUNT_TOLERANCE = { share: 0.02, least: 0.01 };
+const AMOUNT_TOLERANCE = 0.02;
+const UNIT_PRICE: Amount = { value: '1' };
 
 const isNegative = (value: string | undefined) => value?.[0] === '-';
 const unsigned = (value: string | undefined) => (isNegative(value) ? value!.slice(1) : value);
 const nonZero = (value: string | undefined) => (value && /[1-9]/.test(value) ? value : undefined);
+const sizeOf = (value: string | undefined) => Math.abs(Number(value ?? 0));
+
+/** The most that a fraction can have lost in being rounded to the places that it shows. */
+function roundingOf(value: string): number {
+  const places = value.split('.')[1]?.length;
+  return places ? 0.5 * 10 ** -places : 0;
+}
 
 /** A row's quantity, price and fee as a record holds them, from whichever of those and the amount the row gives. */
 export class RowFigures {
@@ -37,12 +53,11 @@ export class RowFigures {
   constructor(
     private readonly cells: CellReader<TransactionField>,
     private readonly row: Row,
-    private readonly currency: string | undefined,
-    private readonly trusted: string | undefined,
+    private readonly around: Surroundings,
   ) {
     this.quantity = cells.amount(row, 'quantity');
     this.price = cells.amount(row, 'price');
-    this.charges = (['fee', 'commission', 'tax'] as const).flatMap((field) => cells.amounts(row, field));
+    this.charges = [...cells.amounts(row, 'fee'), ...cells.amounts(row, 'commission'), ...this.taxes()];
     this.fee =
       this.charges.length > 1 ? decimalText(sumOf(this.charges, ({ value }) => value)) : this.charges[0]?.value;
   }
@@ -54,32 +69,47 @@ export class RowFigures {
   }
 
   private cashMove(meaning: 'deposit' | 'withdraw' | 'transfer'): Figures {
-    const amount = this.cells.layout.isHoldingsList ? this.cashHeld() : this.amount();
-    const moved = [amount, this.quantity].find((given) => nonZero(given?.value)) ?? this.quantity ?? this.price;
-    const type = meaning !== 'transfer' ? meaning : isNegative(moved?.value) ? 'withdraw' : 'deposit';
-    const value = type === 'withdraw' ? unsigned(moved?.value) : moved?.value;
-    if (value && moved === amount)
-      return this.figures(type, decimalText(this.beforeFee(value, type)), undefined, moved);
-    return this.figures(type, value, moved === this.quantity ? nonZero(this.price?.value) : undefined, moved);
+    const { cells, quantity } = this;
+    const field = cells.layout.isHoldingsList ? 'value' : 'amount';
+    const amount = cells.amount(this.row, field);
+    const typeBy = (signed?: Amount) =>
+      meaning !== 'transfer' ? meaning : isNegative(signed?.value) ? 'withdraw' : 'deposit';
+    if (!amount || !nonZero(amount.value)) {
+      const [moved, price] = quantity ? [quantity, nonZero(this.price?.value)] : [this.price];
+      const type = typeBy(moved);
+      return this.figures(type, type === 'withdraw' ? unsigned(moved?.value) : moved?.value, price, moved);
+    }
+    const type = typeBy(amount);
+    // Foreign cash may have its own amount as the quantity, and its value in another currency as the amount.
+    const countsCash =
+      quantity && nonZero(quantity.value) && sizeOf(quantity.value) !== 1 && !this.around.namesShares();
+    if (countsCash && this.differs(field, quantity, UNIT_PRICE) && !this.trustsAmount(amount, quantity, UNIT_PRICE)) {
+      return this.figures(type, unsigned(quantity.value), undefined, quantity);
+    }
+    const value = type === 'withdraw' ? unsigned(amount.value)! : amount.value;
+    return this.figures(type, decimalText(this.beforeFee(value, type)), undefined, amount);
   }
 
   private dividend(): Figures {
     const { quantity, price } = this;
-    const isPerShare = nonZero(quantity?.value) && nonZero(price?.value) && !this.goesByAmount();
-    const amount = isPerShare ? undefined : this.amount();
+    const isPerShare = nonZero(quantity?.value) && nonZero(price?.value) && !this.goesByAmount(price!);
+    const amount = isPerShare ? undefined : this.cells.amount(this.row, 'amount');
     if (!amount) return this.figures('dividend', quantity?.value, price?.value, price);
     return this.figures('dividend', '1', decimalText(this.beforeFee(amount.value, 'dividend')), amount);
   }
 
   private trade(type: 'buy' | 'sell'): Figures {
+    const { cells, row } = this;
     const shares = type === 'sell' ? unsigned(this.quantity?.value) : this.quantity?.value;
-    if (!nonZero(shares) || (this.price && !this.goesByAmount())) {
-      return this.figures(type, shares, this.price?.value, this.price);
-    }
+    const price = this.price ?? cells.amount(row, `${type}Price`);
+    if (!nonZero(shares) || (price && !this.goesByAmount(price)))
+      return this.figures(type, shares, price?.value, price);
     // Brokers differ on whether an amount includes the fee, so with a fee only a net one gives a price.
-    const amount = !nonZero(this.fee) || this.isAmountNet() ? this.amount() : undefined;
-    const price = amount && this.beforeFee(unsigned(amount.value)!, type).div(shares!);
-    return this.figures(type, shares, price && decimalText(price.toDecimalPlaces(DERIVED_PRICE_PLACES)), amount);
+    const amount = !nonZero(this.fee) || this.isAmountNet() ? cells.amount(row, 'amount') : undefined;
+    if (!amount) return this.figures(type, shares);
+    const paid = this.beforeFee(unsigned(amount.value)!, type);
+    const each = !price && this.isCostPerShare(amount, sizeOf(shares)) ? paid : paid.div(shares!);
+    return this.figures(type, shares, decimalText(each.toDecimalPlaces(DERIVED_PRICE_PLACES)), amount);
   }
 
   private figures(type: Figures['type'], quantity?: string, price?: string, source?: Amount): Figures {
@@ -87,18 +117,19 @@ export class RowFigures {
     return { type, quantity, price, fee: this.fee, units };
   }
 
-  private amount(): Amount | undefined {
-    return this.cells.amount(this.row, 'amount');
+  /** A total of taxes stands for the single ones beside it. */
+  private taxes(): Amount[] {
+    const total = this.isNamed('tax', TOTAL_TAX_COLUMNS) ? this.cells.amount(this.row, 'tax') : undefined;
+    return total && nonZero(total.value) ? [total] : this.cells.amounts(this.row, 'tax');
   }
 
-  /** The quantity first, as the value of foreign cash may be given in another currency. */
-  private cashHeld(): Amount | undefined {
-    return nonZero(this.quantity?.value) ? this.quantity : this.cells.amount(this.row, 'value');
+  private isNamed(field: TransactionField, keys: readonly string[]): boolean {
+    const { header, columns } = this.cells.layout;
+    return columns[field] !== undefined && keys.includes(columnKey(header[columns[field]]));
   }
 
   private isAmountNet(): boolean {
-    const { header, columns } = this.cells.layout;
-    return NET_AMOUNT_COLUMNS.includes(columnKey(header[columns.amount ?? -1]));
+    return this.isNamed('amount', NET_AMOUNT_COLUMNS);
   }
 
   private beforeFee(amount: string, type: Figures['type']): Dec {
@@ -106,26 +137,46 @@ export class RowFigures {
     return type === 'buy' || type === 'withdraw' ? dec(amount).minus(this.fee) : dec(amount).plus(this.fee);
   }
 
-  /**
-   * Quantity × price is not the amount where a bond is priced per 100, or a dividend's row shows the share's price.
-   * The user then says which holds. Throws a QuestionError.
-   */
-  private goesByAmount(): boolean {
-    const { cells, quantity, price } = this;
-    const amount = readAmount(cells.cell(this.row, 'amount'), cells.mark) && this.amount();
-    if (!quantity || !price || !amount || !nonZero(amount.value)) return false;
-    const currency = this.currency ?? (price.unit === '$' ? 'USD' : price.unit);
+  /** Some lists give the cost basis of one share. It is asked about where it is nearer to today's price that way. */
+  private isCostPerShare(cost: Amount, shares: number): boolean {
+    const { cells, around } = this;
+    if (!cells.layout.isHoldingsList) return false;
+    if (around.answers.cost) return around.answers.cost === 'perShare';
+    const today = sizeOf(cells.amount(this.row, 'typedPrice')?.value);
+    if (!today || shares < 2 || sizeOf(cost.value) / Math.sqrt(shares) > today) return false;
+    const cause = problem('whichCost', { amount: groupDigits(cost.value) });
+    throw new QuestionError({ option: 'cost', problem: cause, choices: wordChoices(COST_MEANINGS) });
+  }
+
+  /** Quantity × price is not the amount where a bond is priced per 100, or a dividend's row shows the share's price. */
+  private goesByAmount(price: Amount): boolean {
+    const { cells, row, quantity } = this;
+    const amount = readAmount(cells.cell(row, 'amount'), cells.mark) && cells.amount(row, 'amount');
+    if (!quantity || !amount || !nonZero(amount.value) || !this.differs('amount', quantity, price)) return false;
+    const currency = price.unit === '$' ? 'USD' : (price.unit ?? this.around.likelyCurrency());
     if (amount.unit && currency && !fitsCurrency(amount.unit, currency)) return false;
-    const product = Math.abs(Number(quantity.value) * Number(price.value));
-    const slack = Math.abs(Number(this.fee ?? 0)) + product * AMOUNT_TOLERANCE.share + AMOUNT_TOLERANCE.least;
-    if (Math.abs(Math.abs(Number(amount.value)) - product) <= slack) return false;
-    if (this.trusted) return this.trusted === 'amount';
-    const params = {
+    return this.trustsAmount(amount, quantity, price);
+  }
+
+  /** By more than the fee and rounding explain. */
+  private differs(field: 'amount' | 'value', quantity: Amount, price: Amount): boolean {
+    const product = sizeOf(quantity.value) * sizeOf(price.value);
+    const scale = this.cells.scaleOf(field);
+    const rounding = roundingOf(quantity.value) * sizeOf(price.value) + (scale > 1 ? scale : 0.01);
+    const amount = sizeOf(this.cells.amount(this.row, field)?.value);
+    return Math.abs(amount - product) > sizeOf(this.fee) + product * AMOUNT_TOLERANCE + rounding;
+  }
+
+  /** Throws a QuestionError until the user has said which holds. */
+  private trustsAmount(amount: Amount, quantity: Amount, price: Amount): boolean {
+    const { trust } = this.around.answers;
+    if (trust) return trust === 'amount';
+    const shown = ({ value }: Amount) => groupDigits(unsigned(value)!);
+    const cause = problem('whichFigure', {
       quantity: unsigned(quantity.value)!,
-      price: groupDigits(price.value),
-      amount: groupDigits(unsigned(amount.value)!),
-    };
-    const cause = problem('whichFigure', params);
+      price: shown(price),
+      amount: shown(amount),
+    });
     throw new QuestionError({ option: 'trust', problem: cause, choices: wordChoices(TRUSTED_FIGURES) });
   }
 }

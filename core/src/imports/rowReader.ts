@@ -7,15 +7,16 @@ import { AccountBook, type AccountCells } from './accountBook';
 import { cellError, type CellReader } from './cellReader';
 import type { TransactionField } from './columnNames';
 import type { TransactionContext } from './context';
+import { isCashHolding, labelOfHolding } from './holdingRows';
 import { columnQuestion } from './layout';
 import { currencyQuestion, isSet } from './questions';
 import { RowFigures, type Figures } from './rowFigures';
-import { SymbolBook, type KnownSymbol } from './symbolCells';
+import { SymbolBook, tidySymbol, type KnownSymbol } from './symbolCells';
 import type { Row } from './table';
 import { isOwnExport } from './transactionLayout';
 import { transactionParser } from './transactionParser';
 import { assetClassOfWord, isOptionContract, TypeWords } from './typeWords';
-import { cashInSymbol, fitsCurrency, isCashWord, usesDollarSign } from './units';
+import { cashInSymbol, fitsCurrency, usesDollarSign } from './units';
 
 /** A row as far as it can be read alone. A split may still lack its ratio, and a cash move its currency. */
 export interface Draft {
@@ -72,7 +73,7 @@ export class RowReader {
     cells.refuseExtraCells(row);
     const { isHoldingsList } = cells.layout;
     const { word, meaning, answered } = isHoldingsList
-      ? this.kindOfHolding(row)
+      ? ({ word: '', meaning: isCashHolding(cells, row) ? 'transfer' : 'opening', answered: false } as const)
       : this.words.read(cells.cell(row, 'type'));
     if (meaning === 'skip') return undefined;
     const date = isHoldingsList ? this.context.answers.date : cells.day(row, 'date');
@@ -85,12 +86,17 @@ export class RowReader {
       return { row, units: [], fields: { type: meaning, date, symbol, ratio: cells.text(row, 'ratio'), note } };
     }
 
-    const figures = new RowFigures(cells, row, currency, this.context.answers.trust);
+    const { answers } = this.context;
+    const named = isHoldingsList ? labelOfHolding(cells, row) : cells.text(row, 'symbol');
+    const figures = new RowFigures(cells, row, {
+      answers,
+      namesShares: () => !!named && !cashInSymbol(named),
+      likelyCurrency: () => currency ?? this.symbols.currencyOf(tidySymbol(named ?? '')) ?? answers.currency,
+    });
     const { type, quantity, price, fee, units } = figures.as(meaning);
     const [unit] = units;
     const written = currency ?? (unit === '$' ? undefined : unit);
     if (type === 'deposit' || type === 'withdraw') {
-      const named = cells.text(row, 'symbol');
       const cash = cashInSymbol(named ?? '');
       const symbol = cash || isHoldingsList ? undefined : named;
       // Interest, fees and taxes have no type of their own, so the note keeps what the row was.
@@ -100,11 +106,11 @@ export class RowReader {
     }
 
     const opening = meaning === 'opening' || cells.flag(row, 'opening');
-    const settlesCash = cells.flag(row, 'settlesCash') ?? (!opening && isSet(this.context.answers.settlesCash));
+    const settlesCash = cells.flag(row, 'settlesCash') ?? (!opening && isSet(answers.settlesCash));
     const security = this.securityOf(row, written, unit);
     if (!price && !cells.has('price')) throw columnQuestion(cells.layout, 'price');
     const fields = { type, date, quantity, price, fee, note, opening, settlesCash, ...security };
-    return { row, account: this.accountOf(row), units, fields };
+    return { row, account: this.accountOf(row), units: [...units, cells.amount(row, 'typedPrice')?.unit], fields };
   }
 
   candidateOf({ row, account, units, fields }: Draft, createdAt: string): Candidate {
@@ -112,15 +118,6 @@ export class RowReader {
     if (other) throw new ProblemError(problem('rowMixesCurrencies', { first: fields.currency!, second: other }));
     const input = { id: this.context.newId(), accountId: account?.id, createdAt, ...fields };
     return { row, account, transaction: this.parse(input) };
-  }
-
-  private kindOfHolding(row: Row): ReturnType<TypeWords['read']> {
-    const { cells } = this;
-    const named = cells.text(row, 'symbol') ?? cells.text(row, 'name');
-    const isCash = !named || isCashWord(named) || assetClassOfWord(cells.cell(row, 'assetClass')) === 'cash';
-    if (!named && cells.text(row, 'quantity'))
-      throw cells.has('symbol') ? cellError('symbol', 'required') : columnQuestion(cells.layout, 'symbol');
-    return { word: '', meaning: isCash ? 'transfer' : 'opening', answered: false };
   }
 
   private accountCells(row: Row): AccountCells {

@@ -16,10 +16,8 @@ import { isScaleTitle } from './units';
 
 type TransactionLayout = Layout<TransactionField>;
 
-/** Beside one single tax, the others. A total of taxes stands alone. */
 function furtherTaxColumns({ header, columns }: TransactionLayout): number[] {
   const [keys, singles, used] = [header.map(columnKey), keysOf(SINGLE_TAXES), Object.values(columns)];
-  if (!singles.includes(keys[columns.tax ?? -1] ?? '')) return [];
   return singles.map((key) => keys.indexOf(key)).filter((column) => column >= 0 && !used.includes(column));
 }
 

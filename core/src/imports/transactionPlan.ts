@@ -9,6 +9,7 @@ import type { TransactionField } from './columnNames';
 import type { TransactionContext } from './context';
 import { withoutStored } from './duplicates';
 import { refusedByHistory } from './historyCheck';
+import { isUnlabelledSum } from './holdingRows';
 import { columnReports, isRemark, type Layout } from './layout';
 import { cashCurrencyFinder } from './cashCurrency';
 import { blockedBy, Findings, isSet, QuestionError, type RowOrder, type RowProblem } from './questions';
@@ -27,7 +28,17 @@ export interface TransactionPlan {
 
 type BySymbol<T> = Map<string | undefined, T[]>;
 
-const NUMBER_FIELDS = ['quantity', 'price', 'fee', 'commission', 'tax', 'amount', 'value'] as const;
+const NUMBER_FIELDS = [
+  'quantity',
+  'price',
+  'buyPrice',
+  'sellPrice',
+  'fee',
+  'commission',
+  'tax',
+  'amount',
+  'value',
+] as const;
 
 export function blockedTransactionReport(error: QuestionError): TransactionReport {
   return { ...blockedBy(error), columns: [], added: 0, duplicates: 0, ignored: [], newAccounts: [], words: [] };
@@ -115,7 +126,8 @@ class Planner {
     const drafts: Draft[] = [];
     for (const row of rows) {
       await this.context.pause();
-      if (!cells.dayOf(cells.cell(row, 'date')) && isRemark(row, cells.layout)) {
+      const isSum = cells.layout.isHoldingsList && isUnlabelledSum(cells, row);
+      if (isSum || (!cells.dayOf(cells.cell(row, 'date')) && isRemark(row, cells.layout))) {
         this.ignored.push({ ...problem('rowIsTotal'), row: row.number });
         continue;
       }

@@ -68,6 +68,8 @@ const bracketed = (name: Cell) => /[([]\s?(?:단위\s?:?\s?)?(.*?)\s?[)\]]$/.exe
 function unitIn(text: string): ColumnUnit {
   const unit = namedCurrency(text);
   if (unit) return { unit };
+  // Korean banks quote the yen by the hundred.
+  if (/^100\s?(엔|yen|JPY)/i.test(text)) return { scale: '0.01' };
   const [, before = '', words = '', after = ''] = /^(\$|[A-Z]{3})?(.*?)(원|달러|[A-Z]{3})?$/.exec(text) ?? [];
   const scale = SCALES.get(wordKey(words));
   return scale ? { scale, unit: namedCurrency(before || after) } : {};

@@ -36,6 +36,7 @@ export const FILE_MESSAGES = {
   whichCurrency: 'The file does not say which currency {{subject}} is in. Which is it?',
   whichRatio: 'What is the ratio of the {{symbol}} split on {{date}}, such as 10-for-1?',
   whichFigure: '{{quantity}} × {{price}} is not the amount in the same row, {{amount}}. Which is right in such rows?',
+  whichCost: 'Is a cost such as {{amount}} that of one share, or of all of them?',
   closesDisagree:
     'The closes of {{symbol}} differ from the stored ones by a median of {{percent}}% on {{count}} shared days, so the file is adjusted differently. Replace the whole stored history of {{symbol}} with it?',
   answerWith: '{{question}} Answer with {{option}}.',
@@ -52,6 +53,7 @@ export const FILE_MESSAGES = {
     '"{{word}}" moves shares without a price (a merger, spin-off or transfer). Record it as a sell and a buy, or as an opening position.',
   soldBeforeBought:
     'Not enough shares: {{held}} {{symbol}} are held on {{date}}. If they were bought before the file begins, add an opening position first.',
+  holdingNotNamed: 'This row has no symbol. If it is cash and not a total, give it the symbol Cash.',
   alreadyHeld:
     '{{account}} already has transactions in {{subject}}, so this row would count it twice. Record what changed instead.',
   splitNearby: '{{symbol}} already has a split on {{date}}, which is probably this one.',

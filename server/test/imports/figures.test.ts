@@ -82,6 +82,7 @@ describe('a row whose amount is not quantity × price', () => {
   test.each([
     ['buy,912797GK7,10000,97.50,,-9750', 'buy 10000 × 0.975', 'buy 10000 × 97.5'],
     ['dividend,SPY,10,502,,15.95', 'dividend 1 × 15.95', 'dividend 10 × 502'],
+    ['deposit,USD,1000,,,1300000', 'deposit 1300000 × 1', 'deposit 1000 × 1'],
     ['buy,SPY,10,0,,4700', 'buy 10 × 470', 'buy 10 × 0'],
   ])('is asked about: %s', async (row, byAmount, byPrice) => {
     const rows = [HEADER, `2024-01-05,${row},USD`];
@@ -94,6 +95,26 @@ describe('a row whose amount is not quantity × price', () => {
     const rows = ['SPY,1,100,9.99,-109.99', 'SPY,0.025,73.89,,-1.85', 'SPY,10,470,,"₩6,200,000"', 'SPY,1,470,,N/A'];
     expect(await saved([HEADER, ...rows.map((row) => `2024-01-05,buy,${row},USD`)])).toHaveLength(4);
   });
+});
+
+test.each([
+  ['수량,단가,금액(원)', 'AAPL,10,180,2340000'],
+  ['수량,단가,금액', 'SPY,0.003,520,1.75'],
+  ['수량,단가,금액(만원)', '005930,1,71500,7'],
+])('%s / %s needs no question', async (names, cells) => {
+  expect(await saved([`날짜,구분,종목코드,${names}`, `2024-01-05,매수,${cells}`])).toHaveLength(1);
+});
+
+test.each([
+  ['매수가,매도가', '100,', '100,130'],
+  ['Amount,Avg cost', '1000,100', '1300,100'],
+])('under %s a sell has its own price, not the cost', async (names, bought, sold) => {
+  await saved([
+    `date,type,symbol,quantity,${names}`,
+    `2024-01-05,buy,SPY,10,${bought}`,
+    `2024-01-06,sell,SPY,10,${sold}`,
+  ]);
+  expect(await holdings()).toMatchObject([{ realisedPL: '300' }]);
 });
 
 describe('fees and taxes', () => {
@@ -116,6 +137,8 @@ describe('fees and taxes', () => {
 
   test.each([
     ['수수료,거래세,농특세', '1000,2400,12000', 15_400],
+    ['거래세/농특세,소득세/주민세', '720,550', 1270],
+    ['거래세,세금', '720,0', 720],
     ['Tax,Withholding Tax', '0,11.25', 11.25],
     ['수수료,거래세,농특세,제세금', '1000,2400,12000,14400', 15_400],
   ])('add up over %s', async (names, cells, fee) => {
@@ -221,6 +244,11 @@ test.each([
 });
 
 describe('market files', () => {
+  test('may quote the yen by the hundred', async () => {
+    await succeeded(world.market(lines('날짜,매매기준율(100엔)', '2024-01-05,906'), { symbol: 'JPY/KRW' }));
+    expect(await world.closes('JPY/KRW')).toEqual({ '2024-01-05': 9.06 });
+  });
+
   test('are adjusted through their newest row, even one with no value', async () => {
     const file = lines('Date,Dividends,Stock Splits', '2024-03-05,0.004,0.0', '2024-06-10,0.0,10.0');
     await succeeded(world.market(file, { symbol: 'NVDA' }));

@@ -40,8 +40,38 @@ test('a list of balances becomes cash, and a debt negative cash', async () => {
 });
 
 test('dollars whose value is given in won stay dollars', async () => {
-  await succeeded(world.transactions(lines('계좌,종목,수량,평균단가,평가금액', '은행,USD,1000,1300,1400000'), DAY));
+  const file = lines('계좌,종목명,수량,평균단가,평가금액', '은행,예수금(USD),1000,1300,1400000');
+  expect(codes(await world.transactions(file, DAY))).toEqual(['whichFigure']);
+  await succeeded(world.transactions(file, { ...DAY, trust: 'price' }));
   expect(await world.ledger()).toMatchObject([{ quantity: '1000', currency: 'USD' }]);
+});
+
+test.each([
+  [',,,,,34812', []],
+  ['Net worth,,,,,34812', []],
+  ['총자산,,,,,34812', []],
+  ['Main,Cash,1,5000,5000,5000', ['5000']],
+  ['Main,Cash & Cash Investments,--,--,--,$5000', ['5000']],
+])('below the shares, %s is cash of %j', async (row, cash) => {
+  await succeeded(world.transactions(lines(HEADER, 'Main,VTI,120,210.50,290.10,34812', row), DAY));
+  expect((await world.ledger()).slice(1).map(({ quantity }) => quantity)).toEqual(cash);
+});
+
+test.each([
+  [HEADER, 'Everything,,,,,34812', 'holdingNotNamed'],
+  ['계좌,종목코드,수량,평균단가($),현재가(원)', 'Main,AAPL,10,150,280000', 'rowMixesCurrencies'],
+  ['Account,Ticker,Shares,Cost basis,Price', 'Main,VTI,120,210.50,290.10', 'whichCost'],
+])('%s / %s is not guessed at', async (header, row, code) => {
+  expect(codes(await world.transactions(lines(header, row), DAY))).toEqual([code]);
+});
+
+test.each([
+  ['Cost basis (per share),Type', '210.50,Cash', {}],
+  ['Cost basis', '210.50', { cost: 'perShare' }],
+])('under %s, %s is the cost of one share', async (names, cells, answers) => {
+  const file = lines(`Account,Ticker,Shares,${names}`, `Main,VTI,120,${cells}`);
+  await succeeded(world.transactions(file, { ...DAY, ...answers }));
+  expect((await portfolio()).holdings).toMatchObject([{ quantity: '120', avgCost: '210.5' }]);
 });
 
 test('the same list adds nothing, and a later one is not added on top', async () => {

@@ -38,6 +38,7 @@ export const files: Translation<typeof FILE_MESSAGES> = {
   whichCurrency: '파일에 {{subject}}의 통화가 없습니다. 어느 통화인가요?',
   whichRatio: '{{date}} {{symbol}} 분할의 비율은 얼마인가요? (예: 1주가 10주가 되면 10:1)',
   whichFigure: '{{quantity}} × {{price}} 값이 같은 행의 금액 {{amount}}하고 다릅니다. 이런 행에서는 어느 쪽이 맞나요?',
+  whichCost: '{{amount}} 같은 매입 금액은 한 주의 금액인가요, 전체 금액인가요?',
   closesDisagree:
     '{{symbol}} 종가가 저장된 값과 겹치는 {{count}}일 동안 중앙값 기준 {{percent}}% 다릅니다. 수정주가 기준이 다른 파일입니다. 저장된 {{symbol}} 시세 전체를 이 파일로 바꿀까요?',
   answerWith: '{{question}} {{option}} 옵션으로 답해 주세요.',
@@ -54,6 +55,7 @@ export const files: Translation<typeof FILE_MESSAGES> = {
     '"{{word}}" 행은 가격 없이 주식이 이동한 거래(합병, 분사, 이관)입니다. 매도와 매수로, 또는 기초 보유분으로 기록하세요.',
   soldBeforeBought:
     '보유 수량이 부족합니다. {{date}}의 {{symbol}} 보유 수량은 {{held}}입니다. 파일 기간 이전에 산 것이라면 기초 보유분을 먼저 추가하세요.',
+  holdingNotNamed: '종목이 없는 행입니다. 합계가 아니라 현금이라면 종목 칸에 현금이라고 적어 주세요.',
   alreadyHeld:
     '{{account}} 계좌에 이미 {{subject}} 거래가 있어 이 행을 가져오면 두 번 계산됩니다. 달라진 만큼만 거래로 기록하세요.',
   splitNearby: '{{symbol}}에는 {{date}} 분할이 이미 있으며, 같은 분할로 보입니다.',
