@@ -24,6 +24,7 @@ export * from './records/budget';
 export * from './records/defaults';
 export * from './records/edits';
 export * from './records/fields';
+export * from './records/followers';
 export * from './records/goal';
 export * from './records/kinds';
 export * from './records/marketEntries';

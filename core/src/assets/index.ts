@@ -5,7 +5,6 @@ export * from './byYear';
 export * from './cashBalance';
 export * from './grouping';
 export * from './holdingChart';
-export * from './moving';
 export * from './pastedPrices';
 export * from './preview';
 export * from './priceDates';

@@ -142,7 +142,8 @@ export function previewTransaction(
 ): TransactionPreview | undefined {
   if (!canPreview(draft)) return undefined;
   if (isSplit(draft)) return draft.symbol ? { stake: previewSplit(history, draft).after } : undefined;
-  const cash = !isTrade(draft) || draft.settlesCash ? cashAfter(ledger, draft, edited) : undefined;
+  // What a set balance leaves depends on those that were set after it.
+  const cash = (isTrade(draft) ? draft.settlesCash : !draft.setsBalance) ? cashAfter(ledger, draft, edited) : undefined;
   if (!isTrade(draft)) return { cash };
   const { total, realisedPL, position } = previewTrade(history, draft);
   const changesStake = !!draft.symbol && draft.type !== 'dividend';

@@ -5,7 +5,6 @@ import { decimalText } from '../money';
 import { choiceField, currencyField, decimalField, idField, REQUIRED, shape, textField } from '../records/fields';
 import type { Kind } from '../records/kinds';
 import type { RecordSet } from '../records/recordSet';
-import { isOpening } from '../valuation/performance';
 import type { Holding } from '../valuation/portfolio';
 
 /** Why a private asset has a new value: it gained or lost, or money was paid in or taken out. */
@@ -41,10 +40,14 @@ export function privateSymbolFor(name: string, records: RecordSet): string {
   }
 }
 
-/** On the day that it was opened, a new value is a correction, and has no cause. */
-export function isJustOpened({ position: { steps } }: Holding, today: Day): boolean {
-  return steps.length === 1 && isOpening(steps[0]!) && steps[0]!.date === today;
+/** The buy that opened the asset or paid into it today. A new value then corrects that, and has no cause. */
+export function todaysBuyOf({ position: { steps }, quantity }: Holding, today: Day) {
+  const last = steps[steps.length - 1]?.transaction;
+  return last?.type === 'buy' && last.date === today && quantity.eq(last.quantity) ? last : undefined;
 }
+
+/** Its value is then no measure of its gain. */
+export const wasPaidInto = ({ assetClass, position }: Holding) => assetClass === 'private' && position.steps.length > 1;
 
 /**
  * The records to save for a private asset: one unit of a symbol of the user's own, opened at its value and priced at
@@ -61,10 +64,11 @@ export function privateAssetRecords(asset: PrivateAsset, records: RecordSet, tod
   if (held?.quote && held.price.eq(value)) return saved;
 
   const record = (input: object) => saved.push({ kind: 'transactions', input });
+  const corrected = held && todaysBuyOf(held, today);
   if (!held) {
     record({ ...priced, accountId, type: 'buy', opening: true, assetClass: 'private', quantity: '1' });
-  } else if (isJustOpened(held, today)) {
-    record({ ...held.position.steps[0]!.transaction, price: value });
+  } else if (corrected) {
+    record({ ...corrected, price: value });
   } else if (asset.cause === 'paid' && held.isOpen) {
     const unit = { ...priced, accountId: held.accountId, assetClass: 'private', quantity: decimalText(held.quantity) };
     record({ ...unit, type: 'sell', price: decimalText(held.price) });

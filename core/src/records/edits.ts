@@ -1,6 +1,8 @@
 import { DEFAULT_CATEGORIES } from './budget';
+import { balancesThatFollow, setsBalance, tradesThatFollow } from './followers';
 import type { Kind, RecordTypes } from './kinds';
 import { putChange, type RecordChange, type RecordSet } from './recordSet';
+import type { Transaction } from './transaction';
 
 /** What a user asks for: one row's new content or its deletion. */
 export type Edit = RecordChange & {
@@ -8,6 +10,8 @@ export type Edit = RecordChange & {
   reassignTo?: string;
   /** Deleting an account: how many transactions the user was told would go with it. */
   transactionCount?: number;
+  /** Putting a trade in another account: the other trades of its holding go with it. */
+  withHolding?: boolean;
 };
 
 /** All records of a kind, or those whose `field` holds one of `values`. */
@@ -20,10 +24,14 @@ export interface RecordQuery {
 export function recordsNeededFor(edit: Edit, existing: RecordTypes[Kind] | undefined): RecordQuery[] {
   switch (edit.kind) {
     case 'transactions': {
-      const symbols = [edit.record, existing].flatMap((row) =>
-        row && 'symbol' in row && row.symbol ? row.symbol : [],
-      );
-      return [{ kind: 'accounts' }, { kind: 'transactions', where: { field: 'symbol', values: symbols } }];
+      const rows = [edit.record, existing as Transaction | undefined];
+      const symbols = rows.flatMap((row) => row?.symbol ?? []);
+      const accountIds = rows.filter(setsBalance).map(({ accountId }) => accountId);
+      return [
+        { kind: 'accounts' },
+        { kind: 'transactions', where: { field: 'symbol', values: symbols } },
+        { kind: 'transactions', where: { field: 'accountId', values: accountIds } },
+      ];
     }
     case 'accounts':
       if (edit.record && !edit.record.archived) return [];
@@ -53,6 +61,12 @@ export function entriesOfCategory(records: RecordSet, categoryId: string) {
 }
 
 function dependentChanges(records: RecordSet, edit: Edit): RecordChange[] {
+  if (edit.kind === 'transactions') {
+    const edited = ownChange(records, edit).record as Transaction | null;
+    const trades = edited && edit.withHolding ? tradesThatFollow(records.transactions, edited) : [];
+    const balances = balancesThatFollow(records.transactions, edit.id, edited);
+    return [...trades, ...balances].map((row) => putChange('transactions', row));
+  }
   if (edit.kind === 'profile' && !records.profile.has(edit.id)) {
     return DEFAULT_CATEGORIES.map((category) => putChange('budget-categories', category));
   }

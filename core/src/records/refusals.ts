@@ -6,6 +6,7 @@ import { fieldProblem, problem, type Problem } from '../problems';
 import type { Account } from './account';
 import type { BudgetCategory, BudgetEntry } from './budget';
 import { entriesOfCategory, ownChange, transactionsOfAccount, type Edit } from './edits';
+import { tradesThatFollow } from './followers';
 import type { RecordSet } from './recordSet';
 import { isSplit, type Transaction } from './transaction';
 
@@ -14,7 +15,11 @@ export function transactionCountRefusal(count: number): Problem | undefined {
   return count > max ? problem('tooManyTransactions', { max: groupDigits(max) }) : undefined;
 }
 
-function transactionRefusal(records: RecordSet, id: string, edited: Transaction | null): Problem | undefined {
+function transactionRefusal(
+  records: RecordSet,
+  { id, withHolding }: Edit,
+  edited: Transaction | null,
+): Problem | undefined {
   const existing = records.transactions.get(id);
   if (edited?.accountId && !records.accounts.has(edited.accountId)) return fieldProblem('accountId', 'accountMissing');
   for (const row of [edited, existing]) {
@@ -24,9 +29,11 @@ function transactionRefusal(records: RecordSet, id: string, edited: Transaction 
   const overLimit = edited && !existing && transactionCountRefusal(records.transactions.size + 1);
   if (overLimit) return overLimit;
 
-  const history = [...records.transactions.values()].filter(
-    (row) => row.id !== id && row.symbol && (row.symbol === edited?.symbol || row.symbol === existing?.symbol),
-  );
+  const following = edited && withHolding ? tradesThatFollow(records.transactions, edited) : [];
+  const moved = new Map(following.map((trade) => [trade.id, trade]));
+  const history = [...records.transactions.values()]
+    .filter((row) => row.id !== id && row.symbol && (row.symbol === edited?.symbol || row.symbol === existing?.symbol))
+    .map((row) => moved.get(row.id) ?? row);
   return firstHistoryFault(history, edited ? [edited] : []);
 }
 
@@ -65,7 +72,7 @@ export function refusalOf(records: RecordSet, edit: Edit): Problem | undefined {
   const change = ownChange(records, edit);
   switch (change.kind) {
     case 'transactions':
-      return transactionRefusal(records, change.id, change.record);
+      return transactionRefusal(records, edit, change.record);
     case 'accounts':
       return accountRefusal(records, edit, change.record);
     case 'budget-categories':

@@ -124,16 +124,22 @@ const cashMoveSchema = shape({
   setsBalance: onlyWhenTrue(),
 });
 
+// A balance that was confirmed as it stood is a move of nothing.
+const setBalanceSchema = cashMoveSchema.shape({ quantity: decimalField({ places: CASH_PLACES }).required(REQUIRED) });
+
 const splitSchema = shape({
   ...dated,
   symbol: symbolField().required(REQUIRED),
   ratio: patternField((text) => parseRatio(text) !== undefined, 'notARatio', ratioTextOf).required(REQUIRED),
 });
 
-export const transactionSchema = yup.lazy((input?: { type?: unknown; assetClass?: unknown } | null) => {
-  const type = dated.type.cast(input?.type, { assert: false });
-  if (type === 'split') return splitSchema;
-  if (type === 'deposit' || type === 'withdraw') return cashMoveSchema;
-  const schemas = input?.assetClass === 'crypto' ? coinSchemas : shareSchemas;
-  return type === 'buy' ? schemas.buy : schemas.other;
-}) as unknown as yup.Lazy<Transaction>;
+export const transactionSchema = yup.lazy(
+  (input?: { type?: unknown; assetClass?: unknown; setsBalance?: unknown } | null) => {
+    const type = dated.type.cast(input?.type, { assert: false });
+    if (type === 'split') return splitSchema;
+    if (type === 'deposit' || type === 'withdraw')
+      return input?.setsBalance === true ? setBalanceSchema : cashMoveSchema;
+    const schemas = input?.assetClass === 'crypto' ? coinSchemas : shareSchemas;
+    return type === 'buy' ? schemas.buy : schemas.other;
+  },
+) as unknown as yup.Lazy<Transaction>;

@@ -76,18 +76,16 @@ describe('setting a cash balance', () => {
     expect(reach('2000')).toMatchObject({ type: 'deposit', quantity: '500' });
     expect(reach('-0.5')).toMatchObject({ type: 'withdraw', quantity: '1500.5' });
     expect(reach('900', '2026-02-01')).toMatchObject({ type: 'withdraw', quantity: '100', date: '2026-02-01' });
-    expect(reach('1500')).toBeUndefined();
+    expect(reach('1500')).toMatchObject({ quantity: '0', setsBalance: true });
   });
 
   test.each([
-    [false, '1300', '1800', undefined],
-    [true, '1300', '1500', { record: { type: 'deposit', quantity: '200' } }],
-    [true, '1500', '1500', { record: undefined }],
-    [true, '1600', '1500', { record: { type: 'withdraw', quantity: '100' } }],
-  ])('with a later balance set: %s, an earlier one of %s leaves %s today', (setsBalance, balance, now, later) => {
+    [false, '1800'],
+    [true, '1500'],
+  ])('with a later balance set: %s, an earlier one leaves %s today', (setsBalance, now) => {
     const moves = buildLedger([deposit('2026-01-05', 1000), deposit('2026-03-05', 500, { setsBalance })]);
-    const setting = balanceSettingOf(moves, { accountId: 'main', currency: 'USD', date: '2026-02-01', balance });
-    expect({ ...setting, balanceNow: String(setting.balanceNow) }).toMatchObject({ balanceNow: now, later });
+    const target = { accountId: 'main', currency: 'USD', date: '2026-02-01', balance: '1300' };
+    expect(String(balanceSettingOf(moves, target).balanceNow)).toBe(now);
   });
 });
 
@@ -125,6 +123,12 @@ describe('a private asset', () => {
   ])('opened on %s at 300 and saved at %s, changes %j', (date, value, kinds) => {
     const [held] = portfolioOf([buy(date, 1, 300, { opening: true })], [quote('ACME', date, 300)]).holdings;
     expect(savedFor('Flat', value, held).map(({ kind }) => kind)).toEqual(kinds);
+  });
+
+  test('a second value on the day of a payment corrects that payment, and is no loss', () => {
+    const payment = [sell(today, 1, 300), buy(today, 1, 3500)];
+    const [held] = portfolioOf([buy('2026-01-05', 1, 300), ...payment], [quote('ACME', today, 3500)]).holdings;
+    expect(savedFor('Flat', '350', held)[1].input).toEqual({ ...payment[1], price: '350' });
   });
 });
 

@@ -11,7 +11,7 @@ import { readRecords, readRow } from './read';
 import { withUserLock, type LockedUser } from './userLock';
 
 /** An edit as it arrives: `input` is unchecked and may lack whatever has a default. Null deletes. */
-export interface EditInput extends Pick<Edit, 'reassignTo' | 'transactionCount'> {
+export interface EditInput extends Pick<Edit, 'reassignTo' | 'transactionCount' | 'withHolding'> {
   kind: Kind;
   id: string;
   input: Record<string, unknown> | null;
@@ -55,7 +55,7 @@ function queriesForDefaults(kind: Kind, input: Record<string, unknown>, symbols:
 const isUuid = (id: string) => /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i.test(id);
 
 async function parseEdit({ trx, userId }: LockedUser, request: EditInput, gather: Gather, now: Date): Promise<Edit> {
-  const { kind, id, input, reassignTo, transactionCount } = request;
+  const { kind, id, input, reassignTo, transactionCount, withHolding } = request;
   if (!input) return { kind, id, record: null, reassignTo, transactionCount };
 
   // PostgreSQL cannot even look for a NUL. Parsing refuses it below.
@@ -70,7 +70,7 @@ async function parseEdit({ trx, userId }: LockedUser, request: EditInput, gather
   if (record.id !== id && !isUuid(id)) {
     throw new ProblemError(invalidFields({ id: problem('idDiffers', { id: record.id }) }));
   }
-  return { kind, id: record.id, record } as Edit;
+  return { kind, id: record.id, record, withHolding } as Edit;
 }
 
 /** Throws any refusal before it writes anything. */

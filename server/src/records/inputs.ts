@@ -1,4 +1,4 @@
-import { choiceField, idField, KIND_NAMES, REQUIRED, shape, wholeNumberField } from '@fire/core';
+import { choiceField, flagField, idField, KIND_NAMES, REQUIRED, shape, wholeNumberField } from '@fire/core';
 import { rangeQuerySchema } from '../http/input';
 import { PAGE_SIZE } from './read';
 
@@ -16,6 +16,7 @@ export const editOptionsSchema = shape({
     .transform((value: unknown, original: unknown) => (original === null ? null : value)),
   reassignTo: idField(),
   transactionCount: counter(),
+  withHolding: flagField(),
 });
 
 export const editSchema = editOptionsSchema.shape({

@@ -87,6 +87,7 @@ export const transactions = {
     inGoal: 'This account counts toward your goal. For money you cannot live on, use one that does not.',
     notInGoal: 'This account does not count toward your goal.',
     hint: 'Change it whenever you like. Earlier values are kept.',
+    correctionHint: 'This corrects the amount that you entered today.',
     loanHint: 'You can change it later. For a loan, set a negative cash balance instead.',
     cause: 'Why did it change?',
     revalued: 'New valuation',
@@ -99,7 +100,9 @@ export const transactions = {
     from: 'From',
     to: 'To',
     count: 'Transactions to move',
-    hint: 'Its buys, sells and dividends move with their dates and prices, so nothing is realised.',
+    hint: 'Its buys, sells and dividends move with their dates and prices. Nothing is sold.',
+    mergeHint:
+      'That account has trades of this symbol too. The two histories merge for good and share one average cost, which can change past realised P/L.',
     cashHint: 'Some were settled in cash, so the cash of both accounts changes too.',
     save: 'Move',
   },

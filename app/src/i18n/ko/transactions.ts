@@ -86,6 +86,7 @@ export const transactions: Translation<typeof english> = {
     inGoal: '목표에 포함되는 계좌입니다. 생활비로 쓸 수 없는 돈은 목표에서 제외한 계좌에 넣으세요.',
     notInGoal: '목표에 포함되지 않는 계좌입니다.',
     hint: '언제든 바꿀 수 있고, 이전 값은 기록으로 남습니다.',
+    correctionHint: '오늘 입력한 금액을 바로잡습니다.',
     loanHint: '나중에 바꿀 수 있습니다. 대출은 현금 잔액을 마이너스로 입력하세요.',
     cause: '바뀐 이유',
     revalued: '가치 변동',
@@ -98,7 +99,9 @@ export const transactions: Translation<typeof english> = {
     from: '보내는 계좌',
     to: '받는 계좌',
     count: '옮길 거래',
-    hint: '매수, 매도, 배당이 날짜와 단가 그대로 옮겨지므로 실현손익은 생기지 않습니다.',
+    hint: '매수, 매도, 배당이 날짜와 단가 그대로 옮겨집니다. 매도로 처리되지 않습니다.',
+    mergeHint:
+      '받는 계좌에도 이 종목의 거래가 있습니다. 두 내역이 합쳐져 평균단가를 함께 쓰므로 지난 실현손익이 달라질 수 있고, 다시 나눌 수 없습니다.',
     cashHint: '현금으로 결제한 거래가 있어 두 계좌의 현금도 바뀝니다.',
     save: '옮기기',
   },

@@ -1,4 +1,4 @@
-import { chartWithin, holdingChartOf, isStale, PRICE_RANGES, priceChangePct } from '@fire/core';
+import { chartWithin, holdingChartOf, isStale, PRICE_RANGES, priceChangePct, wasPaidInto } from '@fire/core';
 import type { HoldingChart, Part, PriceRange, Quote, Shares } from '@fire/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -47,7 +47,7 @@ export function PriceCard({ part, shares: { symbol, quote, price }, quotes, hist
   // With only a few typed prices, a year would leave out the trades that give them meaning.
   const range = chosenRange ?? (whole.closes.length > FEW_CLOSES ? '1Y' : 'all');
   const chart = useMemo(() => chartWithin(whole, range), [whole, range]);
-  const change = priceChangePct(chart);
+  const change = holdings.some(wasPaidInto) ? undefined : priceChangePct(chart);
   const about = [useSymbolNames()(symbol).subtitle, t(`common.assetClass.${assetClass}`)];
 
   return (

@@ -61,7 +61,10 @@ export function BacktestForm({ form, onRun }: BacktestFormProps) {
           variant="secondary"
           icon="document-attach-outline"
           label={t('backtest.importHistory', { symbol: lacking })}
-          onPress={() => navigate('ImportMarket', { symbol: lacking, currency: lackingCurrency })}
+          onPress={() => {
+            form.clearErrors('root');
+            navigate('ImportMarket', { symbol: lacking, currency: lackingCurrency });
+          }}
         />
       )}
       <Button label={t('backtest.run')} busy={isSubmitting} onPress={() => submit(run)} />

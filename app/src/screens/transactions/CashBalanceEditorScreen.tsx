@@ -7,7 +7,7 @@ import { AmountField, CurrencyField, DateField, Editor, useSchemaForm } from '..
 import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useRecordSet } from '../../hooks/useRecords';
-import { useSave, type Draft } from '../../hooks/useSave';
+import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { AccountField } from './AccountField';
@@ -23,7 +23,7 @@ function CashBalanceFields({ account, currency: asked = account.currency }: { ac
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const { save } = useSave();
+  const { put } = useSave();
   const ledger = useLedger();
   const today = useToday();
   const form = useSchemaForm(cashBalanceSchema, { accountId: account.id, currency: asked, date: today, balance: '' });
@@ -32,13 +32,8 @@ function CashBalanceFields({ account, currency: asked = account.currency }: { ac
   const { accountId, currency, date, balance } = target;
   const setting = isDay(date) && isDecimalText(balance) ? balanceSettingOf(ledger, target) : undefined;
 
-  const setBalance = (checked: CashTarget) => {
-    const { move, later } = balanceSettingOf(ledger, checked) ?? {};
-    const kind = 'transactions';
-    const drafts: Draft[] = [{ kind, input: { ...move, note: t('transactions.cash.note') } }];
-    if (later) drafts.push(later.record ? { kind, input: later.record } : { kind, remove: later.id });
-    return move && save(drafts);
-  };
+  const setBalance = (checked: CashTarget) =>
+    put('transactions', { ...balanceSettingOf(ledger, checked).move, note: t('transactions.cash.note') });
 
   return (
     <Editor

@@ -1,15 +1,16 @@
-import { holdingMoveOf, holdingMoveSchema, tradesOfHolding } from '@fire/core';
+import { idField, REQUIRED, shape, tradesOfHolding } from '@fire/core';
 import { useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, FigureRow, Notice } from '../../components/common';
 import { Editor, RecordGone, SelectField, useSchemaForm } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
 import { useAccounts, useRecords } from '../../hooks/useRecords';
-import { newId, useSave } from '../../hooks/useSave';
+import { useSave } from '../../hooks/useSave';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useParams } from '../../navigation/hooks';
 
-const kind = 'transactions' as const;
+const schema = shape({ accountId: idField().required(REQUIRED) });
 
 export function HoldingMoveScreen() {
   const { t } = useTranslation();
@@ -17,21 +18,18 @@ export function HoldingMoveScreen() {
   const { save } = useSave();
   const namesOf = useSymbolNames();
   const { symbol = '', accountId: fromId = '' } = useParams<'HoldingMove'>();
-  const transactions = useRecords(kind);
+  const transactions = useRecords('transactions');
   const accounts = useAccounts();
-  const trades = useMemo(() => tradesOfHolding({ transactions }, symbol, fromId), [transactions, symbol, fromId]);
+  const trades = useMemo(() => tradesOfHolding(transactions, symbol, fromId), [transactions, symbol, fromId]);
   const others = accounts.filter(({ id, archived }) => id !== fromId && !archived);
-  const form = useSchemaForm(holdingMoveSchema, { accountId: others.length === 1 ? others[0]!.id : '' });
+  const form = useSchemaForm(schema, { accountId: others.length === 1 ? others[0]!.id : '' });
+  const toId = useWatch({ control: form.control, name: 'accountId' }) ?? '';
   const from = accounts.find(({ id }) => id === fromId);
   if (!from || trades.length === 0) return <RecordGone />;
 
-  const move = ({ accountId }: { accountId: string }) => {
-    const { copies, deletions } = holdingMoveOf(trades, accountId, newId);
-    return save([
-      ...copies.map((input) => ({ kind, input })),
-      ...deletions.map(({ id, movedTo }) => ({ kind, remove: id, movedTo })),
-    ]);
-  };
+  const move = ({ accountId }: { accountId: string }) =>
+    save([{ kind: 'transactions', input: { ...trades[0], accountId }, withHolding: true }]);
+  const merges = tradesOfHolding(transactions, symbol, toId).length > 0;
 
   return (
     <Editor form={form} onSave={move} saveLabel={t('transactions.move.save')}>
@@ -47,6 +45,7 @@ export function HoldingMoveScreen() {
           options={others.map(({ id, name }) => ({ value: id, label: name }))}
         />
       </Card>
+      {merges && <Notice tone="warning" message={t('transactions.move.mergeHint')} />}
       {trades.some(({ settlesCash }) => settlesCash) && (
         <Notice tone="warning" message={t('transactions.move.cashHint')} />
       )}

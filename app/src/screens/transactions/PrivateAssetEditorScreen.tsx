@@ -1,6 +1,6 @@
 import {
   decimalText,
-  isJustOpened,
+  todaysBuyOf,
   likelyAccount,
   privateAssetRecords,
   privateAssetSchema,
@@ -51,6 +51,7 @@ function PrivateAssetFields({ account, held }: { account: Account; held?: Holdin
   const [accountId, currency, cause = 'revalued'] = useWatch({ control, name: ['accountId', 'currency', 'cause'] });
   const countsTowardGoal = records.accounts.get(accountId ?? '')?.countsTowardGoal;
   const remove = useDeleteWithUndo('transactions', t('transactions.private.deleted'));
+  const corrects = held && todaysBuyOf(held, today);
   const [first, second] = held?.position.steps ?? [];
 
   return (
@@ -79,9 +80,9 @@ function PrivateAssetFields({ account, held }: { account: Account; held?: Holdin
           name="value"
           currency={currency}
           label={t('assets.figure.value')}
-          hint={t(held ? 'transactions.private.hint' : 'transactions.private.loanHint')}
+          hint={t(`transactions.private.${corrects ? 'correctionHint' : held ? 'hint' : 'loanHint'}`)}
         />
-        {held?.isOpen && !isJustOpened(held, today) && (
+        {held?.isOpen && !corrects && (
           <SegmentedField
             control={control}
             name="cause"

@@ -8,7 +8,8 @@ export type RemovalOptions = Pick<Edit, 'reassignTo' | 'transactionCount'>;
 
 /** What a screen asks for: a form's values, or the id of a row to delete. */
 export type Draft =
-  { kind: Kind; input: object } | ({ kind: Kind; remove: string } & RemovalOptions & Pick<QueuedEdit, 'movedTo'>);
+  | ({ kind: Kind; input: object } & Pick<Edit, 'withHolding'>)
+  | ({ kind: Kind; remove: string } & RemovalOptions & Pick<QueuedEdit, 'movedTo'>);
 
 export type CheckedEdit = Pick<QueuedEdit, 'edit' | 'madeOn' | 'movedTo'>;
 
@@ -27,7 +28,7 @@ export function editOfDraft(records: RecordSet, draft: Draft, { now, newId }: Su
   const instrument = typeof input.symbol === 'string' ? wellKnownInstrument(normaliseSymbol(input.symbol)) : undefined;
   const filled = withDefaults(kind, input, { records, now: now(), instrument });
   const record = parseRecord(kind, filled, { latestDay: localDayOf(now()) });
-  return ownChange(records, { kind, id: record.id, record } as Edit);
+  return { ...ownChange(records, { kind, id: record.id, record } as Edit), withHolding: draft.withHolding };
 }
 
 /** Checks each draft on top of those before it. Throws a ProblemError at the first that cannot stand. */

@@ -21,7 +21,7 @@ export interface SaveOptions {
 const SERVER_WAIT_MS = 1000;
 
 const draftOf = ({ kind, id, record, ...options }: Edit): Draft =>
-  record ? { kind, input: record } : { kind, remove: id, ...options };
+  record ? { kind, input: record, ...options } : { kind, remove: id, ...options };
 
 /** Everything that a user does to the queue. */
 export class Saver {
