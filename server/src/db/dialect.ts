@@ -5,6 +5,7 @@ import pg from 'pg';
 
 /** How long a write waits for another process, such as a large `market import`. */
 const SQLITE_BUSY_MS = 120_000;
+const SQLITE_RETRY_MS = 10;
 const SQLITE_STATEMENTS_KEPT = 500;
 const POSTGRES_CONNECTIONS = 20;
 
@@ -37,9 +38,24 @@ function withStatementsKept(connection: BetterSqlite.Database): SqliteDatabase {
   };
 }
 
+/** This one statement does not wait for another process, as two meet when both start on a new file. */
+function switchToWal(connection: BetterSqlite.Database) {
+  const deadline = Date.now() + SQLITE_BUSY_MS;
+  for (;;) {
+    try {
+      return connection.pragma('journal_mode = WAL');
+    } catch (error) {
+      const isBusy = error instanceof BetterSqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+      if (!isBusy || Date.now() > deadline) throw error;
+      Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, SQLITE_RETRY_MS);
+    }
+  }
+}
+
 export function sqliteDialect(file: string): Dialect {
   const connection = new BetterSqlite(file, { timeout: SQLITE_BUSY_MS });
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
+  switchToWal(connection);
+  for (const pragma of ['synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON']) {
     connection.pragma(pragma);
   }
   const database = withStatementsKept(connection);
