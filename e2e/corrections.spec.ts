@@ -29,8 +29,14 @@ test('a balance set for an earlier day leaves the one set for today', async ({ p
   await expect(page.getByText('Balance today$3,010.00')).toBeVisible();
   await saveAndClose(page);
   await expect(shown(page, 'net-worth')).toHaveText('$3,010.00');
-  const moves = async () => (await user.list('transactions')).map(({ type, quantity }) => `${type} ${quantity}`).sort();
-  await expect.poll(moves).toEqual(['deposit 3500', 'withdraw 490']);
+
+  await page.goto('/app/assets/transactions');
+  await expect(shown(page, 'transaction')).toHaveText([/Balance set\$3,010.00/, /Balance set\$3,500.00/]);
+  await shown(page, 'transaction').first().click();
+  await expect(page.getByText('Recorded balance$3,500.00')).toBeVisible();
+  await field(page, 'Date').fill('2024-11-01');
+  await saveAndClose(page);
+  await expect.poll(async () => (await user.call('GET', '/portfolio')).netWorth).toBe('3500');
 });
 
 test('money paid into a private asset is added, not gained', async ({ page, user }) => {

@@ -1,10 +1,11 @@
 import type { Day } from '../dates';
+import { balanceOn } from '../ledger/cash';
 import type { Ledger } from '../ledger/ledger';
 import { LIMITS } from '../limits';
-import { dec } from '../money';
+import { dec, decimalText } from '../money';
 import { currencyField, dayField, decimalField, idField, REQUIRED, shape } from '../records/fields';
-import { cashMoveOf, setsBalance } from '../records/followers';
-import { cashBalanceOf } from './preview';
+import type { CashMove } from '../records/transaction';
+import { cashWith } from './preview';
 
 export const cashBalanceSchema = shape({
   accountId: idField().required(REQUIRED),
@@ -20,15 +21,23 @@ export interface CashTarget {
   balance: string;
 }
 
-/** The move that brings the cash at the end of a day to a stated balance, and today's balance after it. */
-export function balanceSettingOf(ledger: Ledger, { balance, ...place }: CashTarget) {
-  const { accountId, currency, date } = place;
-  const change = dec(balance).minus(cashBalanceOf(ledger, accountId, currency, date));
-  const isSetLater = ledger.cash
-    .find((held) => held.accountId === accountId && held.currency === currency)
-    ?.steps.some((step) => step.date > date && setsBalance(step.transaction));
+export function setBalanceOf({ balance, ...place }: CashTarget) {
+  const stated = dec(balance);
+  const type = stated.lt(0) ? 'withdraw' : 'deposit';
   return {
-    move: { ...place, ...cashMoveOf(change), setsBalance: true },
-    balanceNow: cashBalanceOf(ledger, accountId, currency).plus(isSetLater ? 0 : change),
-  };
+    ...place,
+    type,
+    quantity: decimalText(stated.abs()),
+    assetClass: 'cash',
+    price: '1',
+    fee: '0',
+    setsBalance: true,
+  } as const;
+}
+
+/** What the records come to just before a set balance, by how much it changes that, and today's balance with it. */
+export function previewBalance(ledger: Ledger, target: CashTarget, stamp: Pick<CashMove, 'id' | 'createdAt'>) {
+  const cash = cashWith(ledger, { ...setBalanceOf(target), ...stamp })!;
+  const { amount, balance } = cash.steps.find(({ transaction }) => transaction.id === stamp.id)!;
+  return { recorded: balance.minus(amount), change: amount, balanceNow: balanceOn(cash) };
 }

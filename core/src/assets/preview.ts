@@ -1,5 +1,5 @@
 import { isDay, type Day } from '../dates';
-import { balanceOn } from '../ledger/cash';
+import { balanceOn, replayCash, type CashHolding } from '../ledger/cash';
 import type { Ledger } from '../ledger/ledger';
 import { averageCostOf, netAmountOf, NOTHING_HELD, positionOn, replayPosition } from '../ledger/position';
 import type { Position, PositionState } from '../ledger/position';
@@ -114,15 +114,21 @@ export function cashHeldIn(ledger: Ledger, accountId: string): Money[] {
     .filter(({ amount }) => !amount.isZero());
 }
 
-const movesCash = (row: Transaction): row is Trade | CashMove => !isSplit(row) && (!isTrade(row) || !!row.settlesCash);
+const movesCash = (row: Trade | CashMove) => !isTrade(row) || !!row.settlesCash;
 
-/** The account's cash once `draft` has taken the place of `edited`. */
-export function cashAfter(ledger: Ledger, draft: Trade | CashMove, edited?: Transaction): Dec {
-  const effectOf = (row?: Transaction) =>
-    row && movesCash(row) && row.accountId === draft.accountId && row.currency === draft.currency
-      ? netAmountOf(row)
-      : ZERO;
-  return cashBalanceOf(ledger, draft.accountId, draft.currency).minus(effectOf(edited)).plus(effectOf(draft));
+/** The history of the account's cash in the draft's currency, once the draft is in it or has replaced its old self. */
+export function cashWith(ledger: Ledger, draft: Trade | CashMove): CashHolding | undefined {
+  const held = ledger.cash.find(
+    ({ accountId, currency }) => accountId === draft.accountId && currency === draft.currency,
+  );
+  const others = (held?.steps ?? []).map(({ transaction }) => transaction).filter(({ id }) => id !== draft.id);
+  const moves = movesCash(draft) ? [...others, draft] : others;
+  return moves.length > 0 ? replayCash(moves) : undefined;
+}
+
+export function cashAfter(ledger: Ledger, draft: Trade | CashMove): Dec {
+  const cash = cashWith(ledger, draft);
+  return cash ? balanceOn(cash) : ZERO;
 }
 
 export interface TransactionPreview {
@@ -133,17 +139,15 @@ export interface TransactionPreview {
   cash?: Dec;
 }
 
-/** What saving `draft` in the place of `edited` would do, as far as it has been typed. */
+/** What saving `draft` would do, as far as it has been typed. */
 export function previewTransaction(
   ledger: Ledger,
   history: SymbolHistory,
   draft: Transaction,
-  edited?: Transaction,
 ): TransactionPreview | undefined {
   if (!canPreview(draft)) return undefined;
   if (isSplit(draft)) return draft.symbol ? { stake: previewSplit(history, draft).after } : undefined;
-  // What a set balance leaves depends on those that were set after it.
-  const cash = (isTrade(draft) ? draft.settlesCash : !draft.setsBalance) ? cashAfter(ledger, draft, edited) : undefined;
+  const cash = movesCash(draft) ? cashAfter(ledger, draft) : undefined;
   if (!isTrade(draft)) return { cash };
   const { total, realisedPL, position } = previewTrade(history, draft);
   const changesStake = !!draft.symbol && draft.type !== 'dividend';

@@ -1,7 +1,8 @@
+import { byDate } from '../collections';
 import type { Day } from '../dates';
 import { LIMITS } from '../limits';
 import { normaliseSymbol } from '../market/symbols';
-import { decimalText } from '../money';
+import { dec, decimalText, type Dec } from '../money';
 import { choiceField, currencyField, decimalField, idField, REQUIRED, shape, textField } from '../records/fields';
 import type { Kind } from '../records/kinds';
 import type { RecordSet } from '../records/recordSet';
@@ -49,6 +50,13 @@ export function todaysBuyOf({ position: { steps }, quantity }: Holding, today: D
 /** Its value is then no measure of its gain. */
 export const wasPaidInto = ({ assetClass, position }: Holding) => assetClass === 'private' && position.steps.length > 1;
 
+function valueBefore({ symbol, avgCost }: Holding, records: RecordSet, today: Day): Dec {
+  const earlier = [...records['typed-prices'].values()].filter(
+    (typed) => typed.symbol === symbol && typed.date < today,
+  );
+  return dec(earlier.sort(byDate).at(-1)?.price ?? avgCost);
+}
+
 /**
  * The records to save for a private asset: one unit of a symbol of the user's own, opened at its value and priced at
  * it. For one that is `held`, a new value is a new price. Money paid in or out is no gain, so the unit is then sold at
@@ -61,7 +69,13 @@ export function privateAssetRecords(asset: PrivateAsset, records: RecordSet, tod
   const saved: { kind: Kind; input: object }[] = [
     { kind: 'own-instruments', input: { ...named, name, assetClass: 'private' } },
   ];
-  if (held?.quote && held.price.eq(value)) return saved;
+  // Saved again as it is, today's new valuation can still be declared a payment.
+  const before =
+    held &&
+    (held.quote?.date === today && held.price.eq(value) && asset.cause === 'paid'
+      ? valueBefore(held, records, today)
+      : held.price);
+  if (held?.quote && before?.eq(value)) return saved;
 
   const record = (input: object) => saved.push({ kind: 'transactions', input });
   const corrected = held && todaysBuyOf(held, today);
@@ -71,7 +85,7 @@ export function privateAssetRecords(asset: PrivateAsset, records: RecordSet, tod
     record({ ...corrected, price: value });
   } else if (asset.cause === 'paid' && held.isOpen) {
     const unit = { ...priced, accountId: held.accountId, assetClass: 'private', quantity: decimalText(held.quantity) };
-    record({ ...unit, type: 'sell', price: decimalText(held.price) });
+    record({ ...unit, type: 'sell', price: decimalText(before!) });
     record({ ...unit, type: 'buy' });
   }
   saved.push({ kind: 'typed-prices', input: priced });

@@ -18,8 +18,6 @@ export interface TransactionForm {
   note: string;
   settlesCash: boolean;
   opening: boolean;
-  /** Not shown, but kept through an edit. */
-  setsBalance?: boolean;
 }
 
 const OF_CASH = ['type', 'date', 'note', 'accountId', 'currency', 'quantity', 'fee'] as const;
@@ -29,8 +27,8 @@ const FIELDS: Record<TransactionType, readonly (keyof TransactionForm)[]> = {
   buy: [...OF_TRADE, 'opening'],
   sell: OF_TRADE,
   dividend: OF_TRADE,
-  deposit: [...OF_CASH, 'setsBalance'],
-  withdraw: [...OF_CASH, 'setsBalance'],
+  deposit: OF_CASH,
+  withdraw: OF_CASH,
   split: ['type', 'date', 'note', 'symbol', 'ratio'],
 };
 

@@ -35,6 +35,7 @@ export const TRANSACTION_COLUMNS = {
   note: 'note|notes|memo|comment|메모|비고|description|적요',
   settlesCash: 'settles cash',
   opening: 'opening',
+  setsBalance: 'sets balance',
   accountId: 'account id',
   accountType: 'account type',
   accountCurrency: 'account currency',

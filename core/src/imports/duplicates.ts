@@ -1,11 +1,11 @@
 import { groupBy } from '../collections';
-import { inLedgerOrder, isSplit, type Transaction } from '../records/transaction';
+import { inLedgerOrder, isSetBalance, isSplit, type Transaction } from '../records/transaction';
 import type { Candidate } from './rowReader';
 
 function matchKey(transaction: Transaction): string {
   if (isSplit(transaction)) return `${transaction.date} ${transaction.ratio} ${transaction.symbol}`;
   const { accountId, date, type, symbol, currency, quantity, price, fee } = transaction;
-  return `${date} ${type} ${quantity} ${price} ${fee} ${currency} ${symbol ?? ''}@${accountId}`;
+  return `${date} ${isSetBalance(transaction) ? `balance ${type}` : type} ${quantity} ${price} ${fee} ${currency} ${symbol ?? ''}@${accountId}`;
 }
 
 /**

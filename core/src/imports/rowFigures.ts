@@ -22,6 +22,7 @@ export interface Figures {
 interface Surroundings {
   answers: Answers;
   namesShares(): boolean;
+  namesCurrency(): boolean;
   likelyCurrency(): string | undefined;
 }
 
@@ -83,7 +84,9 @@ export class RowFigures {
     // Foreign cash may have its own amount as the quantity, and its value in another currency as the amount.
     const countsCash =
       quantity && nonZero(quantity.value) && sizeOf(quantity.value) !== 1 && !this.around.namesShares();
-    if (countsCash && this.differs(field, quantity, UNIT_PRICE) && !this.trustsAmount(amount, quantity, UNIT_PRICE)) {
+    const goesByQuantity = (counted: Amount) =>
+      cells.layout.isHoldingsList ? this.around.namesCurrency() : !this.trustsAmount(amount, counted, UNIT_PRICE);
+    if (countsCash && this.differs(field, quantity, UNIT_PRICE) && goesByQuantity(quantity)) {
       return this.figures(type, unsigned(quantity.value), undefined, quantity);
     }
     const value = type === 'withdraw' ? unsigned(amount.value)! : amount.value;

@@ -33,6 +33,7 @@ export interface Draft {
     note?: string;
     settlesCash?: boolean;
     opening?: boolean;
+    setsBalance?: boolean;
   };
 }
 
@@ -91,6 +92,7 @@ export class RowReader {
     const figures = new RowFigures(cells, row, {
       answers,
       namesShares: () => !!named && !cashInSymbol(named),
+      namesCurrency: () => !!(currency ?? cashInSymbol(named ?? '')?.unit),
       likelyCurrency: () => currency ?? this.symbols.currencyOf(tidySymbol(named ?? '')) ?? answers.currency,
     });
     const { type, quantity, price, fee, units } = figures.as(meaning);
@@ -101,7 +103,8 @@ export class RowReader {
       const symbol = cash || isHoldingsList ? undefined : named;
       // Interest, fees and taxes have no type of their own, so the note keeps what the row was.
       const told = answered ? { note: [word, symbol, note].filter(Boolean).join(' · ') } : { symbol, note };
-      const fields = { type, date, quantity, price, fee, currency: written ?? cash?.unit, ...told };
+      const setsBalance = cells.flag(row, 'setsBalance');
+      const fields = { type, date, quantity, price, fee, setsBalance, currency: written ?? cash?.unit, ...told };
       return { row, account: this.accountOf(row), units: [...units, cash?.unit], fields };
     }
 

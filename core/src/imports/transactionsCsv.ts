@@ -1,6 +1,6 @@
 import type { TypedPrice } from '../records/marketEntries';
 import type { RecordSet } from '../records/recordSet';
-import { inLedgerOrder, isCashMove, isSplit, isTrade, type Transaction } from '../records/transaction';
+import { inLedgerOrder, isSplit, isTrade, type Transaction } from '../records/transaction';
 import type { TransactionField } from './columnNames';
 import { csvLine, csvText, type CsvCell } from './csv';
 
@@ -18,6 +18,7 @@ const COLUMNS = [
   'note',
   'settlesCash',
   'opening',
+  'setsBalance',
   'name',
   'typedPrice',
   'typedPriceDate',
@@ -62,9 +63,7 @@ export async function transactionsCsv(records: RecordSet, pause?: () => Promise<
   };
 
   let text = csvText([COLUMNS]);
-  const movesNothing = (row: Transaction) => isCashMove(row) && row.quantity === '0' && row.fee === '0';
-  const rows = [...records.transactions.values()].filter((row) => !movesNothing(row)).sort(inLedgerOrder);
-  for (const [index, transaction] of rows.entries()) {
+  for (const [index, transaction] of [...records.transactions.values()].sort(inLedgerOrder).entries()) {
     if (index % ROWS_BETWEEN_PAUSES === 0) await pause?.();
     const cells: Cells = Object.assign(accountCells(transaction), symbolCells(transaction), transaction);
     text += csvLine(COLUMNS.map((column) => cells[column]));

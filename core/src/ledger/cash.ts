@@ -1,6 +1,6 @@
 import { lastThrough, type Day } from '../dates';
 import { ZERO, type Dec } from '../money';
-import { inLedgerOrder, type CashMove, type Trade } from '../records/transaction';
+import { inLedgerOrder, isSetBalance, type CashMove, type Trade } from '../records/transaction';
 import { netAmountOf } from './position';
 
 export interface CashStep {
@@ -20,7 +20,7 @@ export interface CashHolding {
 export function replayCash(moves: readonly (CashMove | Trade)[]): CashHolding {
   let balance = ZERO;
   const steps = [...moves].sort(inLedgerOrder).map((transaction) => {
-    const amount = netAmountOf(transaction);
+    const amount = isSetBalance(transaction) ? netAmountOf(transaction).minus(balance) : netAmountOf(transaction);
     balance = balance.plus(amount);
     return { date: transaction.date, transaction, amount, balance };
   });

@@ -1,8 +1,7 @@
 import { DEFAULT_CATEGORIES } from './budget';
-import { balancesThatFollow, setsBalance, tradesThatFollow } from './followers';
+import { tradesThatFollow } from './holdingMove';
 import type { Kind, RecordTypes } from './kinds';
 import { putChange, type RecordChange, type RecordSet } from './recordSet';
-import type { Transaction } from './transaction';
 
 /** What a user asks for: one row's new content or its deletion. */
 export type Edit = RecordChange & {
@@ -24,14 +23,10 @@ export interface RecordQuery {
 export function recordsNeededFor(edit: Edit, existing: RecordTypes[Kind] | undefined): RecordQuery[] {
   switch (edit.kind) {
     case 'transactions': {
-      const rows = [edit.record, existing as Transaction | undefined];
-      const symbols = rows.flatMap((row) => row?.symbol ?? []);
-      const accountIds = rows.filter(setsBalance).map(({ accountId }) => accountId);
-      return [
-        { kind: 'accounts' },
-        { kind: 'transactions', where: { field: 'symbol', values: symbols } },
-        { kind: 'transactions', where: { field: 'accountId', values: accountIds } },
-      ];
+      const symbols = [edit.record, existing].flatMap((row) =>
+        row && 'symbol' in row && row.symbol ? row.symbol : [],
+      );
+      return [{ kind: 'accounts' }, { kind: 'transactions', where: { field: 'symbol', values: symbols } }];
     }
     case 'accounts':
       if (edit.record && !edit.record.archived) return [];
@@ -61,11 +56,8 @@ export function entriesOfCategory(records: RecordSet, categoryId: string) {
 }
 
 function dependentChanges(records: RecordSet, edit: Edit): RecordChange[] {
-  if (edit.kind === 'transactions') {
-    const edited = ownChange(records, edit).record as Transaction | null;
-    const trades = edited && edit.withHolding ? tradesThatFollow(records.transactions, edited) : [];
-    const balances = balancesThatFollow(records.transactions, edit.id, edited);
-    return [...trades, ...balances].map((row) => putChange('transactions', row));
+  if (edit.kind === 'transactions' && edit.record && edit.withHolding) {
+    return tradesThatFollow(records.transactions, edit.record).map((trade) => putChange('transactions', trade));
   }
   if (edit.kind === 'profile' && !records.profile.has(edit.id)) {
     return DEFAULT_CATEGORIES.map((category) => putChange('budget-categories', category));

@@ -6,7 +6,7 @@ import { fieldProblem, problem, type Problem } from '../problems';
 import type { Account } from './account';
 import type { BudgetCategory, BudgetEntry } from './budget';
 import { entriesOfCategory, ownChange, transactionsOfAccount, type Edit } from './edits';
-import { tradesThatFollow } from './followers';
+import { tradesThatFollow } from './holdingMove';
 import type { RecordSet } from './recordSet';
 import { isSplit, type Transaction } from './transaction';
 

@@ -39,7 +39,7 @@ export interface CashMove extends InAccount {
   type: 'deposit' | 'withdraw';
   assetClass: 'cash';
   symbol?: undefined;
-  /** Made to reach a balance that the user stated for its day. */
+  /** The quantity is the balance that the user saw, negative for a withdrawal. The move is whatever reaches it. */
   setsBalance?: boolean;
 }
 
@@ -57,6 +57,8 @@ export const isTrade = (transaction: Transaction): transaction is Trade =>
 
 export const isCashMove = (transaction: Transaction): transaction is CashMove =>
   transaction.type === 'deposit' || transaction.type === 'withdraw';
+
+export const isSetBalance = (transaction: Transaction): boolean => isCashMove(transaction) && !!transaction.setsBalance;
 
 export const isSplit = (transaction: Transaction): transaction is Split => transaction.type === 'split';
 
@@ -124,7 +126,6 @@ const cashMoveSchema = shape({
   setsBalance: onlyWhenTrue(),
 });
 
-// A balance that was confirmed as it stood is a move of nothing.
 const setBalanceSchema = cashMoveSchema.shape({ quantity: decimalField({ places: CASH_PLACES }).required(REQUIRED) });
 
 const splitSchema = shape({

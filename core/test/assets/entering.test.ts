@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { accountNameRefusal, buildLedger, cashAfter, balanceSettingOf, CREATED_LAST } from '../../src';
+import { accountNameRefusal, buildLedger, cashAfter, previewBalance, setBalanceOf, CREATED_LAST } from '../../src';
 import { filterTransactions, heldBefore, lastSettledCash, likelyAccount, movedAccounts, newestFirst } from '../../src';
 import { parseRecord, previewSplit, previewTrade, privateAssetRecords, privateSymbolFor } from '../../src';
 import { realisedBy, symbolHistoryOf } from '../../src';
@@ -42,8 +42,8 @@ describe('the preview', () => {
   test('of cash swaps the edited row for the draft', () => {
     const paid = buy('2026-01-06', 10, 100, { settlesCash: true });
     const ledger = buildLedger([deposit('2026-01-05', 5000), paid]);
-    expect(String(cashAfter(ledger, { ...paid, quantity: '20' } as never, paid))).toBe('3000');
-    expect(String(cashAfter(ledger, { ...paid, settlesCash: false } as never, paid))).toBe('5000');
+    expect(String(cashAfter(ledger, { ...paid, quantity: '20' } as never))).toBe('3000');
+    expect(String(cashAfter(ledger, { ...paid, settlesCash: false } as never))).toBe('5000');
   });
 });
 
@@ -68,24 +68,29 @@ describe('sell all', () => {
 });
 
 describe('setting a cash balance', () => {
-  const ledger = buildLedger([deposit('2026-01-05', 1000), deposit('2026-03-05', 500)]);
-  const reach = (balance: string, date = '2026-12-31') =>
-    balanceSettingOf(ledger, { accountId: 'main', currency: 'USD', date, balance })?.move;
+  const target = (date: string, balance: string) => ({ accountId: 'main', currency: 'USD', date, balance });
+  const set = (date: string, balance: string) => ({ ...deposit(date, 1), ...setBalanceOf(target(date, balance)) });
+  const moves = [deposit('2026-01-05', 1000), deposit('2026-03-05', 500)];
 
-  test('records the difference on that day', () => {
-    expect(reach('2000')).toMatchObject({ type: 'deposit', quantity: '500' });
-    expect(reach('-0.5')).toMatchObject({ type: 'withdraw', quantity: '1500.5' });
-    expect(reach('900', '2026-02-01')).toMatchObject({ type: 'withdraw', quantity: '100', date: '2026-02-01' });
-    expect(reach('1500')).toMatchObject({ quantity: '0', setsBalance: true });
+  test.each([
+    ['2026-12-31', '2000', ['1500', '500', '2000']],
+    ['2026-12-31', '-0.5', ['1500', '-1500.5', '-0.5']],
+    ['2026-02-01', '900', ['1000', '-100', '1400']],
+    ['2026-03-05', '1500', ['1500', '0', '1500']],
+  ])('on %s at %s shows what was recorded, the change and today: %j', (date, balance, figures) => {
+    const preview = previewBalance(buildLedger(moves), target(date, balance), { id: 'new', createdAt: CREATED_LAST });
+    expect(Object.values(preview).map(String)).toEqual(figures);
   });
 
   test.each([
-    [false, '1800'],
-    [true, '1500'],
-  ])('with a later balance set: %s, an earlier one leaves %s today', (setsBalance, now) => {
-    const moves = buildLedger([deposit('2026-01-05', 1000), deposit('2026-03-05', 500, { setsBalance })]);
-    const target = { accountId: 'main', currency: 'USD', date: '2026-02-01', balance: '1300' };
-    expect(String(balanceSettingOf(moves, target).balanceNow)).toBe(now);
+    ['an earlier deposit', deposit('2026-05-01', 700), '3000'],
+    ['an earlier balance', set('2026-05-01', '35000'), '3000'],
+    ['the same balance from another device', set('2026-06-01', '3000'), '3000'],
+    ['a later deposit', deposit('2026-07-01', 700), '3700'],
+    ['a later balance of nothing', set('2026-07-01', '0'), '0'],
+  ])('of 3,000, with %s', (_, entered, balance) => {
+    const ledger = buildLedger([...moves, set('2026-06-01', '3000')]);
+    expect(String(cashAfter(ledger, entered))).toBe(balance);
   });
 });
 
@@ -123,6 +128,15 @@ describe('a private asset', () => {
   ])('opened on %s at 300 and saved at %s, changes %j', (date, value, kinds) => {
     const [held] = portfolioOf([buy(date, 1, 300, { opening: true })], [quote('ACME', date, 300)]).holdings;
     expect(savedFor('Flat', value, held).map(({ kind }) => kind)).toEqual(kinds);
+  });
+
+  test("today's new valuation can still be declared a payment", () => {
+    const [held] = portfolioOf([buy('2026-01-05', 1, 300)], [quote('ACME', today, 350)], 'USD', today).holdings;
+    const asset = { accountId: 'main', name: 'Flat', currency: 'USD', value: '350', cause: 'paid' } as const;
+    expect(privateAssetRecords(asset, recordSetOf({}), today, held).slice(1, 3)).toMatchObject([
+      { input: { type: 'sell', price: '300' } },
+      { input: { type: 'buy', price: '350' } },
+    ]);
   });
 
   test('a second value on the day of a payment corrects that payment, and is no loss', () => {

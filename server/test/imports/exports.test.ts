@@ -126,3 +126,22 @@ test("the JSON has every kind of record and the user's uploads, and nobody else'
   const others = await succeeded((await world.server.signUp()).get('/exports/everything.json'));
   expect(others).toMatchObject({ transactions: [], imports: [], 'imported-closes': [], 'imported-dividends': [] });
 });
+
+test('set balances, also of nothing, come back as set balances', async () => {
+  await succeeded(world.user.put('/accounts/bank', { name: 'Bank' }));
+  for (const [date, quantity] of [
+    ['2026-01-05', 0],
+    ['2026-02-05', 500],
+    ['2026-03-05', 300],
+  ]) {
+    await succeeded(
+      world.user.post('/transactions', { accountId: 'bank', type: 'deposit', date, quantity, setsBalance: true }),
+    );
+  }
+  const [ledger, { body: file }] = [await world.ledger(), await world.user.get('/exports/transactions.csv')];
+  expect(await succeeded(world.transactions(file))).toMatchObject({ added: 0, duplicates: 3 });
+  world.user = await world.server.signUp({ baseCurrency: 'KRW' });
+  await succeeded(world.transactions(file));
+  expect(await world.ledger()).toEqual(ledger);
+  expect((await world.user.get('/portfolio')).body.netWorth).toBe('300');
+});

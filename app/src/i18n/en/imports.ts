@@ -128,6 +128,7 @@ export const imports = {
     note: 'Note',
     settlesCash: 'Moves cash',
     opening: 'Opening position',
+    setsBalance: 'Sets the balance',
     accountId: 'Account id',
     accountType: 'Account type',
     accountCurrency: 'Account currency',

@@ -4,6 +4,7 @@ export const prices = {
   rateOf: '1 {{base}} in {{quote}}',
   importHistory: 'Import prices',
   stale: 'Over 7 days old',
+  corrects: 'Correcting it also mends past days in the growth report. Deleting it does not.',
   replaces: 'It replaces any price that you typed for the same day.',
   newerKnown: 'A newer price is known, and stays in use.',
   bigMove: '{{percent}} from the last one. Is that right?',

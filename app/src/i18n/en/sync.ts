@@ -75,6 +75,7 @@ export const sync = {
     baseCurrency: 'Base currency',
     settlesCash: "Uses the account's cash",
     opening: 'Opening position',
+    setsBalance: 'Sets the balance',
     countsTowardGoal: 'Counts toward goal',
     archived: 'Archived',
     sortOrder: 'Place in the list',

@@ -72,11 +72,11 @@ export const transactions = {
   cash: {
     recorded: 'Recorded balance',
     balance: 'Actual balance',
-    hint: 'The difference is recorded as a deposit or a withdrawal.',
+    hint: 'The difference counts as a deposit or a withdrawal. This balance stands even if you enter earlier transactions later.',
     deposit: 'Adds a deposit of',
     withdraw: 'Adds a withdrawal of',
     today: 'Balance today',
-    note: 'Balance set',
+    kind: 'Balance set',
     history: 'See this account’s transactions',
   },
   private: {

@@ -122,6 +122,7 @@ export const imports: Translation<typeof english> = {
     note: '메모',
     settlesCash: '현금 반영',
     opening: '기존 보유분',
+    setsBalance: '잔액 맞춤',
     accountId: '계좌 ID',
     accountType: '계좌 종류',
     accountCurrency: '계좌 통화',

@@ -7,6 +7,7 @@ export const prices: Translation<typeof english> = {
   rateOf: '1 {{base}}당 {{quote}}',
   importHistory: '과거 시세 가져오기',
   stale: '7일 이상 경과',
+  corrects: '값을 고치면 지난 날짜의 자산 기록도 바로잡힙니다. 삭제하면 기록은 그대로 남습니다.',
   replaces: '같은 날짜에 입력한 값이 있으면 대체합니다.',
   newerKnown: '더 최근 시세가 있어 그 값이 계속 쓰입니다.',
   bigMove: '직전 대비 {{percent}}입니다. 맞는지 확인해 주세요.',

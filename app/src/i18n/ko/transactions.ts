@@ -71,11 +71,11 @@ export const transactions: Translation<typeof english> = {
   cash: {
     recorded: '기록된 잔액',
     balance: '실제 잔액',
-    hint: '차액이 입금이나 출금으로 기록됩니다.',
+    hint: '차액은 입금이나 출금으로 계산됩니다. 나중에 이전 거래를 입력해도 이 잔액은 유지됩니다.',
     deposit: '입금으로 기록',
     withdraw: '출금으로 기록',
     today: '오늘 잔액',
-    note: '잔액 맞춤',
+    kind: '잔액 맞춤',
     history: '이 계좌의 거래 내역 보기',
   },
   private: {

@@ -63,6 +63,7 @@ export function PriceEditorScreen() {
             control={control}
             name="price"
             currency={initial?.currency ?? need.currency}
+            hint={initial && t('prices.corrects')}
             label={pair ? t('prices.rateOf', pair) : t('transactions.field.price')}
           />
           {remark && (

@@ -1,64 +1,80 @@
-import { balanceSettingOf, cashBalanceOf, cashBalanceSchema, isDay, isDecimalText, likelyAccount } from '@fire/core';
-import type { Account, CashTarget } from '@fire/core';
+import { cashBalanceSchema, CREATED_LAST, decimalText, isDecimalText, likelyAccount, netAmountOf } from '@fire/core';
+import { previewBalance, setBalanceOf, type CashMove, type CashTarget } from '@fire/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, FigureRow } from '../../components/common';
+import { Button, Card, Column, FigureRow, useHeaderTitle } from '../../components/common';
 import { AmountField, CurrencyField, DateField, Editor, useSchemaForm } from '../../components/forms';
+import { useDeleteWithUndo } from '../../hooks/useDeleteWithUndo';
+import { useEditor } from '../../hooks/useEditor';
 import { useFormat } from '../../hooks/useFormat';
 import { useLedger } from '../../hooks/usePortfolio';
 import { useRecordSet } from '../../hooks/useRecords';
-import { useSave } from '../../hooks/useSave';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { AccountField } from './AccountField';
 import { AccountNeeded } from './AccountNeeded';
 
+type TransactionEditor = ReturnType<typeof useEditor<'transactions'>>;
+
 export function CashBalanceEditorScreen() {
   const params = useParams<'CashBalanceEditor'>();
+  const editor = useEditor('transactions');
+  const today = useToday();
   const account = likelyAccount(useRecordSet(), { accountId: params.accountId, assetClass: 'cash' });
-  return account ? <CashBalanceFields account={account} currency={params.currency} /> : <AccountNeeded />;
+  if (!account) return <AccountNeeded />;
+  const blank = { accountId: account.id, currency: params.currency ?? account.currency, date: today, balance: '' };
+  return <CashBalanceFields editor={editor} start={blank} />;
 }
 
-function CashBalanceFields({ account, currency: asked = account.currency }: { account: Account; currency?: string }) {
+/** For a balance that was set before, opened from a list of transactions. */
+export function SetBalanceFields({ editor, move }: { editor: TransactionEditor; move: CashMove }) {
+  const { accountId, currency, date } = move;
+  const start = { accountId, currency, date, balance: decimalText(netAmountOf(move)) };
+  return <CashBalanceFields editor={editor} start={start} />;
+}
+
+function CashBalanceFields({ editor, start }: { editor: TransactionEditor; start: CashTarget }) {
   const { t } = useTranslation();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const { put } = useSave();
+  const remove = useDeleteWithUndo('transactions', t('transactions.deleted'));
   const ledger = useLedger();
   const today = useToday();
-  const form = useSchemaForm(cashBalanceSchema, { accountId: account.id, currency: asked, date: today, balance: '' });
+  const form = useSchemaForm(cashBalanceSchema, start);
+  useHeaderTitle(t('assets.add.cash'));
   const { control } = form;
   const target = useWatch({ control }) as CashTarget;
   const { accountId, currency, date, balance } = target;
-  const setting = isDay(date) && isDecimalText(balance) ? balanceSettingOf(ledger, target) : undefined;
+  const { id, initial, isNew } = editor;
+  const isTyped = isDecimalText(balance);
+  const stamp = { id, createdAt: initial?.createdAt ?? CREATED_LAST };
+  const { recorded, change, balanceNow } = previewBalance(
+    ledger,
+    { ...target, balance: isTyped ? balance : '0' },
+    stamp,
+  );
 
-  const setBalance = (checked: CashTarget) =>
-    put('transactions', { ...balanceSettingOf(ledger, checked).move, note: t('transactions.cash.note') });
+  const summary = (
+    <Column gap="none">
+      <FigureRow
+        strong
+        label={t(`transactions.cash.${change.lt(0) ? 'withdraw' : 'deposit'}`)}
+        value={format.money(change.abs(), currency)}
+      />
+      {date < today && <FigureRow label={t('transactions.cash.today')} value={format.money(balanceNow, currency)} />}
+    </Column>
+  );
 
   return (
     <Editor
+      record={editor}
       form={form}
-      onSave={setBalance}
-      summary={
-        setting && (
-          <Column gap="none">
-            <FigureRow
-              strong
-              label={t(`transactions.cash.${setting.move.type}`)}
-              value={format.money(setting.move.quantity, currency)}
-            />
-            {date < today && (
-              <FigureRow label={t('transactions.cash.today')} value={format.money(setting.balanceNow, currency)} />
-            )}
-          </Column>
-        )
-      }
+      onSave={(checked) => editor.save({ ...setBalanceOf(checked), note: initial?.note })}
+      remove={initial && !isNew ? { label: t('transactions.delete'), onPress: () => remove(initial) } : undefined}
+      summary={isTyped && summary}
     >
       <Card>
-        <FigureRow
-          label={t('transactions.cash.recorded')}
-          value={format.money(cashBalanceOf(ledger, accountId, currency, date), currency)}
-        />
+        <FigureRow label={t('transactions.cash.recorded')} value={format.money(recorded, currency)} />
         <AmountField
           allowNegative
           control={control}
@@ -73,11 +89,13 @@ function CashBalanceFields({ account, currency: asked = account.currency }: { ac
         <CurrencyField control={control} />
         <DateField control={control} name="date" max={today} label={t('transactions.field.date')} />
       </Card>
-      <Button
-        variant="plain"
-        label={t('transactions.cash.history')}
-        onPress={() => navigate('Transactions', { accountId })}
-      />
+      {!initial && (
+        <Button
+          variant="plain"
+          label={t('transactions.cash.history')}
+          onPress={() => navigate('Transactions', { accountId })}
+        />
+      )}
     </Editor>
   );
 }

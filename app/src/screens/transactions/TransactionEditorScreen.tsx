@@ -1,4 +1,4 @@
-import { isCashType, transactionInputOf, type TransactionForm } from '@fire/core';
+import { isCashMove, isCashType, transactionInputOf, type TransactionForm } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Card, useHeaderTitle } from '../../components/common';
 import { Editor, RecordGone, SegmentedField, TextField } from '../../components/forms';
@@ -11,6 +11,7 @@ import { useParams } from '../../navigation/hooks';
 import { SymbolField } from '../prices/SymbolField';
 import { AccountField } from './AccountField';
 import { AccountNeeded } from './AccountNeeded';
+import { SetBalanceFields } from './CashBalanceEditorScreen';
 import { CashFields, FeeField, SplitFields } from './otherFields';
 import { SymbolTraits, TradeFields, TradeSwitches } from './tradeFields';
 import { TransactionSummary } from './TransactionSummary';
@@ -24,7 +25,9 @@ export function TransactionEditorScreen() {
   const editor = useEditor('transactions', useParams<'TransactionEditor'>());
   const hasAccount = useAccounts().some(({ archived }) => !archived);
   if (editor.missing) return <RecordGone />;
-  return hasAccount || editor.initial ? <TransactionFields editor={editor} /> : <AccountNeeded />;
+  const { initial } = editor;
+  if (initial && isCashMove(initial) && initial.setsBalance) return <SetBalanceFields editor={editor} move={initial} />;
+  return hasAccount || initial ? <TransactionFields editor={editor} /> : <AccountNeeded />;
 }
 
 function TransactionFields({ editor }: { editor: TransactionEditor }) {

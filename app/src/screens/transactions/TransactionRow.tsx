@@ -1,4 +1,4 @@
-import { realisedBy, type Trade, type Transaction, type TransactionType } from '@fire/core';
+import { isSetBalance, realisedBy, type Trade, type Transaction, type TransactionType } from '@fire/core';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row, signColor, SwipeRow, Text, type IconName } from '../../components/common';
@@ -9,11 +9,12 @@ import { useRecords } from '../../hooks/useRecords';
 import { useAppNavigation } from '../../navigation/hooks';
 import { useTransactionWords } from './useTransactionWords';
 
-const LOOKS: Record<TransactionType, { icon: IconName; iconColor: ColorName }> = {
+const LOOKS: Record<TransactionType | 'balance', { icon: IconName; iconColor: ColorName }> = {
   buy: { icon: 'add', iconColor: 'gain' },
   sell: { icon: 'remove', iconColor: 'loss' },
   deposit: { icon: 'arrow-down', iconColor: 'brand' },
   withdraw: { icon: 'arrow-up', iconColor: 'textSecondary' },
+  balance: { icon: 'wallet-outline', iconColor: 'brand' },
   dividend: { icon: 'gift-outline', iconColor: 'warning' },
   split: { icon: 'git-branch-outline', iconColor: 'textSecondary' },
 };
@@ -40,7 +41,11 @@ export function useTransactionRow(transaction: Transaction, { details, unnamed }
         </Text>
       ),
   );
-  return { row: { dense: true, title, value, footer, ...LOOKS[transaction.type] }, kind, name };
+  return {
+    row: { dense: true, title, value, footer, ...LOOKS[isSetBalance(transaction) ? 'balance' : transaction.type] },
+    kind,
+    name,
+  };
 }
 
 function Realised({ sell }: { sell: Trade }) {

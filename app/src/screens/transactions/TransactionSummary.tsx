@@ -12,12 +12,12 @@ export function TransactionSummary({ editing }: { editing: TransactionEditing })
   const { t } = useTranslation();
   const format = useFormat();
   const ledger = useLedger();
-  const { history, stored } = editing;
+  const { history } = editing;
   const { id, createdAt } = editing.stamp;
   const values = useDeferredValue(editing.values);
   const preview = useMemo(
-    () => previewTransaction(ledger, history, draftOf(values, { id, createdAt }), stored),
-    [values, id, createdAt, history, ledger, stored],
+    () => previewTransaction(ledger, history, draftOf(values, { id, createdAt })),
+    [values, id, createdAt, history, ledger],
   );
   const move = moveFrom(editing.marketPrice?.price, useAfterPause(values.price));
   if (!preview) return null;

@@ -26,8 +26,11 @@ export function useTransactionWords(transaction: Transaction): TransactionWords 
     };
   }
   const { quantity, price, currency } = transaction;
-  if (!isTrade(transaction))
-    return { ...words, value: format.money(netAmountOf(transaction), currency, { signed: true }) };
+  if (!isTrade(transaction)) {
+    const { setsBalance } = transaction;
+    const value = format.money(netAmountOf(transaction), currency, { signed: !setsBalance });
+    return { ...words, value, ...(setsBalance && { kind: t('transactions.cash.kind') }) };
+  }
   const isOnePrivateUnit = transaction.assetClass === 'private' && quantity === '1';
   return {
     ...words,

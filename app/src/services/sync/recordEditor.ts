@@ -25,6 +25,7 @@ export class RecordEditor<K extends Kind> {
   readonly missing: boolean;
   readonly refusal: Problem | undefined;
   private replaces: string | undefined;
+  private readonly withHolding: boolean | undefined;
   /** The versions of the row that the user knows of: the one opened, and those saved or warned of here. */
   private readonly known: unknown[];
 
@@ -44,6 +45,7 @@ export class RecordEditor<K extends Kind> {
     this.missing = fixEditId ? !fixing : id !== undefined && !stored;
     this.refusal = fixing?.problem;
     this.replaces = fixing?.id;
+    this.withHolding = fixing?.edit.withHolding;
     this.known = [fixing ? fixing.madeOn : stored];
   }
 
@@ -55,7 +57,8 @@ export class RecordEditor<K extends Kind> {
     if (!parsed.ok) return parsed;
     const movedFrom = parsed.id !== id && this.rowIn(this.records) ? [{ kind, remove: id, movedTo: parsed.id }] : [];
     this.known.push(parsed.record);
-    return this.submit([...before, { kind, input: parsed.record! }, ...movedFrom, ...after], false);
+    const own = { kind, input: parsed.record!, withHolding: this.withHolding };
+    return this.submit([...before, own, ...movedFrom, ...after], false);
   };
 
   readonly remove = (options?: RemovalOptions): Promise<SaveResult> =>

@@ -46,25 +46,16 @@ describe('moving a holding', () => {
     await phone.app.workspace.saver.retry(phone.app.state.needsAttention[0].id);
     expect(await held()).toEqual(['Other 6']);
   });
-});
 
-test.each([3000, 35_000])('a set balance holds while an earlier one of %s comes, changes and goes', async (amount) => {
-  const { phone, user } = await household(server());
-  const set = (id: string, date: string, quantity: number) =>
-    phone.app.put('transactions', { id, date, quantity, type: 'deposit', accountId: 'main', setsBalance: true });
-  const steps = [
-    () => set('later', '2026-03-01', 3000),
-    () => set('earlier', '2026-02-01', amount),
-    () => set('earlier', '2026-02-02', 3500),
-    () => phone.app.remove('transactions', 'earlier'),
-    () => set('earlier', '2026-02-01', amount),
-  ];
-  for (const step of steps) {
-    expect((await step()).ok).toBe(true);
-    expect((await user.get('/portfolio')).body.cash).toMatchObject([{ balance: '3000' }]);
-  }
-  const exported = (await user.get('/exports/transactions.csv')).body;
-  const newcomer = await server().signUp();
-  await newcomer.post('/imports/transactions', exported);
-  expect((await newcomer.get('/portfolio')).body.cash).toMatchObject([{ balance: '3000' }]);
+  test('that was refused moves whole when it is fixed', async () => {
+    const { user, phone, move, held } = await withSecondAccount();
+    await user.put('/accounts/third', { name: 'Third', currency: 'USD' });
+    await phone.connect(down);
+    await move(phone);
+    await user.put('/accounts/other', { name: 'Other', currency: 'USD', archived: true });
+    await phone.connect();
+    const editor = phone.app.edit('transactions', { fixEditId: phone.app.state.needsAttention[0].id });
+    expect((await editor.save({ ...editor.initial, accountId: 'third' })).ok).toBe(true);
+    expect(await held()).toEqual(['Third 6']);
+  });
 });
