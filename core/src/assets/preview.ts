@@ -100,12 +100,6 @@ export function previewSplit({ trades, splits }: SymbolHistory, draft: Split): {
   return { before: stakeWith(splits), after: stakeWith([...splits, draft]) };
 }
 
-/** At the end of `day`, or after the last transaction. */
-export function cashBalanceOf(ledger: Ledger, accountId: string, currency: string, day?: Day): Dec {
-  const held = ledger.cash.find((cash) => cash.accountId === accountId && cash.currency === currency);
-  return held ? balanceOn(held, day) : ZERO;
-}
-
 /** What the account has now, in each currency in which it has any. */
 export function cashHeldIn(ledger: Ledger, accountId: string): Money[] {
   return ledger.cash

@@ -1,8 +1,9 @@
 import { groupBy } from '../collections';
 import { countThrough, lastDayOf, monthOf, monthsIn, shiftMonth, type Day, type Month } from '../dates';
 import type { Ledger } from '../ledger/ledger';
-import { sumOf, totalsByCurrency, type Dec, type Money } from '../money';
-import { isCashMove, type Transaction } from '../records/transaction';
+import { moneyPutInBy } from '../ledger/moneyIn';
+import { sumOf, totalsByCurrency, type Money } from '../money';
+import { isOpening } from '../valuation/performance';
 import { totalInView, type GoalSetting, type GoalView } from './standing';
 
 export const PRACTICE_MONTHS = { least: 3, most: 12 } as const;
@@ -14,19 +15,6 @@ export interface Practice {
   average?: number;
   /** Left out for want of a rate. */
   excluded: Money[];
-}
-
-interface Step {
-  date: Day;
-  transaction: Transaction;
-  amount: Dec;
-}
-
-/** What a step brought in from outside. A trade settled from cash only moves money that was already there. */
-function addedBy({ transaction, amount }: Step): Dec | undefined {
-  if (isCashMove(transaction)) return amount;
-  if (transaction.type !== 'buy' && transaction.type !== 'sell') return undefined;
-  return transaction.settlesCash || transaction.opening ? undefined : amount.neg();
 }
 
 /** The money really added in each of the last full months, in the view's currency at the latest rates. */
@@ -48,7 +36,7 @@ export function practiceOf(ledger: Ledger, view: GoalView, setting: GoalSetting,
     const [after, through] = [lastDayOf(skipped), lastDayOf(lastMonth)];
     for (const { steps, currency } of own) {
       for (const step of steps.slice(countThrough(steps, after), countThrough(steps, through))) {
-        const amount = addedBy(step);
+        const amount = isOpening(step) ? undefined : moneyPutInBy(step);
         if (amount) flows.push({ month: monthOf(step.date), amount, currency });
       }
     }

@@ -1,7 +1,8 @@
 import { countThrough } from '../dates';
 import type { Ledger } from '../ledger/ledger';
+import { moneyPutInBy } from '../ledger/moneyIn';
 import { floatOf } from '../money';
-import { inLedgerOrder, isCashMove, type Transaction } from '../records/transaction';
+import { inLedgerOrder, type Transaction } from '../records/transaction';
 import type { GrowthPoint } from './point';
 import type { SymbolMove } from './symbolMove';
 
@@ -12,18 +13,16 @@ export function passedThrough(
   from: GrowthPoint,
   to: GrowthPoint,
 ): number {
+  const cash = ledger.cash.map(({ currency, steps }) => ({
+    currency,
+    steps: steps.slice(countThrough(steps, from.date), countThrough(steps, to.date)),
+  }));
   const flows: { transaction: Transaction; putIn: number }[] = [];
-  const add = (transaction: Transaction, currency: string, amount: number) => {
-    const rate = to.rateOf(currency);
-    if (rate) flows.push({ transaction, putIn: amount * floatOf(rate) });
-  };
-  for (const { transaction, amount } of moves.flatMap(({ steps }) => steps)) {
-    const isTrading = transaction.type === 'buy' || transaction.type === 'sell';
-    if (isTrading && !transaction.settlesCash) add(transaction, transaction.currency, -floatOf(amount));
-  }
-  for (const { steps, currency } of ledger.cash) {
-    for (const { transaction, amount } of steps.slice(countThrough(steps, from.date), countThrough(steps, to.date))) {
-      if (isCashMove(transaction)) add(transaction, currency, floatOf(amount));
+  for (const { currency, steps } of [...moves, ...cash]) {
+    for (const step of steps) {
+      const amount = moneyPutInBy(step);
+      const rate = amount && to.rateOf(currency);
+      if (rate) flows.push({ transaction: step.transaction, putIn: floatOf(amount) * floatOf(rate) });
     }
   }
   let [net, peak] = [0, 0];

@@ -10,6 +10,9 @@ type Cells = CellReader<TransactionField>;
 
 export const labelOfHolding = (cells: Cells, row: Row) => cells.text(row, 'symbol') ?? cells.text(row, 'name');
 
+export const missingSymbol = (cells: Cells) =>
+  cells.has('symbol') ? cellError('symbol', 'required') : columnQuestion(cells.layout, 'symbol');
+
 /** A row of figures with no words at all, as a spreadsheet's sum is. */
 export const isUnlabelledSum = (cells: Cells, row: Row) =>
   !labelOfHolding(cells, row) &&
@@ -24,7 +27,7 @@ export function isCashHolding(cells: Cells, row: Row): boolean {
   if (/[1-9]/.test(cells.text(row, 'quantity') ?? '')) {
     // Beside shares, a type of "Cash" only means that they were not bought on margin.
     if (label) return false;
-    throw cells.has('symbol') ? cellError('symbol', 'required') : columnQuestion(cells.layout, 'symbol');
+    throw missingSymbol(cells);
   }
   if (assetClassOfWord(cells.cell(row, 'assetClass')) === 'cash') return true;
   if (!label && (cells.has('symbol') || cells.has('name'))) throw new ProblemError(problem('holdingNotNamed'));

@@ -86,7 +86,7 @@ export class RowFigures {
       quantity && nonZero(quantity.value) && sizeOf(quantity.value) !== 1 && !this.around.namesShares();
     const goesByQuantity = (counted: Amount) =>
       cells.layout.isHoldingsList ? this.around.namesCurrency() : !this.trustsAmount(amount, counted, UNIT_PRICE);
-    if (countsCash && this.differs(field, quantity, UNIT_PRICE) && goesByQuantity(quantity)) {
+    if (countsCash && this.differs(field, amount, quantity, UNIT_PRICE) && goesByQuantity(quantity)) {
       return this.figures(type, unsigned(quantity.value), undefined, quantity);
     }
     const value = type === 'withdraw' ? unsigned(amount.value)! : amount.value;
@@ -155,19 +155,19 @@ export class RowFigures {
   private goesByAmount(price: Amount): boolean {
     const { cells, row, quantity } = this;
     const amount = readAmount(cells.cell(row, 'amount'), cells.mark) && cells.amount(row, 'amount');
-    if (!quantity || !amount || !nonZero(amount.value) || !this.differs('amount', quantity, price)) return false;
+    if (!quantity || !amount || !nonZero(amount.value) || !this.differs('amount', amount, quantity, price))
+      return false;
     const currency = price.unit === '$' ? 'USD' : (price.unit ?? this.around.likelyCurrency());
     if (amount.unit && currency && !fitsCurrency(amount.unit, currency)) return false;
     return this.trustsAmount(amount, quantity, price);
   }
 
   /** By more than the fee and rounding explain. */
-  private differs(field: 'amount' | 'value', quantity: Amount, price: Amount): boolean {
+  private differs(field: 'amount' | 'value', amount: Amount, quantity: Amount, price: Amount): boolean {
     const product = sizeOf(quantity.value) * sizeOf(price.value);
     const scale = this.cells.scaleOf(field);
     const rounding = roundingOf(quantity.value) * sizeOf(price.value) + (scale > 1 ? scale : 0.01);
-    const amount = sizeOf(this.cells.amount(this.row, field)?.value);
-    return Math.abs(amount - product) > sizeOf(this.fee) + product * AMOUNT_TOLERANCE + rounding;
+    return Math.abs(sizeOf(amount.value) - product) > sizeOf(this.fee) + product * AMOUNT_TOLERANCE + rounding;
   }
 
   /** Throws a QuestionError until the user has said which holds. */

@@ -7,7 +7,7 @@ import { AccountBook, type AccountCells } from './accountBook';
 import { cellError, type CellReader } from './cellReader';
 import type { TransactionField } from './columnNames';
 import type { TransactionContext } from './context';
-import { isCashHolding, labelOfHolding } from './holdingRows';
+import { isCashHolding, labelOfHolding, missingSymbol } from './holdingRows';
 import { columnQuestion } from './layout';
 import { currencyQuestion, isSet } from './questions';
 import { RowFigures, type Figures } from './rowFigures';
@@ -145,7 +145,7 @@ export class RowReader {
     const isLiteral = isOwnExport(this.cells.layout) && !/^[1-9]\d{0,4}$/.test(written ?? '');
     if (written) return isLiteral ? normaliseSymbol(written) : this.symbols.resolve(written, stated);
     if (name) return this.symbols.named(name, stated);
-    throw this.cells.has('symbol') ? cellError('symbol', 'required') : columnQuestion(this.cells.layout, 'symbol');
+    throw missingSymbol(this.cells);
   }
 
   private securityOf(row: Row, statedCurrency: string | undefined, unit: string | undefined) {

@@ -56,11 +56,15 @@ export const usesDollarSign = (currency: string) => /D$|^(MXN|CLP|COP|ARS|BRL)$/
 export const fitsCurrency = (unit: string, currency: string) =>
   unit === '$' ? usesDollarSign(currency) : unit === currency;
 
+let currencyCodes: ReadonlySet<string> | undefined;
+// Listed on first use: the app loads this module too, and Hermes has no such list.
+const isCurrencyCode = (text: string) =>
+  (currencyCodes ??= new Set([...Intl.supportedValuesOf('currency'), 'GBX'])).has(text);
+
 /** As `currencyOfUnit`, for places that hold other abbreviations too, such as `Price (AVG)`. */
 function namedCurrency(text: string): string | undefined {
   const currency = currencyOfUnit(text);
-  const isReal = SIGNS.has(text) || text === 'GBX' || (currency && Intl.supportedValuesOf('currency').includes(text));
-  return isReal ? currency : undefined;
+  return currency && (SIGNS.has(text) || isCurrencyCode(text)) ? currency : undefined;
 }
 
 const bracketed = (name: Cell) => /[([]\s?(?:단위\s?:?\s?)?(.*?)\s?[)\]]$/.exec(excerptOf(name))?.[1] ?? '';

@@ -58,7 +58,8 @@ export const isTrade = (transaction: Transaction): transaction is Trade =>
 export const isCashMove = (transaction: Transaction): transaction is CashMove =>
   transaction.type === 'deposit' || transaction.type === 'withdraw';
 
-export const isSetBalance = (transaction: Transaction): boolean => isCashMove(transaction) && !!transaction.setsBalance;
+export const isSetBalance = (transaction: Transaction): transaction is CashMove & { setsBalance: true } =>
+  isCashMove(transaction) && !!transaction.setsBalance;
 
 export const isSplit = (transaction: Transaction): transaction is Split => transaction.type === 'split';
 

@@ -1,8 +1,9 @@
 import { dayNumber, type Day } from '../dates';
-import type { Position, PositionStep } from '../ledger/position';
+import type { Position } from '../ledger/position';
 import { isStale } from '../market/prices';
 import type { RateBook } from '../market/rates';
 import { floatOf, sumOf, ZERO, type Dec } from '../money';
+import type { Transaction } from '../records/transaction';
 import type { Holding } from './portfolio';
 import { DAYS_PER_YEAR, xirr, type CashFlow } from './xirr';
 
@@ -12,7 +13,8 @@ export interface Viewpoint {
   day: Day;
 }
 
-export const isOpening = ({ transaction }: PositionStep) => transaction.type === 'buy' && transaction.opening === true;
+export const isOpening = ({ transaction }: { transaction: Transaction }) =>
+  transaction.type === 'buy' && transaction.opening === true;
 
 const stepsThrough = (position: Position, day: Day) => position.steps.filter(({ date }) => date <= day);
 

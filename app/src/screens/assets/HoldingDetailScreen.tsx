@@ -1,4 +1,4 @@
-import { leadingFigures, missingSplitHint, paysDividends } from '@fire/core';
+import { activeAccounts, leadingFigures, missingSplitHint, paysDividends } from '@fire/core';
 import type { Part, Quote, Shares, TransactionType } from '@fire/core';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +8,7 @@ import { RecordGone } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
 import { useHistory } from '../../hooks/useHistory';
 import { useLedger } from '../../hooks/usePortfolio';
-import { useAccounts, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { useServer } from '../../hooks/useServer';
 import { usePart } from '../../hooks/useStatement';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
@@ -41,7 +41,7 @@ function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accoun
   const quotes = useMemo(() => history.data.filter((quote) => quote.currency === currency), [history.data, currency]);
 
   const isPrivate = holdings[0]?.assetClass === 'private';
-  const activeAccounts = useAccounts().filter(({ archived }) => !archived);
+  const active = activeAccounts(useRecords('accounts'));
   const isOwnSymbol = useRecords('own-instruments').has(symbol);
   const typedPrices = {
     icon: 'time-outline',
@@ -62,7 +62,7 @@ function HoldingDetail({ symbol, accountId: openedOn }: { symbol: string; accoun
 
   const place = { symbol, ...(accountId && { accountId }) };
   const heldIn = accountId ?? (holdings.length === 1 ? holdings[0]!.accountId : undefined);
-  const canMove = activeAccounts.length > 1 && activeAccounts.some(({ id }) => id === heldIn);
+  const canMove = active.length > 1 && active.some(({ id }) => id === heldIn);
   const accounts = holdings.map((holding) => ({ value: holding.accountId, label: whereOf(holding) }));
   const record = (type: TransactionType) => ({
     label: t(`common.transactionType.${type}`),

@@ -14,7 +14,7 @@ import { useAppNavigation, useParams } from '../../navigation/hooks';
 import { AccountField } from './AccountField';
 import { AccountNeeded } from './AccountNeeded';
 
-type TransactionEditor = ReturnType<typeof useEditor<'transactions'>>;
+export type TransactionEditor = ReturnType<typeof useEditor<'transactions'>>;
 
 export function CashBalanceEditorScreen() {
   const params = useParams<'CashBalanceEditor'>();

@@ -1,11 +1,11 @@
-import { idField, REQUIRED, shape, tradesOfHolding } from '@fire/core';
+import { activeAccounts, idField, REQUIRED, shape, tradesOfHolding } from '@fire/core';
 import { useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, FigureRow, Notice } from '../../components/common';
 import { Editor, RecordGone, SelectField, useSchemaForm } from '../../components/forms';
 import { useFormat } from '../../hooks/useFormat';
-import { useAccounts, useRecords } from '../../hooks/useRecords';
+import { useRecords } from '../../hooks/useRecords';
 import { useSave } from '../../hooks/useSave';
 import { useSymbolNames } from '../../hooks/useSymbolNames';
 import { useParams } from '../../navigation/hooks';
@@ -19,12 +19,12 @@ export function HoldingMoveScreen() {
   const namesOf = useSymbolNames();
   const { symbol = '', accountId: fromId = '' } = useParams<'HoldingMove'>();
   const transactions = useRecords('transactions');
-  const accounts = useAccounts();
+  const accounts = useRecords('accounts');
   const trades = useMemo(() => tradesOfHolding(transactions, symbol, fromId), [transactions, symbol, fromId]);
-  const others = accounts.filter(({ id, archived }) => id !== fromId && !archived);
+  const others = activeAccounts(accounts).filter(({ id }) => id !== fromId);
   const form = useSchemaForm(schema, { accountId: others.length === 1 ? others[0]!.id : '' });
   const toId = useWatch({ control: form.control, name: 'accountId' }) ?? '';
-  const from = accounts.find(({ id }) => id === fromId);
+  const from = accounts.get(fromId);
   if (!from || trades.length === 0) return <RecordGone />;
 
   const move = ({ accountId }: { accountId: string }) =>

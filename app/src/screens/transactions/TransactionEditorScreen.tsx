@@ -1,4 +1,4 @@
-import { isCashMove, isCashType, transactionInputOf, type TransactionForm } from '@fire/core';
+import { isCashType, isSetBalance, transactionInputOf, type TransactionForm } from '@fire/core';
 import { useTranslation } from 'react-i18next';
 import { Card, useHeaderTitle } from '../../components/common';
 import { Editor, RecordGone, SegmentedField, TextField } from '../../components/forms';
@@ -11,13 +11,11 @@ import { useParams } from '../../navigation/hooks';
 import { SymbolField } from '../prices/SymbolField';
 import { AccountField } from './AccountField';
 import { AccountNeeded } from './AccountNeeded';
-import { SetBalanceFields } from './CashBalanceEditorScreen';
+import { SetBalanceFields, type TransactionEditor } from './CashBalanceEditorScreen';
 import { CashFields, FeeField, SplitFields } from './otherFields';
 import { SymbolTraits, TradeFields, TradeSwitches } from './tradeFields';
 import { TransactionSummary } from './TransactionSummary';
 import { BLANK_AMOUNTS, useTransactionForm } from './useTransactionForm';
-
-type TransactionEditor = ReturnType<typeof useEditor<'transactions'>>;
 
 const TYPES_BY_USE = ['buy', 'sell', 'dividend', 'deposit', 'withdraw', 'split'] as const;
 
@@ -26,7 +24,7 @@ export function TransactionEditorScreen() {
   const hasAccount = useAccounts().some(({ archived }) => !archived);
   if (editor.missing) return <RecordGone />;
   const { initial } = editor;
-  if (initial && isCashMove(initial) && initial.setsBalance) return <SetBalanceFields editor={editor} move={initial} />;
+  if (initial && isSetBalance(initial)) return <SetBalanceFields editor={editor} move={initial} />;
   return hasAccount || initial ? <TransactionFields editor={editor} /> : <AccountNeeded />;
 }
 
