@@ -25,7 +25,9 @@ test('a balance set for an earlier day leaves the one set for today', async ({ p
   await field(page, 'Actual balance').fill('3010');
   await saveAndClose(page);
   await page.goto(`/app/cash-balance-editor?accountId=${id}`);
-  await fillFields(page, { 'Actual balance': '3500', Date: '2024-12-01' });
+  await fillFields(page, { 'Actual balance': '3500', Date: '' });
+  await expect(page.getByText('Adds a deposit of')).toBeHidden();
+  await field(page, 'Date').fill('2024-12-01');
   await expect(page.getByText('Balance today$3,010.00')).toBeVisible();
   await saveAndClose(page);
   await expect(shown(page, 'net-worth')).toHaveText('$3,010.00');

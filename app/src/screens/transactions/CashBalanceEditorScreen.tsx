@@ -1,5 +1,5 @@
-import { cashBalanceSchema, CREATED_LAST, decimalText, isDecimalText, likelyAccount, netAmountOf } from '@fire/core';
-import { previewBalance, setBalanceOf, type CashMove, type CashTarget } from '@fire/core';
+import { cashBalanceSchema, CREATED_LAST, decimalText, isDay, isDecimalText, likelyAccount } from '@fire/core';
+import { netAmountOf, previewBalance, setBalanceOf, type CashMove, type CashTarget } from '@fire/core';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Column, FigureRow, useHeaderTitle } from '../../components/common';
@@ -71,7 +71,7 @@ function CashBalanceFields({ editor, start }: { editor: TransactionEditor; start
       form={form}
       onSave={(checked) => editor.save({ ...setBalanceOf(checked), note: initial?.note })}
       remove={initial && !isNew ? { label: t('transactions.delete'), onPress: () => remove(initial) } : undefined}
-      summary={isTyped && summary}
+      summary={isTyped && isDay(date) && summary}
     >
       <Card>
         <FigureRow label={t('transactions.cash.recorded')} value={format.money(recorded, currency)} />
